@@ -1,0 +1,81 @@
+"""The dev entry point: the real API, worker and SFU in one process, with fakes passed in."""
+
+import asyncio
+from contextlib import AsyncExitStack
+from datetime import UTC, datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import Annotated
+
+import typer
+import uvloop
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from byway.application import create_app, create_http_server
+from byway.common.logs import configure_logging
+from byway.ports import Adapters
+from byway.settings import Settings
+from byway.worker import run_worker
+from dev.server.databases import check_redis, open_temporary_database, prepare_database
+from dev.server.fakes import RecordingEmailSender, RecordingPushSender
+from dev.server.router import create_dev_router
+from dev.server.seed.demo_content import seed_demo_content
+from dev.server.settings import DevSettings, build_server_settings
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    email_sender = RecordingEmailSender()
+    push_sender = RecordingPushSender()
+    app = create_app(settings, Adapters(email_sender, push_sender, lambda: datetime.now(UTC)))
+    app.include_router(create_dev_router(email_sender, push_sender))
+    # Only the browser preview needs CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
+
+
+async def run_dev_server(dev_settings: DevSettings) -> None:
+    settings = build_server_settings(dev_settings)
+    configure_logging(settings)
+    await check_redis(dev_settings.redis_url)
+    await prepare_database(dev_settings.database_url)
+
+    app = create_dev_app(settings)
+    server = create_http_server(app, host=dev_settings.bind_address, port=dev_settings.port)
+    # The lifespan is entered here, so that seeding ends before the port opens.
+    server.config.lifespan = "off"
+    async with app.router.lifespan_context(app), asyncio.TaskGroup() as task_group:
+        resources = app.state.resources
+        if dev_settings.seed_demo_data:
+            await seed_demo_content(app)
+        background_tasks = [task_group.create_task(run_worker(resources))]
+        print(f"Byway server: http://{dev_settings.bind_address}:{dev_settings.port}", flush=True)
+        await server.serve()
+        for task in background_tasks:
+            task.cancel()
+
+
+async def run_with_storage(*, is_temporary: bool) -> None:
+    dev_settings = DevSettings()
+    async with AsyncExitStack() as stack:
+        if is_temporary:
+            dev_settings.data_directory = Path(stack.enter_context(TemporaryDirectory()))
+            dev_settings = await stack.enter_async_context(open_temporary_database(dev_settings))
+        await run_dev_server(dev_settings)
+
+
+def main(
+    temporary: Annotated[
+        bool, typer.Option(help="Use a new database and data directory, deleted on exit.")
+    ] = False,
+) -> None:
+    uvloop.run(run_with_storage(is_temporary=temporary))
+
+
+if __name__ == "__main__":
+    typer.run(main)

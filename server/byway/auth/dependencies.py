@@ -1,0 +1,36 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from byway.auth.models import AuthSession
+from byway.auth.sessions import authenticate_token
+from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.errors import UnauthenticatedError
+from byway.users.errors import ProfileIncompleteError
+from byway.users.models import User
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_auth_session(
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> AuthSession:
+    if credentials is None:
+        raise UnauthenticatedError("Authorization header has no bearer token")
+    return await authenticate_token(session, resources, credentials.credentials)
+
+
+CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
+
+
+async def get_user_with_profile(auth_session: CurrentAuthSession) -> User:
+    """Require a nickname, so that every rider whom another rider can see has one."""
+    if auth_session.user.nickname is None:
+        raise ProfileIncompleteError("nickname is not set; call PATCH /users/me first")
+    return auth_session.user
+
+
+CurrentUser = Annotated[User, Depends(get_user_with_profile)]

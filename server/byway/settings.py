@@ -1,0 +1,82 @@
+"""Server configuration, read from environment variables of the same name in upper case."""
+
+from ipaddress import IPv4Address
+from pathlib import Path
+from typing import Annotated, Literal
+
+import limits
+from pydantic import (
+    AfterValidator,
+    Field,
+    FilePath,
+    IPvAnyAddress,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+)
+from pydantic_settings import BaseSettings
+
+
+def validate_rate_limit(notation: str) -> str:
+    limits.parse(notation)
+    return notation
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+Port = Annotated[int, Field(ge=1, le=65535)]
+
+
+class Settings(BaseSettings):
+    database_url: PostgresDsn
+    redis_url: RedisDsn
+    # Prefixes every key, channel and job queue, so that deployments can share one Redis server.
+    redis_namespace: str = "byway"
+    data_directory: Path
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_format: Literal["json", "console"] = "json"
+
+    smtp_host: str
+    smtp_port: Port = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    email_from: str
+
+    apns_key_file: FilePath | None = None
+    apns_key_id: str | None = None
+    apns_team_id: str | None = None
+    apns_topic: str = "app.byway.mobile"
+    apns_url: str = "https://api.push.apple.com"
+    fcm_service_account_file: FilePath | None = None
+    fcm_url: str = "https://fcm.googleapis.com"
+
+    routing_thread_count: Annotated[int, Field(ge=1)] = 4
+
+    voice_bind_address: IPvAnyAddress = IPv4Address("127.0.0.1")
+    voice_advertised_address: IPvAnyAddress | None = None
+    voice_min_port: Port = 40000
+    voice_max_port: Port = 49999
+
+    rate_limit_codes_per_email: RateLimit = "5 per 15 minutes"
+    rate_limit_codes_per_ip: RateLimit = "100 per hour"
+    rate_limit_routes: RateLimit = "240 per minute"
+    rate_limit_searches: RateLimit = "600 per minute"
+    rate_limit_messages: RateLimit = "120 per minute"
+    rate_limit_uploads: RateLimit = "60 per minute"
+    rate_limit_socket_frames: RateLimit = "600 per minute"
+
+
+class SettingsError(Exception):
+    """One or more environment variables are missing or invalid."""
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        # The cause is suppressed because its text contains the values of the other secrets.
+        raise SettingsError("Invalid settings. " + "; ".join(problems)) from None

@@ -1,0 +1,132 @@
+"""Each test gets the real application on an empty, migrated database and Redis namespace."""
+
+from contextlib import AsyncExitStack
+from itertools import count
+
+import pytest
+from sqlalchemy import text
+
+from byway.application import create_app
+from byway.common.database import Database
+from byway.ports import Adapters
+from byway.tables import load_metadata
+from dev.server.databases import clear_redis_namespace, open_temporary_database
+from dev.server.fakes import RecordingEmailSender, RecordingPushSender
+from dev.server.riders import ApiClient, create_signed_in_rider
+from dev.server.settings import DevSettings, build_server_settings
+from tests.support.clock import FakeClock
+
+pytest_plugins = [
+    "tests.courses.fixtures",
+    "tests.friends.fixtures",
+    "tests.media.fixtures",
+    "tests.realtime.fixtures",
+    "tests.routing.fixtures",
+    "tests.tours.fixtures",
+]
+
+
+@pytest.fixture(scope="session")
+async def dev_settings():
+    async with open_temporary_database(DevSettings()) as temporary_settings:
+        yield temporary_settings
+
+
+@pytest.fixture(scope="session")
+async def clear_tables(dev_settings):
+    database = Database(dev_settings.database_url)
+    tables = reversed(load_metadata().sorted_tables)
+    deletions = " ".join(f"DELETE FROM {table.name};" for table in tables)
+
+    async def delete_all_rows():
+        async with database.open_transaction() as session:
+            await session.execute(text(f"DO $$ BEGIN {deletions} END $$"))
+
+    yield delete_all_rows
+    await database.close()
+
+
+@pytest.fixture
+async def settings(dev_settings, clear_tables, tmp_path):
+    settings = build_server_settings(dev_settings.model_copy(update={"data_directory": tmp_path}))
+    await clear_tables()
+    await clear_redis_namespace(dev_settings.redis_url, settings.redis_namespace)
+    return settings
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def email_sender():
+    return RecordingEmailSender()
+
+
+@pytest.fixture
+def push_sender():
+    return RecordingPushSender()
+
+
+@pytest.fixture
+def adapters(email_sender, push_sender, clock):
+    return Adapters(email_sender, push_sender, clock.get_current_time)
+
+
+@pytest.fixture
+async def start_app(settings, adapters):
+    """Start an application, optionally with other settings."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def start_with_overrides(**overrides):
+            app = create_app(settings.model_copy(update=overrides), adapters)
+            await exit_stack.enter_async_context(app.router.lifespan_context(app))
+            return app
+
+        yield start_with_overrides
+
+
+@pytest.fixture
+async def app(start_app):
+    return await start_app()
+
+
+@pytest.fixture
+def resources(app):
+    return app.state.resources
+
+
+@pytest.fixture
+def guest(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+def create_rider(app):
+    rider_numbers = count(1)
+
+    async def create_numbered_rider(nickname):
+        email = f"rider{next(rider_numbers)}@example.com"
+        return await create_signed_in_rider(app, nickname, email)
+
+    return create_numbered_rider
+
+
+@pytest.fixture
+async def rider(create_rider):
+    return await create_rider("Marta")
+
+
+@pytest.fixture
+async def other_rider(create_rider):
+    return await create_rider("Jordi")
+
+
+@pytest.fixture
+def insert_rows(resources):
+    async def insert_and_commit(*rows):
+        async with resources.database.open_transaction() as session:
+            session.add_all(rows)
+
+    return insert_and_commit
