@@ -1,0 +1,102 @@
+"""Builds a viewer's responses from tours, with a constant number of queries."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, joinedload
+
+from byway.tours.access import is_tour_visible, load_route, select_visible_tours
+from byway.tours.models import MemberStatus, Tour, TourMember
+from byway.tours.schemas import (
+    TourCardResponse,
+    TourMemberResponse,
+    TourOrPreviewResponse,
+    TourPreviewResponse,
+    TourResponse,
+)
+from byway.users.visibility import is_user_visible_to
+
+FIRST_MEMBER_COUNT = 3
+
+
+async def fetch_viewer_statuses(
+    session: AsyncSession, tour_ids: Collection[UUID], viewer_id: UUID
+) -> dict[UUID, MemberStatus]:
+    members = await session.scalars(
+        select(TourMember).where(TourMember.user_id == viewer_id, TourMember.tour_id.in_(tour_ids))
+    )
+    return {member.tour_id: member.status for member in members}
+
+
+async def fetch_first_members(
+    session: AsyncSession, tour_ids: Collection[UUID], viewer_id: UUID
+) -> defaultdict[UUID, list[TourMemberResponse]]:
+    first_member = aliased(
+        TourMember,
+        select(TourMember)
+        .join(TourMember.user)
+        .where(TourMember.tour_id == Tour.id, TourMember.status == MemberStatus.JOINED)
+        .where(is_user_visible_to(viewer_id))
+        .order_by(TourMember.updated_at)
+        .limit(FIRST_MEMBER_COUNT)
+        .lateral(),
+    )
+    members = await session.scalars(
+        select(first_member)
+        .join_from(Tour, first_member, true())
+        .where(Tour.id.in_(tour_ids))
+        .order_by(first_member.updated_at)
+        .options(joinedload(first_member.user))
+    )
+    members_by_tour_id = defaultdict(list)
+    for member in members:
+        members_by_tour_id[member.tour_id].append(TourMemberResponse.model_validate(member))
+    return members_by_tour_id
+
+
+async def add_member_fields(
+    session: AsyncSession, cards: Sequence[TourCardResponse], viewer_id: UUID
+) -> None:
+    tour_ids = [card.id for card in cards]
+    viewer_statuses = await fetch_viewer_statuses(session, tour_ids, viewer_id)
+    first_members = await fetch_first_members(session, tour_ids, viewer_id)
+    for card in cards:
+        card.viewer_status = viewer_statuses.get(card.id)
+        card.first_members = first_members[card.id]
+
+
+async def build_tour_cards(
+    session: AsyncSession, tours: Sequence[Tour], viewer_id: UUID
+) -> list[TourCardResponse]:
+    cards = [TourCardResponse.model_validate(tour) for tour in tours]
+    await add_member_fields(session, cards, viewer_id)
+    return cards
+
+
+async def load_tour_cards(
+    session: AsyncSession, tour_ids: Collection[UUID], viewer_id: UUID
+) -> dict[UUID, TourCardResponse]:
+    """Return the cards of those `tour_ids` that `viewer_id` may see, by id."""
+    tours = await session.scalars(select_visible_tours(viewer_id).where(Tour.id.in_(tour_ids)))
+    return {card.id: card for card in await build_tour_cards(session, tours.all(), viewer_id)}
+
+
+async def build_tour_response(session: AsyncSession, tour: Tour, viewer_id: UUID) -> TourResponse:
+    await load_route(session, tour)
+    response = TourResponse.model_validate(tour)
+    await add_member_fields(session, [response], viewer_id)
+    return response
+
+
+async def build_tour_or_preview(
+    session: AsyncSession, tour: Tour, viewer_id: UUID
+) -> TourOrPreviewResponse:
+    if await is_tour_visible(session, tour.id, viewer_id):
+        return await build_tour_response(session, tour, viewer_id)
+    viewer_statuses = await fetch_viewer_statuses(session, [tour.id], viewer_id)
+    preview = TourPreviewResponse.model_validate(tour)
+    preview.viewer_status = viewer_statuses.get(tour.id)
+    return preview
