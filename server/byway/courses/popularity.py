@@ -1,0 +1,42 @@
+"""The counts that make up a course's score are stored, so that an index can order the top 50."""
+
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from byway.courses.models import Course
+from byway.courses.queries import build_course_summary, select_visible_courses
+from byway.courses.schemas import CourseSummary
+
+POPULAR_COURSE_COUNT = 50
+
+
+async def record_course_use(session: AsyncSession, user_id: UUID, course_id: UUID) -> None:
+    """Count a tour saved from the course, unless it was deleted or made private meanwhile."""
+    visible_course_id = (
+        select_visible_courses(user_id).with_only_columns(Course.id).where(Course.id == course_id)
+    )
+    await session.execute(
+        update(Course)
+        .where(Course.id.in_(visible_course_id))
+        .values(use_count=Course.use_count + 1)
+    )
+
+
+async def adjust_post_reference_count(session: AsyncSession, course_id: UUID, delta: int) -> None:
+    await session.execute(
+        update(Course)
+        .where(Course.id == course_id)
+        .values(post_reference_count=Course.post_reference_count + delta)
+    )
+
+
+async def list_top_courses(session: AsyncSession, viewer_id: UUID) -> list[CourseSummary]:
+    courses = await session.scalars(
+        select_visible_courses(viewer_id)
+        .where(Course.is_public)
+        .order_by(Course.score.desc(), Course.created_at.desc())
+        .limit(POPULAR_COURSE_COUNT)
+    )
+    return [build_course_summary(course, viewer_id) for course in courses]

@@ -1,0 +1,46 @@
+"""Who sees which course, and what they see of it."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from byway.common.errors import NotFoundError
+from byway.courses.models import Course
+from byway.courses.schemas import CourseSummary
+from byway.users.visibility import is_user_visible_to
+
+
+def select_visible_courses(viewer_id: UUID) -> Select[Course]:
+    return (
+        select(Course)
+        .join(Course.owner)
+        .options(contains_eager(Course.owner))
+        .where(or_(Course.is_public, Course.owner_id == viewer_id), is_user_visible_to(viewer_id))
+    )
+
+
+async def get_visible_course(session: AsyncSession, viewer_id: UUID, course_id: UUID) -> Course:
+    course = await session.scalar(select_visible_courses(viewer_id).where(Course.id == course_id))
+    if course is None:
+        raise NotFoundError(f"course_id={course_id} does not exist or is private")
+    return course
+
+
+def build_course_summary(course: Course, viewer_id: UUID) -> CourseSummary:
+    summary = CourseSummary.model_validate(course)
+    if course.owner_id != viewer_id:
+        summary.started_at = None
+        summary.thumbnail_polylines = course.shared_thumbnail_polylines
+    return summary
+
+
+async def load_course_summaries(
+    session: AsyncSession, viewer_id: UUID, course_ids: Collection[UUID]
+) -> dict[UUID, CourseSummary]:
+    """Return the summaries by id, without the courses that `viewer_id` may not see."""
+    statement = select_visible_courses(viewer_id).where(Course.id.in_(course_ids))
+    courses = await session.scalars(statement)
+    return {course.id: build_course_summary(course, viewer_id) for course in courses}

@@ -1,0 +1,76 @@
+"""A course's points as one structured array, and the operations on their geometry."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from byway.common.geometry import FloatArray, calculate_step_distances_m
+
+# `ts` (epoch milliseconds) and `alt` are NaN where unknown.
+POINT_DTYPE = np.dtype(
+    [("lat", "<f8"), ("lon", "<f8"), ("ts", "<f8"), ("alt", "<f8"), ("segment_index", "<i4")]
+)
+TRIM_DISTANCE_M = 500
+MAX_TRIM_RATIO = 1 / 4
+
+type Track = NDArray[np.void]
+type PointRow = tuple[float, float, float | None, float | None, int]
+
+
+def create_track(rows: list[PointRow]) -> Track:
+    return np.array(rows, dtype=POINT_DTYPE)
+
+
+def unpack_track(packed_points: bytes) -> Track:
+    return np.frombuffer(packed_points, dtype=POINT_DTYPE)
+
+
+def get_path(track: Track) -> FloatArray:
+    return np.column_stack([track["lat"], track["lon"]])
+
+
+def find_segment_gaps(track: Track) -> NDArray[np.bool_]:
+    """Return, for each step from one point to the next, whether it joins two segments."""
+    return np.not_equal(np.diff(track["segment_index"]), 0)
+
+
+def split_segments(track: Track) -> list[Track]:
+    return np.split(track, np.flatnonzero(find_segment_gaps(track)) + 1)
+
+
+def calculate_ridden_steps_m(track: Track) -> FloatArray:
+    """Return the distance of each step, which is zero between segments."""
+    return np.where(find_segment_gaps(track), 0, calculate_step_distances_m(get_path(track)))
+
+
+def calculate_offsets_m(track: Track) -> FloatArray:
+    """Return the distance ridden up to each point."""
+    return np.concatenate([[0], np.cumsum(calculate_ridden_steps_m(track))])
+
+
+def trim_track(track: Track) -> Track:
+    """Return what other riders may see: no timestamps, and neither end of the ride."""
+    offsets_m = calculate_offsets_m(track)
+    start_m = min(TRIM_DISTANCE_M, offsets_m[-1] * MAX_TRIM_RATIO)
+    end_m = offsets_m[-1] - start_m
+    trimmed_track = np.concatenate(
+        [
+            interpolate_point(track, offsets_m, start_m),
+            track[(offsets_m > start_m) & (offsets_m < end_m)],
+            interpolate_point(track, offsets_m, end_m),
+        ]
+    )
+    trimmed_track["ts"] = np.nan
+    return trimmed_track
+
+
+def interpolate_point(track: Track, offsets_m: FloatArray, offset_m: float) -> Track:
+    """Return a track of the one point at `offset_m`, which is strictly between the two ends."""
+    index = int(np.searchsorted(offsets_m, offset_m))
+    step, step_offsets_m = track[index - 1 : index + 1], offsets_m[index - 1 : index + 1]
+    point = step[1:].copy()
+    point["lat"] = np.interp(offset_m, step_offsets_m, step["lat"])
+    point["alt"] = np.interp(offset_m, step_offsets_m, step["alt"])
+    # Unwrapped, so that a step across the antimeridian takes the short way.
+    lon = np.interp(offset_m, step_offsets_m, np.unwrap(step["lon"], period=360))
+    point["lon"] = (lon + 180) % 360 - 180
+    return point
