@@ -10,6 +10,58 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "place_terms",
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("weight", sa.Double(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("term", "place_id", name=op.f("pk_place_terms")),
+    )
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "city",
+                "town",
+                "village",
+                "hamlet",
+                "district",
+                "pass",
+                "viewpoint",
+                "attraction",
+                "station",
+                "rest_area",
+                "fuel",
+                "cafe",
+                "restaurant",
+                "lodging",
+                name="placekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("locality", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(op.f("ix_places_lat_lon"), "places", ["lat", "lon"], unique=False)
+    op.create_table(
+        "road_data",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("osm_file_sha256", sa.Text(), nullable=False),
+        sa.Column("min_lat", sa.Double(), nullable=False),
+        sa.Column("min_lon", sa.Double(), nullable=False),
+        sa.Column("max_lat", sa.Double(), nullable=False),
+        sa.Column("max_lon", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_road_data")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -120,11 +172,11 @@ def upgrade() -> None:
         sa.Column("thumbnail_polylines", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("shared_thumbnail_polylines", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("use_count", sa.Integer(), nullable=False),
-        sa.Column("post_count", sa.Integer(), nullable=False),
+        sa.Column("post_reference_count", sa.Integer(), nullable=False),
         sa.Column(
             "score",
             sa.Integer(),
-            sa.Computed("use_count + post_count", persisted=True),
+            sa.Computed("use_count + post_reference_count", persisted=True),
             nullable=False,
         ),
         sa.ForeignKeyConstraint(
@@ -187,6 +239,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False
+    )
+    op.create_index(
+        "ix_friendships_unordered_pair",
+        "friendships",
+        [
+            sa.literal_column("LEAST(requester_id, addressee_id)"),
+            sa.literal_column("GREATEST(requester_id, addressee_id)"),
+        ],
+        unique=True,
     )
     op.create_table(
         "notifications",
@@ -297,6 +358,26 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("course_id", name=op.f("pk_course_tracks")),
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(
+        op.f("ix_push_tokens_auth_session_id"), "push_tokens", ["auth_session_id"], unique=False
     )
     op.create_table(
         "stamp_check_ins",
@@ -486,6 +567,40 @@ def upgrade() -> None:
         op.f("ix_invitations_tour_id_to_id"), "invitations", ["tour_id", "to_id"], unique=False
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tour_id", sa.Uuid(), nullable=True),
+        sa.Column("course_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_posts_course_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tour_id"], ["tours.id"], name=op.f("fk_posts_tour_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_course_id"), "posts", ["course_id"], unique=False)
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_posts_tour_id"), "posts", ["tour_id"], unique=False)
+    op.create_table(
         "tour_members",
         sa.Column("tour_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -560,6 +675,11 @@ def downgrade() -> None:
         op.f("ix_tour_members_tour_id_status_updated_at_user_id"), table_name="tour_members"
     )
     op.drop_table("tour_members")
+    op.drop_index(op.f("ix_posts_tour_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_course_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_author_id_created_at_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_index(op.f("ix_invitations_tour_id_to_id"), table_name="invitations")
     op.drop_index(op.f("ix_invitations_to_id"), table_name="invitations")
     op.drop_index(op.f("ix_invitations_from_id"), table_name="invitations")
@@ -579,6 +699,8 @@ def downgrade() -> None:
     op.drop_table("tours")
     op.drop_index(op.f("ix_stamp_check_ins_spot_id"), table_name="stamp_check_ins")
     op.drop_table("stamp_check_ins")
+    op.drop_index(op.f("ix_push_tokens_auth_session_id"), table_name="push_tokens")
+    op.drop_table("push_tokens")
     op.drop_table("course_tracks")
     op.drop_table("stamp_spots")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
@@ -597,6 +719,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_target_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index("ix_friendships_unordered_pair", table_name="friendships")
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
@@ -621,3 +744,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stamp_tours_created_at"), table_name="stamp_tours")
     op.drop_table("stamp_tours")
     op.drop_table("sign_in_codes")
+    op.drop_table("road_data")
+    op.drop_index(op.f("ix_places_lat_lon"), table_name="places")
+    op.drop_table("places")
+    op.drop_table("place_terms")
