@@ -1,0 +1,56 @@
+import enum
+
+from sqlalchemy import Index, PrimaryKeyConstraint, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from byway.common.orm import Base
+
+
+class PlaceKind(enum.StrEnum):
+    CITY = enum.auto()
+    TOWN = enum.auto()
+    VILLAGE = enum.auto()
+    HAMLET = enum.auto()
+    DISTRICT = enum.auto()
+    PASS = enum.auto()
+    VIEWPOINT = enum.auto()
+    ATTRACTION = enum.auto()
+    STATION = enum.auto()
+    REST_AREA = enum.auto()
+    FUEL = enum.auto()
+    CAFE = enum.auto()
+    RESTAURANT = enum.auto()
+    LODGING = enum.auto()
+
+
+class Place(Base):
+    __tablename__ = "places"
+    __table_args__ = (Index(None, "lat", "lon"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    name: Mapped[str]
+    kind: Mapped[PlaceKind]
+    # The nearest city, town or village. Null for those kinds themselves.
+    locality: Mapped[str | None]
+    lat: Mapped[float]
+    lon: Mapped[float]
+
+
+class PlaceTerm(Base):
+    """One spelling under which a place is found.
+
+    It repeats the place's position, so that a search ranks its matches from the index alone. An
+    import replaces both tables together, which is why no foreign key is checked for each row.
+    """
+
+    __tablename__ = "place_terms"
+    __table_args__ = (
+        PrimaryKeyConstraint("term", "place_id", postgresql_include=["weight", "lat", "lon"]),
+    )
+
+    # The C collation sorts by code point, which makes the terms with one prefix an index range.
+    term: Mapped[str] = mapped_column(Text(collation="C"))
+    place_id: Mapped[int]
+    weight: Mapped[float]
+    lat: Mapped[float]
+    lon: Mapped[float]

@@ -1,0 +1,106 @@
+"""Blocking Valhalla requests for one point or one leg, and the assembly of legs into a route."""
+
+import json
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from valhalla import Actor, ValhallaError
+
+from byway.common.geometry import FloatArray, decode_polyline, encode_polyline
+from byway.routing.maneuvers import parse_maneuver
+from byway.routing.schemas import RouteLegResponse, RouteManeuver, RouteResponse
+
+MAX_SNAP_DISTANCE_M = 1000
+# A road that connects to fewer junctions than this is an island, such as a gated car park.
+MIN_REACHABILITY = 100
+# Valhalla's codes for unconnected regions, no suitable edge and no path.
+NO_ROUTE_ERROR_CODES = {170, 171, 442}
+COSTING = {
+    "costing": "motorcycle",
+    "costing_options": {
+        # Pruning assumes that a long route follows highways, and misses routes that cannot.
+        "motorcycle": {"exclude_highways": True, "disable_hierarchy_pruning": True}
+    },
+}
+
+type LatLon = tuple[float, float]
+
+
+@dataclass(frozen=True)
+class Leg:
+    path: FloatArray
+    distance_m: int
+    duration_s: int
+    # Their point indexes refer to `path`.
+    maneuvers: list[RouteManeuver]
+
+
+def build_location(point: LatLon) -> dict[str, float]:
+    lat, lon = point
+    return {
+        "lat": lat,
+        "lon": lon,
+        "search_cutoff": MAX_SNAP_DISTANCE_M,
+        "minimum_reachability": MIN_REACHABILITY,
+    }
+
+
+def build_route_request(points: Sequence[LatLon]) -> str:
+    locations = [build_location(point) for point in points]
+    return json.dumps({**COSTING, "locations": locations, "roundabout_exits": False})
+
+
+def find_road_point(actor: Actor, point: LatLon) -> LatLon | None:
+    """Return the nearest point that a rider can both reach and leave, so that legs have no gap."""
+    request = {**COSTING, "locations": [build_location(point)], "verbose": True}
+    [location] = json.loads(str(actor.locate(json.dumps(request))))
+    edges = [
+        edge
+        for edge in location["edges"] or []
+        if min(edge["inbound_reach"], edge["outbound_reach"]) >= MIN_REACHABILITY
+    ]
+    if not edges:
+        return None
+    nearest_edge = min(edges, key=lambda edge: edge["distance"])
+    return nearest_edge["correlated_lat"], nearest_edge["correlated_lon"]
+
+
+def find_leg(actor: Actor, start: LatLon, end: LatLon) -> Leg | None:
+    try:
+        response = actor.route(build_route_request([start, end]))
+    except ValhallaError as error:
+        if error.code in NO_ROUTE_ERROR_CODES:  # type: ignore[attr-defined]  # The stub omits it.
+            return None
+        raise
+    [leg] = json.loads(str(response))["trip"]["legs"]
+    return Leg(
+        path=decode_polyline(leg["shape"]),
+        distance_m=round(leg["summary"]["length"] * 1000),
+        duration_s=round(leg["summary"]["time"]),
+        maneuvers=[parse_maneuver(maneuver) for maneuver in leg["maneuvers"]],
+    )
+
+
+def join_legs(legs: Sequence[Leg]) -> RouteResponse:
+    """Each leg starts at the last point of the previous one. The route has that point once."""
+    leg_responses = []
+    start_index = 0
+    for leg in legs:
+        maneuvers = [
+            maneuver.model_copy(update={"point_index": start_index + maneuver.point_index})
+            for maneuver in leg.maneuvers
+        ]
+        leg_responses.append(
+            RouteLegResponse(
+                distance_m=leg.distance_m, duration_s=leg.duration_s, maneuvers=maneuvers
+            )
+        )
+        start_index += len(leg.path) - 1
+    path = np.concatenate([legs[0].path, *(leg.path[1:] for leg in legs[1:])])
+    return RouteResponse(
+        polyline=encode_polyline(path),
+        distance_m=sum(leg.distance_m for leg in legs),
+        duration_s=sum(leg.duration_s for leg in legs),
+        legs=leg_responses,
+    )
