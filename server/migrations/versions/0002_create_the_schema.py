@@ -665,9 +665,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_waypoints")),
     )
     op.create_index(op.f("ix_waypoints_tour_id"), "waypoints", ["tour_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "explicit_content",
+                "dangerous_riding",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_reports_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rider_id"], ["users.id"], name=op.f("fk_reports_rider_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "rider_id",
+            "post_id",
+            name=op.f("uq_reports_reporter_id_rider_id_post_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_reports_post_id"), "reports", ["post_id"], unique=False)
+    op.create_index(op.f("ix_reports_rider_id"), "reports", ["rider_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reports_rider_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_post_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_waypoints_tour_id"), table_name="waypoints")
     op.drop_table("waypoints")
     op.drop_index(op.f("ix_tour_members_user_id"), table_name="tour_members")
