@@ -11,12 +11,20 @@ down_revision = "0001"
 def upgrade() -> None:
     op.create_table(
         "place_terms",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("term", sa.Text(collation="C"), nullable=False),
         sa.Column("place_id", sa.Integer(), nullable=False),
         sa.Column("weight", sa.Double(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
-        sa.PrimaryKeyConstraint("term", "place_id", name=op.f("pk_place_terms")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place_terms")),
+    )
+    op.create_index(
+        op.f("ix_place_terms_term"),
+        "place_terms",
+        ["term"],
+        unique=False,
+        postgresql_include=["place_id", "weight", "lat", "lon"],
     )
     op.create_table(
         "places",
@@ -798,4 +806,9 @@ def downgrade() -> None:
     op.drop_table("road_data")
     op.drop_index(op.f("ix_places_lat_lon"), table_name="places")
     op.drop_table("places")
+    op.drop_index(
+        op.f("ix_place_terms_term"),
+        table_name="place_terms",
+        postgresql_include=["place_id", "weight", "lat", "lon"],
+    )
     op.drop_table("place_terms")
