@@ -1,0 +1,98 @@
+import asyncio
+
+import pytest
+
+from dev.server.riders import Rider
+from tests.chat.requests import list_message_texts, post_message
+
+CLIENT_ID = "0b9f6f0c-5c1e-4a53-9d0e-7f6c1f1f7a01"
+
+
+@pytest.mark.parametrize("status", ["planned", "live", "finished", "cancelled"])
+async def test_member_can_send_in_every_tour_status(rider, insert_tour, status):
+    tour = await insert_tour(rider, status=status)
+
+    await post_message(rider, tour, "Full tanks")
+
+    assert await list_message_texts(rider, tour) == ["Full tanks"]
+
+
+async def test_posted_message_reaches_open_socket(rider, other_rider, tour, open_socket):
+    socket = await open_socket(other_rider, tour.id)
+
+    response = await post_message(rider, tour)
+
+    assert (await socket.receive_frame("chat"))["message"] == response.json()
+
+
+async def test_socket_and_rest_share_client_ids(rider, tour, open_socket):
+    socket = await open_socket(rider, tour.id)
+    await socket.send_frame(type="chat", text="By socket", clientId=CLIENT_ID)
+    await socket.receive_frame("chat")
+
+    await post_message(rider, tour, "By REST", clientId=CLIENT_ID)
+
+    assert await list_message_texts(rider, tour) == ["By socket"]
+
+
+async def test_repeated_client_id_returns_stored_message(rider, tour):
+    first_response = await post_message(rider, tour, clientId=CLIENT_ID)
+
+    second_response = await post_message(rider, tour, clientId=CLIENT_ID)
+
+    assert (second_response.status_code, second_response.json()) == (200, first_response.json())
+
+
+async def test_repeated_client_id_is_not_published_again(rider, other_rider, tour, open_socket):
+    await post_message(rider, tour, "Repeated", clientId=CLIENT_ID)
+    socket = await open_socket(other_rider, tour.id)
+
+    await post_message(rider, tour, "Repeated", clientId=CLIENT_ID)
+    await post_message(rider, tour, "New")
+
+    assert (await socket.receive_frame("chat"))["message"]["text"] == "New"
+
+
+async def test_concurrent_duplicates_take_effect_once(rider, tour):
+    requests = [post_message(rider, tour, clientId=CLIENT_ID) for _ in range(5)]
+
+    responses = await asyncio.gather(*requests)
+
+    assert len({response.json()["id"] for response in responses}) == 1
+
+
+async def test_client_id_is_scoped_to_sender(rider, other_rider, tour):
+    await post_message(rider, tour, "From Marta", clientId=CLIENT_ID)
+
+    await post_message(other_rider, tour, "From Jordi", clientId=CLIENT_ID)
+
+    assert await list_message_texts(rider, tour) == ["From Jordi", "From Marta"]
+
+
+async def test_unread_messages_share_one_notification(rider, other_rider, tour, list_notifications):
+    await post_message(rider, tour)
+    await post_message(rider, tour)
+
+    assert await list_notifications(other_rider) == [("chat", str(tour.id), False)]
+
+
+@pytest.mark.parametrize("text", ["🏍" * 500, "峠で待ってます", "One\nTwo"], ids=len)
+async def test_valid_text_is_stored_unchanged(rider, tour, text):
+    await post_message(rider, tour, text)
+
+    assert await list_message_texts(rider, tour) == [text]
+
+
+@pytest.mark.parametrize("text", ["", " \n", "a\x00b", "a" * 501], ids=len)
+async def test_invalid_text_is_rejected(rider, tour, text):
+    response = await post_message(rider, tour, text)
+
+    assert (response.status_code, response.json()["field"]) == (422, "text")
+
+
+async def test_message_over_rate_limit_is_429(rider, tour, start_app):
+    app = await start_app(rate_limit_messages="1 per minute")
+    limited_rider = Rider(app, rider.user, rider.token)
+    await post_message(limited_rider, tour)
+
+    assert (await post_message(limited_rider, tour)).status_code == 429
