@@ -1,0 +1,84 @@
+"""Turns an upload into two upright sRGB JPEGs without metadata."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import BinaryIO
+
+import pillow_heif
+from PIL import Image, ImageCms, ImageOps
+
+from byway.media.errors import PhotoPixelLimitExceededError, PhotoUnreadableError
+
+# Pillow's other decoders are not photo formats, and some of them start external programs.
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
+MAX_PIXEL_COUNT = 100_000_000
+DISPLAY_MAX_SIZE = (2048, 2048)
+THUMBNAIL_MAX_SIZE = (640, 640)
+JPEG_QUALITY = 82
+# Pillow's plugins have no common exception type for a malformed file.
+DECODING_ERROR_TYPES = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
+
+pillow_heif.register_heif_opener()
+# Pillow warns above this value and raises DecompressionBombError above twice this value.
+Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+
+
+@dataclass(frozen=True)
+class PhotoRenditions:
+    display_jpeg: bytes
+    thumbnail_jpeg: bytes
+
+
+def decode_at_display_size(file: BinaryIO) -> Image.Image:
+    image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
+    # Only the header has been read so far.
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError
+    # Lets the JPEG decoder skip the detail that resizing would discard.
+    image.draft(None, DISPLAY_MAX_SIZE)
+    if image.mode == "I;16":
+        # convert() clips 16-bit grey values instead of scaling them.
+        image = image.point(lambda value: value / 256)
+    if image.mode not in {"RGB", "RGBA"}:
+        image = image.convert("RGBA")
+    image.thumbnail(DISPLAY_MAX_SIZE)
+    return ImageOps.exif_transpose(image)
+
+
+def remove_transparency(image: Image.Image) -> Image.Image:
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+
+
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Apply the colour profile, without which a phone's Display P3 photo looks desaturated."""
+    if not (profile := image.info.get("icc_profile")):
+        return image
+    try:
+        srgb_profile = ImageCms.createProfile("sRGB")
+        return ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile) or image
+    except ImageCms.PyCMSError:
+        # The profile is malformed, or describes the grey or CMYK values before their conversion.
+        return image
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
+    return output.getvalue()
+
+
+def render_photo(file: BinaryIO) -> PhotoRenditions:
+    try:
+        image = decode_at_display_size(file)
+    except Image.DecompressionBombError as error:
+        raise PhotoPixelLimitExceededError(f"image exceeds {MAX_PIXEL_COUNT=}") from error
+    except DECODING_ERROR_TYPES as error:
+        raise PhotoUnreadableError(f"file is not an intact image in {ACCEPTED_FORMATS=}") from error
+
+    image = remove_transparency(convert_to_srgb(image))
+    # The encoder copies entries of info, such as the comment, into its output.
+    image.info.clear()
+    display_jpeg = encode_jpeg(image)
+    image.thumbnail(THUMBNAIL_MAX_SIZE)
+    return PhotoRenditions(display_jpeg, thumbnail_jpeg=encode_jpeg(image))

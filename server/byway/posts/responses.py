@@ -1,0 +1,39 @@
+"""Builds a viewer's responses from posts, with a constant number of queries."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from byway.courses.queries import load_course_summaries
+from byway.posts.models import Post
+from byway.posts.schemas import PostResponse
+from byway.tours.responses import load_tour_cards
+from byway.users.schemas import UserSummary
+
+
+async def build_post_responses(
+    session: AsyncSession, posts: Sequence[Post], viewer_id: UUID
+) -> list[PostResponse]:
+    tour_ids = {post.tour_id for post in posts if post.tour_id}
+    course_ids = {post.course_id for post in posts if post.course_id}
+    tours_by_id = await load_tour_cards(session, tour_ids=tour_ids, viewer_id=viewer_id)
+    courses_by_id = await load_course_summaries(session, course_ids=course_ids, viewer_id=viewer_id)
+
+    def build_response(post: Post) -> PostResponse:
+        tour = tours_by_id.get(post.tour_id) if post.tour_id else None
+        course = courses_by_id.get(post.course_id) if post.course_id else None
+        return PostResponse(
+            id=post.id,
+            author_id=post.author_id,
+            author=UserSummary.model_validate(post.author),
+            text=post.text,
+            photo_urls=post.photo_urls,
+            tour_id=tour.id if tour else None,
+            tour=tour,
+            course_id=course.id if course else None,
+            course=course,
+            created_at=post.created_at,
+        )
+
+    return [build_response(post) for post in posts]

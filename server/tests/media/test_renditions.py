@@ -1,0 +1,130 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from byway.media.errors import PhotoPixelLimitExceededError, PhotoUnreadableError
+from byway.media.renditions import render_photo
+from tests.media.images import decode_image, encode_image
+
+ORIENTATION_ROTATED_CLOCKWISE = 6
+
+
+def render_display_image(content):
+    return decode_image(render_photo(BytesIO(content)).display_jpeg)
+
+
+def build_srgb_profile():
+    return ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+
+
+def encode_camera_photo(image_format):
+    """Encode a portrait photo with a red top half as a camera does: sideways, with metadata."""
+    image = Image.new("RGB", (128, 64), "blue")
+    image.paste("red", (0, 0, 64, 64))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ORIENTATION_ROTATED_CLOCKWISE
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (41.0, 16.0, 48.0)}
+    return encode_image(
+        image,
+        image_format,
+        exif=exif.tobytes(),
+        xmp=b"<x:xmpmeta>Castelldefels</x:xmpmeta>",
+        comment="Castelldefels",
+        icc_profile=build_srgb_profile(),
+    )
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "PNG", "WEBP", "AVIF"])
+def test_rotated_photo_becomes_upright(image_format):
+    image = render_display_image(encode_camera_photo(image_format))
+
+    assert image.size == (64, 128)
+    assert image.getpixel((56, 8)) == pytest.approx((255, 0, 0), abs=8)
+
+
+@pytest.mark.parametrize("rendition_name", ["display_jpeg", "thumbnail_jpeg"])
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
+def test_rendition_has_no_metadata_segment(image_format, rendition_name):
+    renditions = render_photo(BytesIO(encode_camera_photo(image_format)))
+
+    segments = decode_image(getattr(renditions, rendition_name)).applist
+    assert [(marker, content[:4]) for marker, content in segments] == [("APP0", b"JFIF")]
+
+
+def test_large_photo_is_reduced_to_both_sizes():
+    renditions = render_photo(BytesIO(encode_image(Image.new("RGB", (4800, 3600)))))
+
+    assert decode_image(renditions.display_jpeg).size == (2048, 1536)
+    assert decode_image(renditions.thumbnail_jpeg).size == (640, 480)
+
+
+def test_small_photo_is_not_enlarged():
+    assert render_display_image(encode_image(Image.new("RGB", (40, 30)))).size == (40, 30)
+
+
+def test_transparent_pixels_become_white():
+    content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
+
+    assert render_display_image(content).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize(
+    ("mode", "grey", "image_format"),
+    [
+        ("L", 128, "JPEG"),
+        ("CMYK", (0, 0, 0, 127), "JPEG"),
+        ("P", (128, 128, 128), "GIF"),
+        ("LA", (128, 255), "PNG"),
+        ("I;16", 32768, "PNG"),
+    ],
+)
+def test_other_colour_modes_keep_their_brightness(mode, grey, image_format):
+    content = encode_image(Image.new(mode, (8, 8), grey), image_format)
+
+    assert render_display_image(content).getpixel((0, 0)) == pytest.approx((128, 128, 128), abs=2)
+
+
+def test_colour_profile_is_applied():
+    red_blue_swapped_profile = (
+        build_srgb_profile()
+        .replace(b"rXYZ", b"temp")
+        .replace(b"bXYZ", b"rXYZ")
+        .replace(b"temp", b"bXYZ")
+    )
+    content = encode_image(Image.new("RGB", (8, 8), "red"), icc_profile=red_blue_swapped_profile)
+
+    assert render_display_image(content).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=8)
+
+
+def test_malformed_colour_profile_is_ignored():
+    content = encode_image(Image.new("RGB", (8, 8), "red"), icc_profile=b"malformed")
+
+    assert render_display_image(content).getpixel((0, 0)) == pytest.approx((255, 0, 0), abs=8)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(b"", id="empty"),
+        pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
+        pytest.param(encode_image(image_format="TIFF"), id="tiff"),
+        pytest.param(encode_image(Image.effect_noise((200, 200), 50))[:2000], id="truncated"),
+    ],
+)
+def test_content_that_is_not_an_intact_photo_is_rejected(content):
+    with pytest.raises(PhotoUnreadableError):
+        render_photo(BytesIO(content))
+
+
+@pytest.mark.parametrize("size", [(10_001, 10_000), (20_001, 10_000)])
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
+def test_photo_above_100_megapixels_is_rejected(size):
+    content = encode_image(Image.new("1", size), "PNG", compress_level=1)
+
+    with pytest.raises(PhotoPixelLimitExceededError):
+        render_photo(BytesIO(content))
+
+
+def test_photo_of_100_megapixels_is_accepted():
+    assert render_display_image(encode_image(Image.new("L", (10_000, 10_000)))).size == (2048, 2048)
