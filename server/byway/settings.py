@@ -2,7 +2,7 @@
 
 from ipaddress import IPv4Address
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 import limits
 from pydantic import (
@@ -14,6 +14,7 @@ from pydantic import (
     RedisDsn,
     SecretStr,
     ValidationError,
+    model_validator,
 )
 from pydantic_settings import BaseSettings
 
@@ -67,6 +68,15 @@ class Settings(BaseSettings):
     rate_limit_messages: RateLimit = "120 per minute"
     rate_limit_uploads: RateLimit = "60 per minute"
     rate_limit_socket_frames: RateLimit = "600 per minute"
+    rate_limit_friend_requests: RateLimit = "100 per hour"
+    rate_limit_reports: RateLimit = "30 per hour"
+
+    @model_validator(mode="after")
+    def validate_apns_credentials(self) -> Self:
+        credentials = (self.apns_key_file, self.apns_key_id, self.apns_team_id)
+        if any(credentials) and not all(credentials):
+            raise ValueError("APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID must be set together")
+        return self
 
 
 class SettingsError(Exception):
@@ -77,6 +87,9 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        problems = [
+            ": ".join([*(str(name).upper() for name in item["loc"][:1]), item["msg"]])
+            for item in error.errors()
+        ]
         # The cause is suppressed because its text contains the values of the other secrets.
         raise SettingsError("Invalid settings. " + "; ".join(problems)) from None

@@ -7,7 +7,9 @@ from arq.cron import CronJob
 
 from byway.auth.jobs import delete_expired_credentials
 from byway.common.jobs import JobContext, get_queue_name
+from byway.push.jobs import send_pushes
 from byway.resources import Resources
+from byway.tours.jobs import finish_overdue_tours, refresh_popularity_scores
 
 type Sweep = Callable[[Resources], Awaitable[None]]
 
@@ -28,8 +30,10 @@ def schedule_sweep(resources: Resources, sweep: Sweep, *, interval_minutes: int)
 async def run_worker(resources: Resources) -> None:
     """Process jobs until cancelled."""
     worker = Worker(
-        functions=[],
+        functions=[send_pushes],
         cron_jobs=[
+            schedule_sweep(resources, finish_overdue_tours, interval_minutes=1),
+            schedule_sweep(resources, refresh_popularity_scores, interval_minutes=10),
             schedule_sweep(resources, delete_expired_credentials, interval_minutes=60),
         ],
         redis_pool=resources.redis,

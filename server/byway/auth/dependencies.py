@@ -10,13 +10,13 @@ from byway.common.errors import UnauthenticatedError
 from byway.users.errors import ProfileIncompleteError
 from byway.users.models import User
 
-bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 async def get_auth_session(
-    session: SessionDependency,
-    resources: ResourcesDependency,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    session: SessionDependency, resources: ResourcesDependency, credentials: BearerCredentials
 ) -> AuthSession:
     if credentials is None:
         raise UnauthenticatedError("Authorization header has no bearer token")
@@ -34,3 +34,12 @@ async def get_user_with_profile(auth_session: CurrentAuthSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_user_with_profile)]
+
+
+async def get_detached_user(resources: ResourcesDependency, credentials: BearerCredentials) -> User:
+    async with resources.database.open_transaction() as session:
+        return await get_user_with_profile(await get_auth_session(session, resources, credentials))
+
+
+# For routes that start with slow work, during which CurrentUser would hold a pooled connection.
+DetachedCurrentUser = Annotated[User, Depends(get_detached_user)]

@@ -9,6 +9,7 @@ from byway.auth.schemas import SignInCodeRequest, SignInRequest, SignInResponse
 from byway.auth.sessions import create_session_token
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.error_handlers import build_error_response
+from byway.realtime.publishing import disconnect_auth_session_after_commit
 from byway.users.schemas import CurrentUserResponse
 from byway.users.service import get_or_create_user
 
@@ -46,5 +47,8 @@ async def create_session(
 
 
 @router.delete("/sessions/current", status_code=HTTPStatus.NO_CONTENT)
-async def delete_session(auth_session: CurrentAuthSession, session: SessionDependency) -> None:
+async def delete_session(
+    auth_session: CurrentAuthSession, session: SessionDependency, resources: ResourcesDependency
+) -> None:
     await session.delete(auth_session)
+    disconnect_auth_session_after_commit(session, resources, auth_session.id)

@@ -1,5 +1,6 @@
 """What a domain needs to define and enqueue arq jobs."""
 
+from datetime import timedelta
 from typing import Any
 
 from byway.resources import Resources
@@ -17,5 +18,9 @@ def get_job_resources(context: JobContext) -> Resources:
     return resources
 
 
-async def enqueue_job(resources: Resources, job_name: str, *arguments: object) -> None:
-    await resources.redis.enqueue_job(job_name, *arguments, _queue_name=get_queue_name(resources))
+async def enqueue_job(
+    resources: Resources, job_name: str, *arguments: object, delay: timedelta | None = None
+) -> None:
+    await resources.redis.enqueue_job(
+        job_name, *arguments, _queue_name=get_queue_name(resources), _defer_by=delay
+    )

@@ -1,4 +1,4 @@
-"""Keyset pagination, newest first."""
+"""Keyset pagination by time."""
 
 import base64
 from collections.abc import Sequence
@@ -8,7 +8,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -60,13 +60,15 @@ async def fetch_page[RowT](
     *,
     time_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
+    ascending: bool = False,
 ) -> tuple[Sequence[RowT], str | None]:
-    """Return one page of `statement` in descending `time_column` order, and the next cursor."""
+    """Return one page of `statement` in `time_column` order, and the next cursor."""
     if page_request.cursor is not None:
-        statement = statement.where(
-            tuple_(time_column, id_column) < decode_cursor(page_request.cursor)
-        )
-    statement = statement.order_by(time_column.desc(), id_column.desc())
+        row_key = tuple_(time_column, id_column)
+        cursor_key = decode_cursor(page_request.cursor)
+        statement = statement.where(row_key > cursor_key if ascending else row_key < cursor_key)
+    direction = asc if ascending else desc
+    statement = statement.order_by(direction(time_column), direction(id_column))
     rows = (await session.scalars(statement.limit(page_request.limit + 1))).all()
     if len(rows) <= page_request.limit:
         return rows, None
