@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import Index, false, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from byway.common.orm import Base, CreationTime, PrimaryKey, UserReference
 from byway.users.models import User
@@ -41,3 +41,10 @@ class Notification(Base):
     created_at: Mapped[CreationTime]
 
     actor: Mapped[User] = relationship(foreign_keys="Notification.actor_id", lazy="raise")
+    # Loaded by select_detailed_notifications.
+    tour_title: Mapped[str | None] = query_expression()
+    message_text: Mapped[str | None] = query_expression()
+
+    @property
+    def active_actor(self) -> User | None:
+        return self.actor if self.actor.deletion_requested_at is None else None

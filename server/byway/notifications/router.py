@@ -1,3 +1,54 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["notifications"])
+from byway.auth.dependencies import CurrentUser
+from byway.common.dependencies import SessionDependency
+from byway.common.pagination import PageRequestDependency, fetch_page
+from byway.notifications import service
+from byway.notifications.models import Notification
+from byway.notifications.queries import select_detailed_notifications, select_unread_count
+from byway.notifications.schemas import (
+    NotificationPage,
+    NotificationResponse,
+    NotificationTarget,
+    UnreadCountResponse,
+)
+
+router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+
+@router.get("")
+async def list_notifications(
+    page_request: PageRequestDependency, user: CurrentUser, session: SessionDependency
+) -> NotificationPage:
+    notifications, next_cursor = await fetch_page(
+        session,
+        select_detailed_notifications(user.id),
+        page_request,
+        time_column=Notification.created_at,
+        id_column=Notification.id,
+    )
+    items = [NotificationResponse.model_validate(notification) for notification in notifications]
+    return NotificationPage(items=items, next_cursor=next_cursor)
+
+
+@router.get("/unread-count")
+async def get_unread_notification_count(
+    user: CurrentUser, session: SessionDependency
+) -> UnreadCountResponse:
+    return UnreadCountResponse(count=(await session.scalars(select_unread_count(user.id))).one())
+
+
+@router.post("/read", status_code=HTTPStatus.NO_CONTENT)
+async def mark_notifications_read(
+    body: NotificationTarget, user: CurrentUser, session: SessionDependency
+) -> None:
+    await service.mark_notifications_read(
+        session, type=body.type, target_id=body.target_id, user_id=user.id
+    )
+
+
+@router.post("/read-all", status_code=HTTPStatus.NO_CONTENT)
+async def mark_all_notifications_read(user: CurrentUser, session: SessionDependency) -> None:
+    await service.mark_all_notifications_read(session, user.id)

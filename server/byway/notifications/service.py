@@ -70,6 +70,12 @@ async def mark_notifications_read(
     )
 
 
+async def mark_all_notifications_read(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(
+        update(Notification).filter_by(user_id=user_id, read=False).values(read=True)
+    )
+
+
 async def delete_notifications(
     session: AsyncSession,
     *,
@@ -90,9 +96,12 @@ async def delete_notifications(
 
 
 async def delete_notifications_between(
-    session: AsyncSession, user_id: UUID, other_user_id: UUID
+    session: AsyncSession, user_id: UUID, other_user_id: UUID, types: Sequence[NotificationType]
 ) -> None:
     pairs = [(user_id, other_user_id), (other_user_id, user_id)]
     await session.execute(
-        delete(Notification).where(tuple_(Notification.user_id, Notification.actor_id).in_(pairs))
+        delete(Notification).where(
+            Notification.type.in_(types),
+            tuple_(Notification.user_id, Notification.actor_id).in_(pairs),
+        )
     )

@@ -1,7 +1,7 @@
 """Push delivery through the job queue, so that a provider never delays a request."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from itertools import batched
 from uuid import UUID
@@ -10,10 +10,16 @@ import structlog
 
 from byway.common.jobs import JobContext, enqueue_job, get_job_resources
 from byway.notifications.models import NotificationType
+from byway.push.provider import TransientPushError
 from byway.resources import Resources
 
 RECIPIENTS_PER_JOB = 50
-RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=15))
+RETRY_DELAYS = (
+    timedelta(seconds=10),
+    timedelta(minutes=1),
+    timedelta(minutes=6),
+    timedelta(minutes=36),
+)
 
 logger = structlog.get_logger()
 
@@ -25,8 +31,39 @@ async def enqueue_pushes(
         await enqueue_job(resources, send_pushes.__name__, batch, type, target_id)
 
 
+def calculate_retry_delay(retry_count: int, errors: Iterable[BaseException]) -> timedelta:
+    provider_delays = [
+        error.min_retry_delay for error in errors if isinstance(error, TransientPushError)
+    ]
+    return max([RETRY_DELAYS[retry_count], *provider_delays])
+
+
 async def send_pushes(
-    context: JobContext, user_ids: Sequence[UUID], type: NotificationType, target_id: UUID
+    context: JobContext,
+    user_ids: Sequence[UUID],
+    type: NotificationType,
+    target_id: UUID,
+    retry_count: int = 0,
 ) -> None:
-    push_sender = get_job_resources(context).adapters.push_sender
-    await asyncio.gather(*(push_sender.send(user_id, type, target_id) for user_id in user_ids))
+    resources = get_job_resources(context)
+    push_sender = resources.adapters.push_sender
+    results = await asyncio.gather(
+        *(push_sender.send(user_id, type, target_id) for user_id in user_ids),
+        return_exceptions=True,
+    )
+    errors = {user_id: error for user_id, error in zip(user_ids, results, strict=True) if error}
+    for user_id, error in errors.items():
+        logger.warning(
+            "push_failed", user_id=str(user_id), retry_count=retry_count, error=repr(error)
+        )
+    # arq's own Retry would repeat the push for the recipients who already have it.
+    if errors and retry_count < len(RETRY_DELAYS):
+        await enqueue_job(
+            resources,
+            send_pushes.__name__,
+            list(errors),
+            type,
+            target_id,
+            retry_count + 1,
+            delay=calculate_retry_delay(retry_count, errors.values()),
+        )
