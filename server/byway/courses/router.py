@@ -1,3 +1,158 @@
-from fastapi import APIRouter
+"""Work that is proportional to the number of points runs in a worker process.
+
+A thread would hold the GIL, and with it the event loop, for seconds at 200,000 points.
+"""
+
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from anyio import to_process
+from fastapi import APIRouter, Query, Request, Response
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from byway.auth.dependencies import CurrentUser
+from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.pagination import PageRequestDependency
+from byway.courses import service, uploads
+from byway.courses.drafts import build_draft_from_json
+from byway.courses.exports import write_course_gpx, write_course_json, write_tour_gpx
+from byway.courses.gpx_import import build_draft_from_gpx
+from byway.courses.models import Course
+from byway.courses.popularity import list_top_courses
+from byway.courses.queries import get_visible_course
+from byway.courses.schemas import CoursePage, CourseResponse, CourseSummary, CourseUpdateRequest
+from byway.courses.uploads import UploadingUser
+from byway.gpx.document import GpxPoint
+from byway.tours.access import get_visible_tour, load_route
+
+GPX_MEDIA_TYPE = "application/gpx+xml"
+GPX_RESPONSE = {"content": {GPX_MEDIA_TYPE: {"schema": {"type": "string"}}}}
+
+IncludePoints = Annotated[
+    bool, Query(alias="includePoints", description="False leaves only the simplified polylines")
+]
 
 router = APIRouter(tags=["courses"])
+
+
+async def render_course(
+    session: AsyncSession,
+    course: Course,
+    viewer_id: UUID,
+    *,
+    include_points: bool,
+    status: HTTPStatus = HTTPStatus.OK,
+) -> Response:
+    response = await service.build_course_response(session, course, viewer_id)
+    if include_points:
+        packed_track = await service.load_packed_track(session, course, viewer_id)
+        body = await to_process.run_sync(write_course_json, response, packed_track)
+    else:
+        body = response.model_dump_json().encode()
+    return Response(body, status, media_type="application/json")
+
+
+@router.post(
+    "/courses",
+    status_code=HTTPStatus.CREATED,
+    response_model=CourseResponse,
+    openapi_extra=uploads.describe_course_body(),
+)
+async def upload_course(
+    request: Request,
+    user: UploadingUser,
+    session: SessionDependency,
+    include_points: IncludePoints = True,
+) -> Response:
+    """Repeating an upload returns the stored course unchanged."""
+    draft = await to_process.run_sync(build_draft_from_json, await request.body())
+    course = await service.store_course(session, user.id, draft)
+    return await render_course(
+        session, course, user.id, include_points=include_points, status=HTTPStatus.CREATED
+    )
+
+
+@router.post(
+    "/courses/import",
+    status_code=HTTPStatus.CREATED,
+    response_model=CourseResponse,
+    openapi_extra=uploads.describe_file_body(),
+)
+async def import_course(
+    request: Request,
+    user: UploadingUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    include_points: IncludePoints = True,
+) -> Response:
+    content, file_name = await uploads.read_uploaded_file(request)
+    draft = await to_process.run_sync(
+        build_draft_from_gpx, content, file_name, resources.get_current_time()
+    )
+    course = await service.store_course(session, user.id, draft)
+    return await render_course(
+        session, course, user.id, include_points=include_points, status=HTTPStatus.CREATED
+    )
+
+
+@router.get("/courses/mine")
+async def list_own_courses(
+    user: CurrentUser, session: SessionDependency, page_request: PageRequestDependency
+) -> CoursePage:
+    return await service.fetch_own_course_page(session, user.id, page_request)
+
+
+@router.get("/courses/popular")
+async def list_popular_courses(
+    user: CurrentUser, session: SessionDependency
+) -> list[CourseSummary]:
+    return await list_top_courses(session, user.id)
+
+
+@router.get("/courses/{course_id}", response_model=CourseResponse)
+async def get_course(
+    course_id: UUID,
+    user: CurrentUser,
+    session: SessionDependency,
+    include_points: IncludePoints = True,
+) -> Response:
+    course = await get_visible_course(session, user.id, course_id)
+    return await render_course(session, course, user.id, include_points=include_points)
+
+
+@router.patch("/courses/{course_id}", response_model=CourseResponse)
+async def update_course(
+    course_id: UUID,
+    body: CourseUpdateRequest,
+    user: CurrentUser,
+    session: SessionDependency,
+    include_points: IncludePoints = True,
+) -> Response:
+    course = await service.lock_own_course(session, user.id, course_id)
+    service.apply_update(course, body)
+    return await render_course(session, course, user.id, include_points=include_points)
+
+
+@router.delete("/courses/{course_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_course(course_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
+    await session.delete(await service.lock_own_course(session, user.id, course_id))
+
+
+@router.get("/courses/{course_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
+async def export_course_gpx(
+    course_id: UUID, user: CurrentUser, session: SessionDependency
+) -> Response:
+    course = await get_visible_course(session, user.id, course_id)
+    packed_track = await service.load_packed_track(session, course, user.id)
+    content = await to_process.run_sync(write_course_gpx, course.name, packed_track)
+    return Response(content, media_type=GPX_MEDIA_TYPE)
+
+
+@router.get("/tours/{tour_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
+async def export_tour_gpx(tour_id: UUID, user: CurrentUser, session: SessionDependency) -> Response:
+    tour = await get_visible_tour(session, tour_id, user.id)
+    await load_route(session, tour)
+    waypoints = [GpxPoint(point.lat, point.lon, name=point.name) for point in tour.waypoints]
+    content = await to_process.run_sync(write_tour_gpx, tour.title, waypoints, tour.route_polyline)
+    return Response(content, media_type=GPX_MEDIA_TYPE)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from byway.common.geometry import FloatArray
 from byway.courses.track import (
     Track,
     calculate_offsets_m,
@@ -12,6 +13,8 @@ from byway.courses.track import (
 )
 
 MIN_MOVING_SPEED_MPS = 1
+# In an imported file, a longer step means that the logger was switched off.
+MAX_STEP_DURATION_S = 6 * 3600
 # Smaller changes of altitude are GPS noise.
 ELEVATION_THRESHOLD_M = 10
 ELEVATION_SAMPLE_COUNT = 101
@@ -25,10 +28,16 @@ class TrackStatistics:
     elevation_gain_m: int | None
 
 
+def calculate_step_durations_s(track: Track) -> FloatArray:
+    """Return the duration of each step: zero between segments, and where it is implausible."""
+    durations_s = np.diff(track["ts"]) / 1000
+    is_plausible = (durations_s > 0) & (durations_s <= MAX_STEP_DURATION_S)
+    return np.where(is_plausible & ~find_segment_gaps(track), durations_s, 0)
+
+
 def calculate_statistics(track: Track) -> TrackStatistics:
     distances_m = calculate_ridden_steps_m(track)
-    # fmax maps a missing or decreasing timestamp to zero.
-    durations_s = np.where(find_segment_gaps(track), 0, np.fmax(np.diff(track["ts"]) / 1000, 0))
+    durations_s = calculate_step_durations_s(track)
     is_moving = distances_m >= durations_s * MIN_MOVING_SPEED_MPS
     has_timestamps = not np.isnan(track["ts"]).all()
     return TrackStatistics(

@@ -1,5 +1,7 @@
 """A course's points as one structured array, and the operations on their geometry."""
 
+from dataclasses import dataclass
+
 import numpy as np
 from numpy.typing import NDArray
 
@@ -16,12 +18,20 @@ type Track = NDArray[np.void]
 type PointRow = tuple[float, float, float | None, float | None, int]
 
 
+@dataclass(frozen=True)
+class PackedTrack:
+    """A stored track, which unpacks to the points that one viewer may see."""
+
+    packed_points: bytes
+    is_viewer_owner: bool
+
+    def unpack_points(self) -> Track:
+        track = np.frombuffer(self.packed_points, dtype=POINT_DTYPE)
+        return track if self.is_viewer_owner else trim_track(track)
+
+
 def create_track(rows: list[PointRow]) -> Track:
     return np.array(rows, dtype=POINT_DTYPE)
-
-
-def unpack_track(packed_points: bytes) -> Track:
-    return np.frombuffer(packed_points, dtype=POINT_DTYPE)
 
 
 def get_path(track: Track) -> FloatArray:

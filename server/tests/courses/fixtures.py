@@ -17,3 +17,13 @@ def create_course():
         return (await owner.patch(url, json={"isPublic": True}, params=params)).json()
 
     return upload_course
+
+
+@pytest.fixture
+def import_gpx(rider):
+    """Import a file as `rider`, and return the course or the error."""
+
+    async def post_file(content, file_name="ride.gpx"):
+        return (await rider.post("/courses/import", files={"file": (file_name, content)})).json()
+
+    return post_file

@@ -1,0 +1,111 @@
+import pytest
+
+from byway.common.geometry import decode_polyline
+from byway.gpx.parser import parse_gpx
+from byway.moderation.models import Block
+from tests.courses.uploads import calculate_north_m
+
+
+def decode_ends_m(polylines):
+    (path,) = map(decode_polyline, polylines)
+    return calculate_north_m(path[0][0]), calculate_north_m(path[-1][0])
+
+
+@pytest.fixture
+async def public_course_url(rider, create_course):
+    return f"/courses/{(await create_course(rider, is_public=True))['id']}"
+
+
+@pytest.mark.parametrize("suffix", ["", "/gpx"])
+async def test_private_course_is_hidden_from_others(rider, other_rider, create_course, suffix):
+    course = await create_course(rider)
+
+    response = await other_rider.get(f"/courses/{course['id']}{suffix}")
+
+    assert response.status_code == 404
+
+
+async def test_unshared_course_is_hidden_again(rider, other_rider, public_course_url):
+    await rider.patch(public_course_url, json={"isPublic": False})
+
+    assert (await other_rider.get(public_course_url)).status_code == 404
+
+
+async def test_block_hides_public_course(rider, other_rider, public_course_url, insert_rows):
+    await insert_rows(Block(blocker_id=rider.user.id, blocked_id=other_rider.user.id))
+
+    assert (await other_rider.get(public_course_url)).status_code == 404
+
+
+async def test_others_get_points_without_first_and_last_500_m(other_rider, public_course_url):
+    points = (await other_rider.get(public_course_url)).json()["points"]
+
+    assert [calculate_north_m(points[index]["lat"]) for index in (0, -1)] == [500, 3500]
+
+
+async def test_others_get_no_timestamps(other_rider, public_course_url):
+    course = (await other_rider.get(public_course_url)).json()
+
+    assert course["startedAt"] is None
+    assert {point["ts"] for point in course["points"]} == {None}
+
+
+@pytest.mark.parametrize("field", ["polylines", "sharedPolylines", "thumbnailPolylines"])
+async def test_others_get_trimmed_polylines(other_rider, public_course_url, field):
+    course = (await other_rider.get(public_course_url)).json()
+
+    assert decode_ends_m(course[field]) == (500, 3500)
+
+
+async def test_others_get_trimmed_elevation_profile(other_rider, public_course_url):
+    profile_m = (await other_rider.get(public_course_url)).json()["elevationProfileM"]
+
+    assert (profile_m[0], profile_m[-1]) == (125, 275)
+
+
+@pytest.mark.usefixtures("public_course_url")
+async def test_popular_list_has_trimmed_thumbnail(other_rider):
+    (course,) = (await other_rider.get("/courses/popular")).json()
+
+    assert decode_ends_m(course["thumbnailPolylines"]) == (500, 3500)
+
+
+async def test_export_for_others_is_trimmed(other_rider, public_course_url):
+    response = await other_rider.get(f"{public_course_url}/gpx")
+
+    (points,) = parse_gpx(response.content).track_segments
+    assert [calculate_north_m(points[index].lat) for index in (0, -1)] == [500, 3500]
+
+
+async def test_export_for_others_has_no_timestamps(other_rider, public_course_url):
+    response = await other_rider.get(f"{public_course_url}/gpx")
+
+    assert response.status_code == 200
+    assert "<time>" not in response.text
+
+
+async def test_owner_sees_whole_and_trimmed_track_before_sharing(rider, create_course):
+    course = await create_course(rider)
+
+    assert decode_ends_m(course["polylines"]) == (0, 4000)
+    assert decode_ends_m(course["sharedPolylines"]) == (500, 3500)
+
+
+async def test_rename_leaves_course_public(rider, public_course_url):
+    course = (await rider.patch(public_course_url, json={"name": "峠 🏍"})).json()
+
+    assert (course["name"], course["isPublic"]) == ("峠 🏍", True)
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+async def test_only_owner_changes_course(other_rider, public_course_url, method):
+    response = await other_rider.request(method, public_course_url, json={"name": "Mine"})
+
+    assert response.status_code == 403
+
+
+async def test_deletion_removes_course_for_everyone(rider, other_rider, public_course_url):
+    await rider.delete(public_course_url)
+
+    assert (await rider.get(public_course_url)).status_code == 404
+    assert (await other_rider.get(public_course_url)).status_code == 404
