@@ -1,6 +1,6 @@
 import enum
 
-from sqlalchemy import Index, PrimaryKeyConstraint, Text
+from sqlalchemy import Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from byway.common.orm import Base
@@ -44,10 +44,9 @@ class PlaceTerm(Base):
     """
 
     __tablename__ = "place_terms"
-    __table_args__ = (
-        PrimaryKeyConstraint("term", "place_id", postgresql_include=["weight", "lat", "lon"]),
-    )
+    __table_args__ = (Index(None, "term", postgresql_include=["place_id", "weight", "lat", "lon"]),)
 
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     # The C collation sorts by code point, which makes the terms with one prefix an index range.
     term: Mapped[str] = mapped_column(Text(collation="C"))
     place_id: Mapped[int]

@@ -26,3 +26,7 @@ class LegTooLongError(ApiError):
 class RoadDataUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "road_data_unavailable"
+
+
+class RoadImportError(Exception):
+    """An OSM file cannot be imported. The message is for the operator."""

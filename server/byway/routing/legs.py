@@ -12,6 +12,8 @@ from byway.routing.maneuvers import parse_maneuver
 from byway.routing.schemas import RouteLegResponse, RouteManeuver, RouteResponse
 
 MAX_SNAP_DISTANCE_M = 1000
+# Valhalla raises for a search that reaches a pole.
+MAX_ROAD_LATITUDE = 85
 # A road that connects to fewer junctions than this is an island, such as a gated car park.
 MIN_REACHABILITY = 100
 # Valhalla's codes for unconnected regions, no suitable edge and no path.
@@ -53,6 +55,8 @@ def build_route_request(points: Sequence[LatLon]) -> str:
 
 def find_road_point(actor: Actor, point: LatLon) -> LatLon | None:
     """Return the nearest point that a rider can both reach and leave, so that legs have no gap."""
+    if abs(point[0]) > MAX_ROAD_LATITUDE:
+        return None
     request = {**COSTING, "locations": [build_location(point)], "verbose": True}
     [location] = json.loads(str(actor.locate(json.dumps(request))))
     edges = [

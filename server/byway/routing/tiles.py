@@ -9,16 +9,13 @@ from uuid import UUID
 
 import valhalla
 
+from byway.routing.errors import RoadImportError
 from byway.settings import Settings
 
 MAX_LEG_DISTANCE_M = 500_000
 TILE_CACHE_BYTES_PER_ACTOR = 256 * 1024 * 1024
 # get_config mutates and returns shared dictionaries, so it is called once and its result is copied.
 DEFAULT_CONFIG = valhalla.get_config(tile_extract="", tile_dir="")
-
-
-class TileBuildError(Exception):
-    """One of Valhalla's tools failed."""
 
 
 def get_tile_directory(settings: Settings, road_data_id: UUID) -> Path:
@@ -46,14 +43,13 @@ def write_config_file(tile_directory: Path, work_directory: Path) -> Path:
 
 
 def build_tiles(osm_file: Path, tile_directory: Path, work_directory: Path) -> None:
-    tile_directory.mkdir(parents=True)
     config_file = write_config_file(tile_directory, work_directory)
     # The administrative boundaries supply the driving side and each country's access rules.
     for tool_name in ("valhalla_build_admins", "valhalla_build_tiles"):
         command = [valhalla.PYVALHALLA_DIR / "bin" / tool_name, "--config", config_file, osm_file]
         result = subprocess.run(list(map(str, command)), capture_output=True, text=True)
         if result.returncode != 0:
-            raise TileBuildError(
+            raise RoadImportError(
                 f"{tool_name} exited with status {result.returncode}: {result.stderr.strip()}"
             )
 
