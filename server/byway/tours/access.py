@@ -1,5 +1,6 @@
 """Who may see a tour. Every list and every detail goes through these filters."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
@@ -86,6 +87,12 @@ async def is_tour_visible(session: AsyncSession, tour_id: UUID, viewer_id: UUID)
 def require_host(tour: Tour, user_id: UUID) -> None:
     if tour.host_id != user_id:
         raise ForbiddenError(f"user_id={user_id} is not the host of tour_id={tour.id}")
+
+
+async def lock_tours(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Tour]:
+    """Lock in id order, which prevents deadlocks, and in a mode that permits foreign key checks."""
+    statement = select(Tour).where(*conditions).order_by(Tour.id).with_for_update(key_share=True)
+    return (await session.scalars(statement)).all()
 
 
 async def load_route(session: AsyncSession, tour: Tour) -> None:

@@ -1,3 +1,81 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["tours"])
+from byway.auth.dependencies import CurrentUser
+from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.pagination import PageRequestDependency
+from byway.routing.dependencies import RoutingEngineDependency
+from byway.tours import editing, lists
+from byway.tours.detail_router import router as detail_router
+from byway.tours.member_router import router as member_router
+from byway.tours.responses import build_tour_response
+from byway.tours.schemas import (
+    TourCardPage,
+    TourCardResponse,
+    TourCreateRequest,
+    TourResponse,
+)
+
+router = APIRouter(prefix="/tours", tags=["tours"])
+
+
+@router.get("/popular")
+async def list_popular_tours(
+    user: CurrentUser, session: SessionDependency
+) -> list[TourCardResponse]:
+    """The 50 planned or live public tours that most riders joined in the last 7 days."""
+    return await lists.list_popular_tours(session, user.id)
+
+
+@router.get("/friends")
+async def list_friends_tours(
+    user: CurrentUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    page_request: PageRequestDependency,
+) -> TourCardPage:
+    """The upcoming tours that the rider's friends host, soonest first."""
+    now = resources.get_current_time()
+    return await lists.list_friends_tours(session, user.id, page_request, now)
+
+
+@router.get("/upcoming")
+async def list_upcoming_tours(
+    user: CurrentUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    page_request: PageRequestDependency,
+) -> TourCardPage:
+    """The upcoming tours that the rider has joined or is invited to, soonest first."""
+    now = resources.get_current_time()
+    return await lists.list_upcoming_tours(session, user.id, page_request, now)
+
+
+@router.get("/past")
+async def list_past_tours(
+    user: CurrentUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    page_request: PageRequestDependency,
+) -> TourCardPage:
+    """The rider's finished, cancelled and never started tours, latest first."""
+    now = resources.get_current_time()
+    return await lists.list_past_tours(session, user.id, page_request, now)
+
+
+@router.post("", status_code=HTTPStatus.CREATED)
+async def create_tour(
+    body: TourCreateRequest,
+    user: CurrentUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+    engine: RoutingEngineDependency,
+) -> TourResponse:
+    tour = await editing.create_tour(session, resources, engine, user, body)
+    return await build_tour_response(session, tour, user.id)
+
+
+# Included last, because `{tour_id}` would also match the paths of the lists.
+router.include_router(detail_router)
+router.include_router(member_router)

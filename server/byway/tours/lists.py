@@ -1,0 +1,126 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from byway.common.pagination import PageRequest, fetch_page
+from byway.friends.queries import select_friend_ids
+from byway.tours.access import has_member, require_host, select_visible_tours
+from byway.tours.lifecycle import MAX_RIDE_DURATION
+from byway.tours.models import (
+    IS_PUBLIC_AND_ACTIVE,
+    MemberStatus,
+    Tour,
+    TourMember,
+    TourStatus,
+    TourVisibility,
+)
+from byway.tours.responses import build_tour_cards
+from byway.tours.schemas import TourCardPage, TourCardResponse, TourMemberPage, TourMemberResponse
+from byway.users.visibility import is_user_visible_to
+
+POPULAR_TOUR_COUNT = 50
+
+
+def is_upcoming(now: datetime) -> ColumnElement[bool]:
+    """A tour that its host never starts stops being upcoming when it would have finished."""
+    return or_(
+        Tour.status == TourStatus.LIVE,
+        and_(Tour.status == TourStatus.PLANNED, Tour.start_at > now - MAX_RIDE_DURATION),
+    )
+
+
+async def fetch_card_page(
+    session: AsyncSession,
+    viewer_id: UUID,
+    page_request: PageRequest,
+    *conditions: ColumnElement[bool],
+    ascending: bool,
+) -> TourCardPage:
+    tours, next_cursor = await fetch_page(
+        session,
+        select_visible_tours(viewer_id).where(*conditions),
+        page_request,
+        time_column=Tour.start_at,
+        id_column=Tour.id,
+        ascending=ascending,
+    )
+    cards = await build_tour_cards(session, tours, viewer_id)
+    return TourCardPage(items=cards, next_cursor=next_cursor)
+
+
+async def list_popular_tours(session: AsyncSession, viewer_id: UUID) -> list[TourCardResponse]:
+    tours = await session.scalars(
+        select_visible_tours(viewer_id)
+        .where(IS_PUBLIC_AND_ACTIVE)
+        .order_by(Tour.popularity_score.desc(), Tour.created_at.desc())
+        .limit(POPULAR_TOUR_COUNT)
+    )
+    return await build_tour_cards(session, tours.all(), viewer_id)
+
+
+async def list_friends_tours(
+    session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
+) -> TourCardPage:
+    return await fetch_card_page(
+        session,
+        viewer_id,
+        page_request,
+        Tour.host_id.in_(select_friend_ids(viewer_id)),
+        Tour.visibility != TourVisibility.INVITE_ONLY,
+        is_upcoming(now),
+        ascending=True,
+    )
+
+
+async def list_upcoming_tours(
+    session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
+) -> TourCardPage:
+    is_member = has_member(viewer_id, MemberStatus.JOINED, MemberStatus.INVITED)
+    return await fetch_card_page(
+        session, viewer_id, page_request, is_member, is_upcoming(now), ascending=True
+    )
+
+
+async def list_past_tours(
+    session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
+) -> TourCardPage:
+    is_member = has_member(viewer_id, MemberStatus.JOINED)
+    return await fetch_card_page(
+        session, viewer_id, page_request, is_member, ~is_upcoming(now), ascending=False
+    )
+
+
+async def list_members(
+    session: AsyncSession,
+    tour: Tour,
+    viewer_id: UUID,
+    status: MemberStatus,
+    page_request: PageRequest,
+) -> TourMemberPage:
+    if status not in (MemberStatus.JOINED, MemberStatus.INVITED):
+        require_host(tour, viewer_id)
+    statement = (
+        select(TourMember)
+        .where(TourMember.tour_id == tour.id, TourMember.status == status)
+        .join(TourMember.user)
+        .options(contains_eager(TourMember.user))
+    )
+    # Riders of one group see each other despite a block, so that nobody goes missing on the road.
+    viewer = await session.get(TourMember, (tour.id, viewer_id))
+    if viewer is None or viewer.status is not MemberStatus.JOINED:
+        statement = statement.where(is_user_visible_to(viewer_id))
+    members, next_cursor = await fetch_page(
+        session,
+        statement,
+        page_request,
+        time_column=TourMember.updated_at,
+        id_column=TourMember.user_id,
+        ascending=True,
+    )
+    return TourMemberPage(
+        items=[TourMemberResponse.model_validate(member) for member in members],
+        next_cursor=next_cursor,
+    )

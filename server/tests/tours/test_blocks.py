@@ -1,0 +1,48 @@
+import pytest
+
+
+async def list_member_nicknames(rider, tour):
+    page = (await rider.get(f"/tours/{tour.id}/members")).json()
+    return [member["user"]["nickname"] for member in page["items"]]
+
+
+async def test_block_hides_listed_tours_in_both_directions(
+    rider, other_rider, insert_tour, create_block
+):
+    await insert_tour(rider)
+    await insert_tour(other_rider)
+
+    await create_block(rider, other_rider)
+
+    cards_of_blocker = (await rider.get("/tours/popular")).json()
+    cards_of_blocked = (await other_rider.get("/tours/popular")).json()
+    assert [card["hostId"] for card in cards_of_blocker] == [rider.id]
+    assert [card["hostId"] for card in cards_of_blocked] == [other_rider.id]
+
+
+@pytest.mark.parametrize("visibility", ["public", "invite_only"])
+async def test_blocked_rider_cannot_join(rider, other_rider, insert_tour, create_block, visibility):
+    tour = await insert_tour(rider, visibility=visibility)
+    await create_block(rider, other_rider)
+
+    assert (await other_rider.post(f"/tours/{tour.id}/join")).status_code == 404
+
+
+async def test_block_hides_member_from_non_member(
+    rider, other_rider, create_rider, insert_tour, create_block
+):
+    tour = await insert_tour(await create_rider("Neus"), members=[rider])
+
+    await create_block(rider, other_rider)
+
+    assert await list_member_nicknames(other_rider, tour) == ["Neus"]
+
+
+async def test_joined_riders_see_each_other_despite_block(
+    rider, other_rider, insert_tour, create_block
+):
+    tour = await insert_tour(rider, members=[other_rider])
+
+    await create_block(rider, other_rider)
+
+    assert await list_member_nicknames(other_rider, tour) == ["Marta", "Jordi"]
