@@ -3,12 +3,14 @@ from collections.abc import AsyncIterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, FastAPI, Request, UploadFile
+from fastapi import APIRouter, Depends, FastAPI, Request, UploadFile
 from fastapi.responses import FileResponse
 
-from byway.auth.dependencies import CurrentAuthSession
+from byway.auth.dependencies import BearerCredentials, get_auth_session
 from byway.common.body_limits import MAX_PHOTO_BYTES
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.errors import NotFoundError, PayloadTooLargeError
@@ -33,17 +35,24 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(prefix="/media", tags=["media"], lifespan=lifespan)
 
 
+async def authenticate_uploader(
+    resources: ResourcesDependency, credentials: BearerCredentials
+) -> UUID:
+    """Like `DetachedCurrentUser`, but Profile Setup uploads its picture without a nickname."""
+    async with resources.database.open_transaction() as session:
+        return (await get_auth_session(session, resources, credentials)).user_id
+
+
 @router.post("", status_code=HTTPStatus.CREATED)
 async def upload_photo(
     file: UploadFile,
     request: Request,
-    auth_session: CurrentAuthSession,
+    user_id: Annotated[UUID, Depends(authenticate_uploader)],
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> PhotoResponse:
-    """Needs no nickname, because Profile Setup uploads its picture first."""
     await resources.rate_limiter.record_request(
-        resources.settings.rate_limit_uploads, action="photo_uploads", subject=auth_session.user_id
+        resources.settings.rate_limit_uploads, action="photo_uploads", subject=user_id
     )
     # The limit on the request body leaves room for the multipart headers, so it is not exact.
     if file.size is not None and file.size > MAX_PHOTO_BYTES:
@@ -53,7 +62,7 @@ async def upload_photo(
     renditions = await asyncio.get_running_loop().run_in_executor(
         request.app.state.photo_executor, render_photo, file.file
     )
-    photo = await store_photo(session, resources, auth_session.user_id, renditions)
+    photo = await store_photo(session, resources, user_id, renditions)
     return PhotoResponse.model_validate(photo)
 
 
