@@ -1,0 +1,49 @@
+import pytest
+
+from tests.support.redis_server import RedisServer
+
+
+@pytest.fixture
+async def redis_server(tmp_path):
+    server = RedisServer(tmp_path)
+    await server.start()
+    yield server
+    await server.stop()
+
+
+@pytest.fixture
+async def app(redis_server, start_app):
+    return await start_app(redis_url=redis_server.url)
+
+
+async def test_redis_outage_asks_clients_to_reconnect(redis_server, host_socket):
+    await redis_server.stop()
+
+    assert await host_socket.receive_close_code() == 1013
+
+
+async def test_dropped_subscription_asks_clients_to_reconnect(resources, host_socket):
+    await resources.redis.client_kill_filter(_type="pubsub")
+
+    assert await host_socket.receive_close_code() == 1013
+
+
+async def test_socket_is_refused_during_redis_outage(redis_server, open_socket, rider, live_tour):
+    await redis_server.stop()
+
+    tour_socket = await open_socket(rider, live_tour.id)
+
+    assert tour_socket.first_frame["code"] == "service_unavailable"
+
+
+async def test_positions_are_delivered_after_redis_restart(
+    redis_server, host_socket, open_live_socket, send_position, rider
+):
+    await redis_server.stop()
+    await host_socket.receive_close_code()
+    await redis_server.start()
+    new_socket = await open_live_socket(rider)
+
+    await send_position(new_socket, lat=41.31)
+
+    assert (await new_socket.receive_frame("position"))["positions"][0]["lat"] == 41.31
