@@ -42,7 +42,7 @@ class ChannelSubscriber:
         async with asyncio.timeout(REDIS_TIMEOUT_S):
             async with self._command_lock:
                 if channel not in self._subscriptions:
-                    await self._pubsub.connect()
+                    await self._pubsub.connect()  # type: ignore[no-untyped-call]
                     if self._reader_task is None:
                         self._reader_task = asyncio.create_task(self._run_reader())
                     self._subscriptions[channel] = Subscription(handle_message)
@@ -70,7 +70,7 @@ class ChannelSubscriber:
                 self._reader_task = None
                 self._subscriptions.clear()
                 self._handle_interruption()
-                await self._pubsub.aclose()
+                await self._pubsub.aclose()  # type: ignore[no-untyped-call]
 
     async def _dispatch_messages(self) -> None:
         is_pong_pending = False

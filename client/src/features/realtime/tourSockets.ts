@@ -1,0 +1,83 @@
+import { invalidateTags } from "../../api/queryClient";
+import { getCurrentUser } from "../../api/generated";
+import { runDetached } from "../../core/logging";
+import { type Account, defineAccountService } from "../../services/account";
+import { TourSocket } from "./TourSocket";
+
+export interface TourSocketHandle {
+  socket: TourSocket;
+  /** The socket closes when its last handle is released. */
+  release: () => void;
+}
+
+interface PoolEntry {
+  socket: TourSocket;
+  handles: Set<TourSocketHandle>;
+}
+
+/** Shares one socket per tour between the ride, the chat and Tour Detail. */
+class TourSocketPool {
+  private readonly entryByTourId = new Map<string, PoolEntry>();
+
+  constructor(private readonly account: Account) {
+    const { adapters, connectivity, location } = account.device;
+    account.onClose(adapters.network.subscribe((isUp) => this.handleNetworkChange(isUp)));
+    account.onClose(connectivity.onReconnect(() => this.handleNetworkChange(true)));
+    account.onClose(
+      location.subscribe("off", () => this.forEachSocket((socket) => socket.runOverdueTimer())),
+    );
+    account.onClose(() => this.forEachSocket((socket) => socket.close()));
+  }
+
+  acquireSocket(tourId: string): TourSocketHandle {
+    const entry = this.entryByTourId.get(tourId) ?? this.createEntry(tourId);
+    const handle: TourSocketHandle = {
+      socket: entry.socket,
+      release: () => {
+        const wasHeld = entry.handles.delete(handle);
+        if (!wasHeld || entry.handles.size > 0) return;
+        this.entryByTourId.delete(tourId);
+        entry.socket.close();
+      },
+    };
+    entry.handles.add(handle);
+    entry.socket.open();
+    return handle;
+  }
+
+  private createEntry(tourId: string): PoolEntry {
+    const { apiUrl, socketTransport } = this.account.device.adapters;
+    const url = `${apiUrl.replace(/^http/, "ws")}/tours/${tourId}/socket`;
+    const socket = new TourSocket(socketTransport, url, this.account.token);
+
+    socket.subscribe(({ type }) => {
+      if (type === "tour_status" || type === "members_changed") this.refreshTours();
+    });
+    socket.store.subscribe(({ status }, previousState) => {
+      const mayHaveMissedFrames = status === "open" && previousState.status === "reconnecting";
+      if (mayHaveMissedFrames || status === "refused") this.refreshTours();
+      // If the session has ended, this request's 401 signs the rider out.
+      if (status === "refused") runDetached("getCurrentUser", getCurrentUser());
+    });
+
+    const entry = { socket, handles: new Set<TourSocketHandle>() };
+    this.entryByTourId.set(tourId, entry);
+    return entry;
+  }
+
+  private refreshTours(): void {
+    runDetached("invalidateTags", invalidateTags(this.account.queryClient, "tours"));
+  }
+
+  private handleNetworkChange(isNetworkAvailable: boolean): void {
+    this.forEachSocket((socket) =>
+      isNetworkAvailable ? socket.handleNetworkAvailable() : socket.handleNetworkLost(),
+    );
+  }
+
+  private forEachSocket(action: (socket: TourSocket) => void): void {
+    for (const { socket } of this.entryByTourId.values()) action(socket);
+  }
+}
+
+export const getTourSocketPool = defineAccountService((account) => new TourSocketPool(account));
