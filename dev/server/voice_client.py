@@ -12,13 +12,12 @@ from aiortc.sdp import SessionDescription
 
 from byway.voice import aiortc_internals
 from byway.voice.peer import create_peer_connection
+from byway.voice.rtp_rewriting import SAMPLES_PER_PACKET
 from byway.voice.sdp import get_opus_payload_type
 from byway.voice.speaker_selection import SLOT_COUNT
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 CONNECT_TIMEOUT_S = 20
-# 20 ms, the duration of the frames that aiortc's own Opus encoder produces.
-SAMPLES_PER_PACKET = 960
 SPEECH_LEVEL_DB = 30
 
 
@@ -72,16 +71,16 @@ class VoiceClient:
             while await states.get() != "connected":
                 pass
 
-    async def send_audio(self, payload: bytes, level_db: int = SPEECH_LEVEL_DB) -> None:
+    async def send_audio(self, payload: bytes, sample_count: int = SAMPLES_PER_PACKET) -> None:
         self._sent_packet_count += 1
         packet = RtpPacket(
             payload_type=self._payload_type,
             sequence_number=self._sent_packet_count,
-            timestamp=self._sent_packet_count * SAMPLES_PER_PACKET,
+            timestamp=self._sent_packet_count * sample_count,
             ssrc=aiortc_internals.get_ssrc(self.connection.getSenders()[0]),
             payload=payload,
         )
-        packet.extensions.audio_level = (True, level_db)
+        packet.extensions.audio_level = (True, SPEECH_LEVEL_DB)
         serialized_packet = packet.serialize(self._extensions_map)
         await aiortc_internals.send_rtp_packet(self._transport, serialized_packet)
 
