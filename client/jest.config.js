@@ -1,0 +1,14 @@
+const path = require("node:path");
+
+const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
+
+module.exports = {
+  preset: "jest-expo",
+  roots: ["<rootDir>/src"],
+  setupFiles: ["<rootDir>/src/testing/setup.ts"],
+  moduleNameMapper: { "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js` },
+  fakeTimers: { enableGlobally: true },
+  clearMocks: true,
+  // The first test of a file compiles the routes.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,83 @@
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import MapView from "react-native-maps";
+
+import { MAP_BOUNDS_MARGIN, type MapCamera, type MapSurfaceProps } from "../../ports/Map";
+import { MAP_COLORS_BY_THEME } from "../../theme/mapColors";
+import { useThemeName } from "../../theme/useThemeColors";
+import { buildGoogleMapStyle } from "./googleMapStyle";
+import { convertToLatLng } from "./latLng";
+
+// Apple's camera has an altitude instead of a zoom. It halves with each zoom level.
+const ALTITUDE_AT_ZOOM_ZERO_M = 180_000_000;
+
+const EDGE_PADDING = {
+  top: MAP_BOUNDS_MARGIN,
+  right: MAP_BOUNDS_MARGIN,
+  bottom: MAP_BOUNDS_MARGIN,
+  left: MAP_BOUNDS_MARGIN,
+};
+
+function moveCamera(map: MapView, camera: MapCamera, isAnimated: boolean): void {
+  if ("bounds" in camera) {
+    const { south, west, north, east } = camera.bounds;
+    const corners = [
+      { latitude: south, longitude: west },
+      { latitude: north, longitude: east },
+    ];
+    map.fitToCoordinates(corners, { edgePadding: EDGE_PADDING, animated: isAnimated });
+    return;
+  }
+  const target = {
+    center: convertToLatLng(camera.center),
+    zoom: camera.zoom,
+    altitude: ALTITUDE_AT_ZOOM_ZERO_M / 2 ** camera.zoom,
+  };
+  if (isAnimated) map.animateCamera(target);
+  else map.setCamera(target);
+}
+
+export function NativeMapSurface({
+  camera,
+  padding,
+  onLongPress,
+  onPan,
+  children,
+}: MapSurfaceProps): ReactNode {
+  const themeName = useThemeName();
+  const mapStyle = useMemo(() => buildGoogleMapStyle(MAP_COLORS_BY_THEME[themeName]), [themeName]);
+  const mapRef = useRef<MapView>(null);
+  const hasMovedRef = useRef(false);
+  const [isMapLoaded, setIsMapLoaded] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+  // Android throws if the padding or the camera changes earlier.
+  const isReady = isMapLoaded && hasLayout;
+
+  useEffect(() => {
+    if (!isReady || camera === null || mapRef.current === null) return;
+    moveCamera(mapRef.current, camera, hasMovedRef.current);
+    hasMovedRef.current = true;
+  }, [isReady, camera, padding]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      customMapStyle={mapStyle}
+      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsPointsOfInterests={false}
+      onMapReady={() => setIsMapLoaded(true)}
+      onLayout={() => setHasLayout(true)}
+      onPanDrag={onPan}
+      onLongPress={({ nativeEvent: { coordinate } }) =>
+        onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
+    >
+      {children}
+    </MapView>
+  );
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getAdapter } from "axios";
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+
+import type { UnitSystem } from "../core/quantities";
+import type { Adapters } from "../ports/Adapters";
+import { haptics } from "./haptics";
+import { location } from "./location";
+import { NativeMapMarker } from "./map/NativeMapMarker";
+import { NativeMapPolyline } from "./map/NativeMapPolyline";
+import { NativeMapSurface } from "./map/NativeMapSurface";
+import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { network } from "./network";
+import { permissions } from "./permissions";
+import { secretStorage } from "./secretStorage";
+
+function getDeviceUnitSystem(): UnitSystem {
+  const { measurementSystem } = getLocales()[0];
+  return measurementSystem === "us" || measurementSystem === "uk" ? "imperial" : "metric";
+}
+
+export function createNativeAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    httpAdapter: getAdapter("xhr"),
+    network,
+    deviceStorage: AsyncStorage,
+    secretStorage,
+    permissions,
+    location,
+    haptics,
+    deviceUnitSystem: getDeviceUnitSystem(),
+    createUuid: randomUUID,
+    map: { Surface: NativeMapSurface, Polyline: NativeMapPolyline, Marker: NativeMapMarker },
+    DateTimePicker: NativeDateTimePicker,
+  };
+}

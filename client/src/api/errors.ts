@@ -1,0 +1,39 @@
+import { isAxiosError, isCancel } from "axios";
+
+import { MESSAGE_BY_ERROR_CODE } from "./errorMessages";
+import type { ErrorResponse } from "./generated";
+
+export type ErrorCode = ErrorResponse["code"];
+
+/** The request got no response: there is no network, or the server timed out. */
+export function isConnectionError(error: unknown): boolean {
+  return !isCancel(error) && isAxiosError(error) && error.response === undefined;
+}
+
+/** The same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  const status = isAxiosError(error) ? error.response?.status : undefined;
+  return status === undefined ? isConnectionError(error) : status >= 500 || status === 429;
+}
+
+/** Null also for a response that did not come from the API, such as a proxy's error page. */
+export function getErrorResponse(error: unknown): ErrorResponse | null {
+  const body = isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data : undefined;
+  return body?.code === undefined ? null : body;
+}
+
+export function getErrorCode(error: unknown): ErrorCode | null {
+  return getErrorResponse(error)?.code ?? null;
+}
+
+/** The rider's text for `error`. `overrides` holds text that is specific to one screen. */
+export function getErrorMessage(
+  error: unknown,
+  overrides: Partial<Record<ErrorCode, string>> = {},
+): string {
+  if (isConnectionError(error)) return "Can’t reach Byway. Check your connection and try again.";
+  const messages: Partial<Record<string, string>> = { ...MESSAGE_BY_ERROR_CODE, ...overrides };
+  const fallbackCode = isTransientError(error) ? "service_unavailable" : "internal_error";
+  // A newer server can send a code that this version of the app does not know.
+  return messages[getErrorCode(error) ?? fallbackCode] ?? MESSAGE_BY_ERROR_CODE[fallbackCode];
+}

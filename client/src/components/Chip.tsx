@@ -1,0 +1,31 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  /** When set, the chip is one tab of a row. When omitted, it is a button. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode {
+  const color = isSelected ? "background" : "foreground";
+  return (
+    <Touchable
+      role={isSelected === undefined ? "button" : "tab"}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      className={`min-h-11 flex-row items-center gap-2 rounded-full border px-4 ${isSelected ? "border-foreground bg-foreground" : "border-border bg-surface"}`}
+    >
+      {icon && <Icon icon={icon} color={color} size={16} />}
+      <Text variant="secondary" weight="semibold" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

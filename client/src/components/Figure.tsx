@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+const SIZES = {
+  small: { value: "subheading", unit: "caption" },
+  medium: { value: "heading", unit: "secondary" },
+  large: { value: "figure", unit: "secondary" },
+  display: { value: "display", unit: "subheading" },
+  hero: { value: "hero", unit: "title" },
+} as const;
+
+// Figures are already large, and three of them have to fit across a 360-point screen.
+const MAX_FIGURE_SCALE = 1.15;
+
+interface FigureProps {
+  value: string;
+  unit?: string;
+  label?: string;
+  size?: keyof typeof SIZES;
+  className?: string;
+}
+
+/** Spread a `Quantity` into it: `<Figure {...formatRideTime(durationS)} label="Ride time" />`. */
+export function Figure({ value, unit, label, size = "medium", className }: FigureProps): ReactNode {
+  const variants = SIZES[size];
+  return (
+    <View
+      accessible
+      accessibilityLabel={[label, value, unit].filter(Boolean).join(" ")}
+      className={className}
+    >
+      <View className="flex-row items-baseline gap-[3px]">
+        <Text
+          variant={variants.value}
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+          style={{ fontVariant: ["tabular-nums"] }}
+        >
+          {value}
+        </Text>
+        {unit !== undefined && (
+          <Text
+            variant={variants.unit}
+            weight="semibold"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+          >
+            {unit}
+          </Text>
+        )}
+      </View>
+      {label !== undefined && (
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}

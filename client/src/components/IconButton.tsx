@@ -1,0 +1,46 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  surface: { className: "border border-border bg-surface", color: "foreground" },
+  accent: { className: "bg-accent", color: "on-accent" },
+  plain: { className: "", color: "muted" },
+} as const;
+
+const SIZES = {
+  medium: { className: "h-[46px] w-[46px]", iconSize: 21 },
+  glove: { className: "h-16 w-16", iconSize: 28 },
+} as const;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  variant = "surface",
+  size = "medium",
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  const { className, color } = VARIANTS[variant];
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`items-center justify-center rounded-full ${className} ${SIZES[size].className} ${isDisabled ? "opacity-40" : ""}`}
+    >
+      <Icon icon={icon} color={color} size={SIZES[size].iconSize} />
+    </Touchable>
+  );
+}

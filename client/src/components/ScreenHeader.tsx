@@ -1,0 +1,41 @@
+import type { Href } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { BackButton } from "./BackButton";
+import { Text } from "./Text";
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when a link opened this screen. */
+  parentHref?: Href;
+  /** Replaces the Back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  parentHref,
+  leading = <BackButton parentHref={parentHref} />,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">
+      {leading}
+      <View className="flex-1">
+        <Text role="heading" variant={subtitle ? "cardTitle" : "subheading"} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
+import { ListRow } from "../ListRow";
+import { Sheet } from "./Sheet";
+
+export interface SheetAction {
+  title: string;
+  subtitle?: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface ActionSheetProps {
+  title: string;
+  actions: readonly SheetAction[];
+  onClose: () => void;
+}
+
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ScrollView>
+        {actions.map(({ onPress, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            {...rowProps}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </ScrollView>
+    </Sheet>
+  );
+}

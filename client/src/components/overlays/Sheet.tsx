@@ -1,0 +1,65 @@
+import { Portal } from "@gorhom/portal";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Pressable, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
+import { KeyboardAvoidingArea } from "../form/KeyboardAvoidingArea";
+import { IconButton } from "../IconButton";
+import { Text } from "../Text";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Takes most of the screen's height, for content that scrolls. */
+  isTall?: boolean;
+  /** Rendered above the navigator, so it cannot use the hooks of a route. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // Not a native Modal: iOS cannot present a picker or another modal while one is closing.
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityLabel={title}
+        className="absolute inset-0 bg-scrim"
+      >
+        <KeyboardAvoidingArea>
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={onClose}
+            style={{ flexGrow: isTall ? 0 : 1, minHeight: insets.top + 32 }}
+          />
+          <Animated.View
+            entering={FadeInDown.duration(180)}
+            style={isTall ? { flex: 1 } : { flexShrink: 1 }}
+          >
+            <View
+              className="shrink grow rounded-t-sheet border border-b-0 border-border bg-background"
+              style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+            >
+              <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+                <Text role="heading" variant="subheading" className="flex-1" numberOfLines={3}>
+                  {title}
+                </Text>
+                <IconButton icon={X} variant="plain" accessibilityLabel="Close" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingArea>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,14 @@
+import Toast from "react-native-toast-message";
+
+import { getErrorMessage } from "../../api/errors";
+
+export type ToastType = "success" | "info" | "error";
+
+export function showToast(type: ToastType, message: string): void {
+  Toast.show({ type, text1: message });
+}
+
+/** Fits a mutation's `onError`. */
+export function showErrorToast(error: unknown): void {
+  showToast("error", getErrorMessage(error));
+}

@@ -1,0 +1,61 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { runDetached } from "../../core/logging";
+import type { PermissionName } from "../../ports/PermissionProvider";
+import { usePermissionStatus, useServices } from "../../services/useServices";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+
+interface PermissionPromptProps {
+  permission: PermissionName;
+  icon: LucideIcon;
+  /** What the permission is needed for on this screen. */
+  message: string;
+  className?: string;
+}
+
+/** Offers the system dialog, or system settings after a denial. Renders nothing once granted. */
+export function PermissionPrompt({
+  permission,
+  icon,
+  message,
+  className = "",
+}: PermissionPromptProps): ReactNode {
+  const { adapters, permissions } = useServices();
+  const status = usePermissionStatus(permission);
+  if (status === "granted") return null;
+
+  return (
+    <Card className={`gap-3 p-3 ${className}`}>
+      <View className="flex-row items-center gap-3">
+        <View className="h-10 w-10 items-center justify-center rounded-full bg-warning-soft">
+          <Icon icon={icon} color="warning-text" />
+        </View>
+        <Text variant="secondary" weight="medium" className="flex-1">
+          {message}
+        </Text>
+      </View>
+      {status === "denied" ? (
+        <Button
+          label="Open settings"
+          size="small"
+          onPress={() =>
+            runDetached("openSystemSettings", adapters.permissions.openSystemSettings())
+          }
+        />
+      ) : (
+        <Button
+          label={`Allow ${permission}`}
+          size="small"
+          onPress={() =>
+            runDetached("requestPermission", permissions.requestPermission(permission))
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { FormLayout } from "../../../components/form/FormLayout";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { ErrorBanner } from "../../../components/states/ErrorBanner";
+import { Text } from "../../../components/Text";
+import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
+import { isTransientError } from "../../../api/errors";
+import { CODE_LENGTH } from "../core/signInInput";
+import { useSignInMutation } from "../queries";
+import { CodeInput } from "./CodeInput";
+import { ResendCodeButton } from "./ResendCodeButton";
+
+interface CodeStepProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
+  const [code, setCode] = useState("");
+  const signIn = useSignInMutation();
+  useAndroidBackButton(onBack);
+
+  function submitCode(completeCode: string): void {
+    signIn.mutate(
+      { email, code: completeCode },
+      {
+        // A refused code makes room for the next. After a connection failure it can be sent again.
+        onError: (error) => {
+          if (!isTransientError(error)) setCode("");
+        },
+      },
+    );
+  }
+
+  function handleCodeChange(nextCode: string): void {
+    if (signIn.isPending || nextCode === code) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
+  }
+
+  return (
+    <Screen>
+      <View className="px-4 py-2">
+        <IconButton icon={ChevronLeft} accessibilityLabel="Change email" onPress={onBack} />
+      </View>
+      <FormLayout
+        footer={
+          <Button
+            label="Sign in"
+            isBusy={signIn.isPending}
+            isDisabled={code.length < CODE_LENGTH}
+            onPress={() => submitCode(code)}
+          />
+        }
+      >
+        <View className="gap-2">
+          <Text role="heading" variant="title">
+            Check your email
+          </Text>
+          <Text color="muted">
+            We sent a {CODE_LENGTH}-digit code to <Text weight="semibold">{email}</Text>. It works
+            for 10 minutes.
+          </Text>
+        </View>
+        <CodeInput code={code} onChange={handleCodeChange} />
+        <ErrorBanner error={signIn.error} />
+        <ResendCodeButton email={email} />
+      </FormLayout>
+    </Screen>
+  );
+}

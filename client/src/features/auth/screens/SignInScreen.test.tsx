@@ -1,0 +1,86 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildCurrentUser, buildErrorBody } from "../../../testing/factories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+
+async function renderAsGuest(url = "/") {
+  const app = createTestApp({ user: null });
+  app.api.onPost("/auth/codes").reply(204);
+  await app.render(url);
+  return app;
+}
+
+function submitEmail(email = "marta@example.com") {
+  fireEvent.changeText(screen.getByLabelText("Email"), email);
+  fireEvent.press(screen.getByRole("button", { name: "Email me a code" }));
+}
+
+async function submitEmailAndCode() {
+  submitEmail();
+  fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "123 456");
+}
+
+it("redirects a guest to sign-in", async () => {
+  const app = await renderAsGuest("/");
+
+  expect(app.getPathname()).toBe("/sign-in");
+});
+
+it("explains an incomplete address beside the field", async () => {
+  await renderAsGuest();
+
+  submitEmail("marta@");
+
+  expect(await screen.findByText("Enter an email address like you@example.com.")).toBeVisible();
+});
+
+it("says so when the server cannot send email", async () => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/codes").reply(503, buildErrorBody("email_unavailable"));
+
+  submitEmail();
+
+  expect(await screen.findByText(/can’t send email right now/)).toBeVisible();
+});
+
+it.each([
+  { nickname: "Marta", expectedPathname: "/" },
+  { nickname: null, expectedPathname: "/profile-setup" },
+])("opens $expectedPathname for nickname $nickname", async ({ nickname, expectedPathname }) => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/sessions").reply(200, { token: "t", user: buildCurrentUser({ nickname }) });
+
+  await submitEmailAndCode();
+
+  await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
+});
+
+it("clears an incorrect code and says why", async () => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/sessions").reply(400, buildErrorBody("code_incorrect"));
+
+  await submitEmailAndCode();
+
+  expect(await screen.findByText(/That code isn’t right/)).toBeVisible();
+  expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
+});
+
+it("keeps the code after a connection failure", async () => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/sessions").networkError();
+
+  await submitEmailAndCode();
+
+  expect(await screen.findByText(/Can’t reach Byway/)).toBeVisible();
+  expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("123456");
+});
+
+it("offers a new code after 30 s", async () => {
+  await renderAsGuest();
+  submitEmail();
+  await screen.findByText("Send a new code in 0:30");
+
+  await advanceTime(30_000);
+
+  expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
+});

@@ -1,0 +1,18 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+
+import type { LocationFix } from "../ports/LocationProvider";
+import { usePermissionStatus, useServices } from "../services/useServices";
+
+/** The latest fix while the screen is focused. Null before the first, and without permission. */
+export function useCurrentFix(): LocationFix | null {
+  const { location } = useServices();
+  const [fix, setFix] = useState<LocationFix | null>(null);
+  useFocusEffect(
+    useCallback(
+      () => location.subscribe("foreground", (fixes) => setFix(fixes.at(-1) ?? null)),
+      [location],
+    ),
+  );
+  return usePermissionStatus("location") === "granted" ? fix : null;
+}

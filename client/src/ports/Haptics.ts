@@ -1,0 +1,5 @@
+export interface Haptics {
+  playTap(): void;
+  playSuccess(): void;
+  playWarning(): void;
+}

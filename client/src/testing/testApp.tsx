@@ -1,0 +1,40 @@
+import { act } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import type { CurrentUserResponse } from "../api/generated";
+import { startAccountServices } from "../features/startAccountServices";
+import { createAppServices } from "../services/appServices";
+import { CredentialStore } from "../services/credentials";
+import { ServicesContext } from "../services/useServices";
+import { buildCurrentUser } from "./factories";
+import { createTestDevice } from "./testDevice";
+
+interface TestAppOptions {
+  /** Null starts as a guest. */
+  user?: CurrentUserResponse | null;
+}
+
+/** The real routes and services on a fake phone. Arrange `api` and `adapters`, then `render`. */
+export function createTestApp({ user = buildCurrentUser() }: TestAppOptions = {}) {
+  const { api, adapters } = createTestDevice();
+  let renderResult: ReturnType<typeof renderRouter>;
+
+  async function render(initialUrl: string) {
+    if (user) await new CredentialStore(adapters).saveCredentials({ token: "token", user });
+    const services = createAppServices(adapters, startAccountServices);
+    await jest.advanceTimersByTimeAsync(0);
+    renderResult = renderRouter("./app", {
+      initialUrl,
+      wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    });
+    await advanceTime(0);
+    return services;
+  }
+
+  return { api, adapters, render, getPathname: () => renderResult.getPathname() };
+}
+
+/** Runs the timers and promises that fall due, and renders their results. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
