@@ -1,6 +1,7 @@
 """The dev entry point: the real API, worker and SFU in one process, with fakes passed in."""
 
 import asyncio
+import signal
 from contextlib import AsyncExitStack
 from datetime import UTC, datetime
 from pathlib import Path
@@ -16,12 +17,16 @@ from byway.application import create_app, create_http_server
 from byway.common.logs import configure_logging
 from byway.ports import Adapters
 from byway.settings import Settings
+from byway.voice.sfu import run_sfu
 from byway.worker import run_worker
+from dev.server import base_map, data_reset
 from dev.server.databases import check_redis, open_temporary_database, prepare_database
 from dev.server.fakes import RecordingEmailSender, RecordingPushSender
+from dev.server.road_data import prepare_road_data
 from dev.server.router import create_dev_router
 from dev.server.seed.demo_content import seed_demo_content
 from dev.server.settings import DevSettings, build_server_settings
+from dev.server.simulated_rides import create_simulated_ride_router
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
@@ -29,6 +34,8 @@ def create_dev_app(settings: Settings) -> FastAPI:
     push_sender = RecordingPushSender()
     app = create_app(settings, Adapters(email_sender, push_sender, lambda: datetime.now(UTC)))
     app.include_router(create_dev_router(email_sender, push_sender))
+    app.include_router(base_map.router)
+    app.include_router(create_simulated_ride_router())
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,
@@ -39,21 +46,27 @@ def create_dev_app(settings: Settings) -> FastAPI:
     return app
 
 
-async def run_dev_server(dev_settings: DevSettings) -> None:
+async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> None:
     settings = build_server_settings(dev_settings)
     configure_logging(settings)
     await check_redis(dev_settings.redis_url)
     await prepare_database(dev_settings.database_url)
 
     app = create_dev_app(settings)
+    if is_temporary:
+        app.include_router(data_reset.router)
     server = create_http_server(app, host=dev_settings.bind_address, port=dev_settings.port)
     # The lifespan is entered here, so that seeding ends before the port opens.
     server.config.lifespan = "off"
     async with app.router.lifespan_context(app), asyncio.TaskGroup() as task_group:
         resources = app.state.resources
+        await prepare_road_data(resources, dev_settings.osm_file)
         if dev_settings.seed_demo_data:
             await seed_demo_content(app)
-        background_tasks = [task_group.create_task(run_worker(resources))]
+        background_tasks = [
+            task_group.create_task(run_worker(resources)),
+            task_group.create_task(run_sfu(resources)),
+        ]
         print(f"Byway server: http://{dev_settings.bind_address}:{dev_settings.port}", flush=True)
         await server.serve()
         for task in background_tasks:
@@ -66,7 +79,7 @@ async def run_with_storage(*, is_temporary: bool) -> None:
         if is_temporary:
             dev_settings.data_directory = Path(stack.enter_context(TemporaryDirectory()))
             dev_settings = await stack.enter_async_context(open_temporary_database(dev_settings))
-        await run_dev_server(dev_settings)
+        await run_dev_server(dev_settings, is_temporary=is_temporary)
 
 
 def main(
@@ -74,6 +87,8 @@ def main(
         bool, typer.Option(help="Use a new database and data directory, deleted on exit.")
     ] = False,
 ) -> None:
+    # uvicorn raises the signal again after its shutdown. The default handler would skip cleanup.
+    signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     uvloop.run(run_with_storage(is_temporary=temporary))
 
 

@@ -4,11 +4,11 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 
-import uvloop
-
 from byway.auth.smtp import SmtpEmailSender
 from byway.common.logs import configure_logging
+from byway.common.processes import run_process
 from byway.ports import Adapters
+from byway.push.sender import open_push_sender
 from byway.resources import Resources, open_resources
 from byway.settings import Settings, SettingsError, load_settings
 
@@ -25,8 +25,6 @@ def initialize_process() -> Settings:
 
 @asynccontextmanager
 async def open_adapters(settings: Settings) -> AsyncIterator[Adapters]:
-    from byway.push.sender import open_push_sender
-
     async with open_push_sender(settings) as push_sender:
         yield Adapters(SmtpEmailSender(settings), push_sender, lambda: datetime.now(UTC))
 
@@ -41,4 +39,7 @@ def run_with_resources[ResultT](operation: Callable[[Resources], Awaitable[Resul
         ):
             return await operation(resources)
 
-    return uvloop.run(run_operation())
+    try:
+        return run_process(run_operation())
+    except SettingsError as error:
+        raise SystemExit(str(error)) from error

@@ -7,9 +7,11 @@ from arq.cron import CronJob
 
 from byway.auth.jobs import delete_expired_credentials
 from byway.common.jobs import JobContext, get_queue_name
+from byway.media.jobs import delete_expired_photos
 from byway.push.jobs import send_pushes
 from byway.resources import Resources
 from byway.tours.jobs import finish_overdue_tours, refresh_popularity_scores
+from byway.users.jobs import purge_deleted_users
 
 type Sweep = Callable[[Resources], Awaitable[None]]
 
@@ -35,6 +37,8 @@ async def run_worker(resources: Resources) -> None:
             schedule_sweep(resources, finish_overdue_tours, interval_minutes=1),
             schedule_sweep(resources, refresh_popularity_scores, interval_minutes=10),
             schedule_sweep(resources, delete_expired_credentials, interval_minutes=60),
+            schedule_sweep(resources, delete_expired_photos, interval_minutes=60),
+            schedule_sweep(resources, purge_deleted_users, interval_minutes=60),
         ],
         redis_pool=resources.redis,
         queue_name=get_queue_name(resources),

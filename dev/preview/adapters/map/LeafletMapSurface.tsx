@@ -1,0 +1,123 @@
+import "leaflet/dist/leaflet.css";
+
+import * as leaflet from "leaflet";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+
+import { runDetached } from "../../../../client/src/core/logging";
+import {
+  MAP_BOUNDS_MARGIN,
+  type MapCamera,
+  type MapPadding,
+  type MapSurfaceProps,
+} from "../../../../client/src/ports/Map";
+import { useAdapters } from "../../../../client/src/services/useServices";
+import { MAP_COLORS_BY_THEME, type MapColors } from "../../../../client/src/theme/mapColors";
+import { useThemeName } from "../../../../client/src/theme/useThemeColors";
+import {
+  type BaseMapFeature,
+  createLabelLayer,
+  createShapeLayer,
+  fetchBaseMapFeatures,
+} from "./baseMap";
+import { LeafletMapContext } from "./leafletMapContext";
+import { useLongPress } from "./useLongPress";
+
+const MAP_OPTIONS: leaflet.MapOptions = {
+  center: [0, 0],
+  zoom: 2,
+  zoomSnap: 0,
+  zoomAnimation: false,
+  zoomControl: false,
+  attributionControl: false,
+  keyboard: false,
+};
+
+function moveCamera(map: leaflet.Map, camera: MapCamera, padding: MapPadding): void {
+  if ("bounds" in camera) {
+    const { south, west, north, east } = camera.bounds;
+    map.fitBounds(leaflet.latLngBounds([south, west], [north, east]), {
+      paddingTopLeft: [MAP_BOUNDS_MARGIN, padding.top + MAP_BOUNDS_MARGIN],
+      paddingBottomRight: [MAP_BOUNDS_MARGIN, padding.bottom + MAP_BOUNDS_MARGIN],
+      maxZoom: 17,
+      animate: false,
+    });
+    return;
+  }
+  const { center, zoom } = camera;
+  const point = map
+    .project([center.lat, center.lon], zoom)
+    .add([0, (padding.bottom - padding.top) / 2]);
+  map.setView(map.unproject(point, zoom), zoom, { animate: false });
+}
+
+function useBaseMap(map: leaflet.Map | null, colors: MapColors): void {
+  const { apiUrl } = useAdapters();
+  const [features, setFeatures] = useState<BaseMapFeature[]>([]);
+
+  useEffect(() => {
+    runDetached("fetchBaseMapFeatures", fetchBaseMapFeatures(apiUrl).then(setFeatures));
+  }, [apiUrl]);
+
+  useEffect(() => {
+    if (map === null) return;
+    const shapes = createShapeLayer(features, colors).addTo(map);
+    const labels = leaflet.layerGroup().addTo(map);
+    const updateLabels = (): void => {
+      labels.clearLayers().addLayer(createLabelLayer(features, map));
+    };
+    updateLabels();
+    map.on("zoomend", updateLabels);
+    return () => {
+      map.off("zoomend", updateLabels).removeLayer(shapes).removeLayer(labels);
+    };
+  }, [map, features, colors]);
+}
+
+export function LeafletMapSurface({
+  camera,
+  padding,
+  onLongPress,
+  onPan,
+  children,
+}: MapSurfaceProps): ReactNode {
+  const colors = MAP_COLORS_BY_THEME[useThemeName()];
+  const [map, setMap] = useState<leaflet.Map | null>(null);
+  const [height, setHeight] = useState(0);
+  useBaseMap(map, colors);
+
+  const attachMap = useCallback((container: HTMLDivElement) => {
+    const attachedMap = leaflet.map(container, MAP_OPTIONS);
+    const observer = new ResizeObserver(() => {
+      attachedMap.invalidateSize();
+      setHeight(container.clientHeight);
+    });
+    observer.observe(container);
+    setMap(attachedMap);
+    return () => {
+      observer.disconnect();
+      attachedMap.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const hasRoom = height > padding.top + padding.bottom + 2 * MAP_BOUNDS_MARGIN;
+    if (map !== null && camera !== null && hasRoom) moveCamera(map, camera, padding);
+  }, [map, camera, padding, height]);
+
+  useLongPress(map, onLongPress);
+
+  useEffect(() => {
+    if (map === null || onPan === undefined) return;
+    map.on("dragstart", onPan);
+    return () => {
+      map.off("dragstart", onPan);
+    };
+  }, [map, onPan]);
+
+  return (
+    <>
+      <div ref={attachMap} style={{ background: colors.land, color: colors.label }} />
+      {map && <LeafletMapContext value={map}>{children}</LeafletMapContext>}
+    </>
+  );
+}

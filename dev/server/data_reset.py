@@ -1,0 +1,26 @@
+"""Routes with which end-to-end tests empty and seed a `--temporary` dev server."""
+
+from http import HTTPStatus
+
+from fastapi import APIRouter, Request
+from sqlalchemy import text
+
+from byway.common.dependencies import ResourcesDependency, SessionDependency
+from dev.server.databases import clear_redis_namespace
+from dev.server.seed.demo_content import seed_demo_content
+
+router = APIRouter(prefix="/dev")
+
+
+@router.delete("/data", status_code=HTTPStatus.NO_CONTENT)
+async def delete_data(session: SessionDependency, resources: ResourcesDependency) -> None:
+    """Deletes everything except the road data."""
+    await session.execute(text("TRUNCATE users, stamp_tours CASCADE"))
+    await clear_redis_namespace(
+        str(resources.settings.redis_url), resources.build_redis_key("rate_limits")
+    )
+
+
+@router.post("/demo-content", status_code=HTTPStatus.NO_CONTENT)
+async def create_demo_content(request: Request) -> None:
+    await seed_demo_content(request.app)
