@@ -2,6 +2,7 @@
 
 import asyncio
 import itertools
+import math
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from http import HTTPStatus
@@ -15,7 +16,7 @@ from sqlalchemy import select
 
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import ResourcesDependency
-from byway.common.geometry import calculate_step_distances_m, decode_polyline
+from byway.common.geometry import FloatArray, calculate_step_distances_m, decode_polyline
 from byway.common.schemas import ApiModel
 from byway.realtime.frame_handler import get_server_time_ms
 from byway.realtime.positions import store_position
@@ -33,8 +34,7 @@ RIDER_OFFSETS_M = (260, -180, 520, -420, 780, -640)
 
 
 class SimulatedRideRequest(ApiModel):
-    speed_mps: Annotated[float, Field(ge=0)] = 17
-    start_distance_m: Annotated[float, Field(ge=0)] = 0
+    speed_mps: Annotated[float, Field(ge=0)]
 
 
 async def add_demo_members(app: FastAPI, tour_id: UUID, real_user_id: UUID) -> list[UUID]:
@@ -54,14 +54,18 @@ async def add_demo_members(app: FastAPI, tour_id: UUID, real_user_id: UUID) -> l
     return user_ids
 
 
+def interpolate_path(
+    path: FloatArray, point_distances_m: FloatArray, distance_m: float
+) -> list[float]:
+    return [float(np.interp(distance_m, point_distances_m, degrees)) for degrees in path.T]
+
+
 async def move_riders(
-    resources: Resources, tour: Tour, user_ids: list[UUID], ride: SimulatedRideRequest
+    resources: Resources, tour: Tour, user_ids: list[UUID], speed_mps: float
 ) -> None:
     path = decode_polyline(tour.route_polyline)
     point_distances_m = np.append(0, calculate_step_distances_m(path).cumsum())
-    for group_distance_m in itertools.count(
-        ride.start_distance_m, ride.speed_mps * POSITION_INTERVAL_S
-    ):
+    for group_distance_m in itertools.count(0, speed_mps * POSITION_INTERVAL_S):
         async with resources.database.open_transaction() as session:
             status = await session.scalar(select(Tour.status).where(Tour.id == tour.id))
             joined_user_ids = set(await session.scalars(select_joined_member_ids(tour.id)))
@@ -69,13 +73,18 @@ async def move_riders(
             return
         for user_id, offset_m in zip(user_ids, RIDER_OFFSETS_M, strict=False):
             distance_m = group_distance_m + offset_m
+            lat, lon = interpolate_path(path, point_distances_m, distance_m)
+            next_lat, next_lon = interpolate_path(path, point_distances_m, distance_m + 1)
+            eastward_degrees = (next_lon - lon) * math.cos(math.radians(lat))
+            is_moving = 0 < distance_m < point_distances_m[-1]
+            heading = math.degrees(math.atan2(eastward_degrees, next_lat - lat)) % 360
             position = LivePosition(
                 user_id=user_id,
                 tour_id=tour.id,
-                lat=np.interp(distance_m, point_distances_m, path[:, 0]),
-                lon=np.interp(distance_m, point_distances_m, path[:, 1]),
-                heading=None,
-                speed_mps=ride.speed_mps if 0 < distance_m < point_distances_m[-1] else 0,
+                lat=lat,
+                lon=lon,
+                heading=heading if is_moving else None,
+                speed_mps=speed_mps if is_moving else 0,
                 ts=get_server_time_ms(resources),
             )
             if user_id in joined_user_ids:
@@ -113,6 +122,8 @@ def create_simulated_ride_router() -> APIRouter:
             await load_route(session, tour)
         user_ids = await add_demo_members(request.app, tour_id, user.id)
         await stop_simulated_ride(tour_id)
-        task_by_tour_id[tour_id] = asyncio.create_task(move_riders(resources, tour, user_ids, body))
+        task_by_tour_id[tour_id] = asyncio.create_task(
+            move_riders(resources, tour, user_ids, body.speed_mps)
+        )
 
     return router

@@ -39,7 +39,10 @@ export class TourSocket {
   }
 
   open(): void {
-    if (this.status !== "closed" && this.status !== "refused") return;
+    if (this.status === "closed" || this.status === "refused") this.reconnect();
+  }
+
+  reconnect(): void {
     this.store.setState({ status: "connecting" });
     this.startConnection();
   }
@@ -74,7 +77,7 @@ export class TourSocket {
     this.retryCount = 0;
     // A connection does not survive a change of network, but only a ping reveals that.
     if (this.status === "open") this.sendHeartbeat();
-    if (this.status === "reconnecting" && this.connection === null) this.startConnection();
+    if (this.status === "reconnecting") this.startConnection();
   }
 
   handleNetworkLost(): void {
@@ -86,6 +89,7 @@ export class TourSocket {
   }
 
   private startConnection(): void {
+    this.stopConnection();
     this.timer.scheduleAction(REPLY_TIMEOUT_MS, () => this.scheduleRetry());
     this.connection = this.transport.connect(this.url, {
       onOpen: () => this.writeFrame({ type: "auth", token: this.token }),

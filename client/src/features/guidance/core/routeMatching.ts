@@ -1,0 +1,83 @@
+import { calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
+import type { GuidanceRoute } from "./guidanceRoute";
+import { type Projection, projectOntoNearbySegments } from "./projection";
+
+// The two differ, so that GPS noise at one threshold does not toggle "off route".
+const JOIN_ROUTE_OFFSET_M = 50;
+const LEAVE_ROUTE_OFFSET_M = 80;
+
+// Costs are in meters of offset. Riding the other way outweighs a jump of any realistic length,
+// so that a rider who turns back early on an out-and-back road moves to the return leg.
+const OPPOSITE_DIRECTION_COST_M = 100;
+const JUMP_COST_M = 10;
+const JUMP_SCALE_M = 50;
+const BACKWARD_JUMP_FACTOR = 4;
+
+export interface DirectedCoordinate extends Coordinate {
+  /** Null while the rider is stationary. */
+  heading: number | null;
+}
+
+export interface RouteMatch {
+  isOnRoute: boolean;
+  /** Off the route it keeps its last value. Null until the rider first reaches the route. */
+  progressM: number | null;
+  nearestCoordinate: Coordinate;
+  /** Whether the rider has been seen on the first half of the route, away from its start. */
+  hasDeparted: boolean;
+}
+
+function calculateCost(projection: Projection, heading: number | null, progressM: number): number {
+  const angleDegrees = heading === null ? 0 : heading - projection.directionDegrees;
+  const opposition = (1 - Math.cos((angleDegrees * Math.PI) / 180)) / 2;
+  const advanceM = projection.progressM - progressM;
+  const jumpM = advanceM >= 0 ? advanceM : -advanceM * BACKWARD_JUMP_FACTOR;
+  return (
+    projection.offsetM +
+    OPPOSITE_DIRECTION_COST_M * opposition +
+    JUMP_COST_M * Math.log1p(jumpM / JUMP_SCALE_M)
+  );
+}
+
+function findCheapest(
+  projections: Projection[],
+  getCost: (projection: Projection) => number,
+): Projection {
+  return projections.reduce((best, each) => (getCost(each) < getCost(best) ? each : best));
+}
+
+/**
+ * Places a rider along the route. Where the route passes a spot more than once, the nearest
+ * segment can be the wrong one, so the heading and the previous match count as well.
+ */
+export function matchToRoute(
+  route: GuidanceRoute,
+  position: DirectedCoordinate,
+  previousMatch?: RouteMatch,
+): RouteMatch {
+  const { isOnRoute = false, progressM = null, hasDeparted = false } = previousMatch ?? {};
+  const maxOffsetM = isOnRoute ? LEAVE_ROUTE_OFFSET_M : JOIN_ROUTE_OFFSET_M;
+  const projections = projectOntoNearbySegments(route, position, maxOffsetM);
+
+  // A round trip ends where it starts, and reaching the meeting point is not finishing it.
+  const halfwayM = route.lengthM / 2;
+  const isAtStart = calculateDistanceMeters(position, route.start) <= JOIN_ROUTE_OFFSET_M;
+  const maxProgressM = isAtStart && !hasDeparted ? halfwayM : Infinity;
+  const candidates = projections.filter(
+    (each) => each.offsetM <= maxOffsetM && each.progressM <= maxProgressM,
+  );
+
+  if (candidates.length === 0) {
+    const nearest = findCheapest(projections, (each) => each.offsetM);
+    return { isOnRoute: false, progressM, nearestCoordinate: nearest.coordinate, hasDeparted };
+  }
+  const best = findCheapest(candidates, (each) =>
+    calculateCost(each, position.heading, progressM ?? 0),
+  );
+  return {
+    isOnRoute: true,
+    progressM: best.progressM,
+    nearestCoordinate: best.coordinate,
+    hasDeparted: hasDeparted || (!isAtStart && best.progressM < halfwayM),
+  };
+}
