@@ -1,0 +1,78 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { View } from "react-native";
+
+import type { TourCardResponse } from "../../../api/generated";
+import { Badge } from "../../../components/Badge";
+import { Card } from "../../../components/Card";
+import { Figure } from "../../../components/Figure";
+import { Icon } from "../../../components/Icon";
+import { RouteThumbnail } from "../../../components/RouteThumbnail";
+import { Text } from "../../../components/Text";
+import { formatDayAndTime } from "../../../core/dates";
+import { formatCount, formatDistance, formatRideTime } from "../../../core/quantities";
+import { useCurrentUser } from "../../../services/useAccount";
+import { useUnitSystem } from "../../../services/useServices";
+import { getCardBadge } from "../core/badges";
+import { describeHost } from "../core/labels";
+import { prefetchOwnTour } from "../prefetch";
+import { MemberAvatars } from "./MemberAvatars";
+
+function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+        {tour.startName}
+      </Text>
+      <Icon icon={ArrowRight} color="muted" size={12} />
+      <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+        {tour.endName}
+      </Text>
+    </View>
+  );
+}
+
+export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
+  const queryClient = useQueryClient();
+  const viewerId = useCurrentUser().id;
+  const unitSystem = useUnitSystem();
+  const polylines = useMemo(() => [tour.thumbnailPolyline], [tour.thumbnailPolyline]);
+  const badge = getCardBadge(tour, viewerId);
+
+  useEffect(() => prefetchOwnTour(queryClient, tour), [queryClient, tour]);
+
+  return (
+    <Card className="mx-4 mb-3 gap-2.5 p-3" onPress={() => router.push(`/tours/${tour.id}`)}>
+      <View className="flex-row gap-3">
+        <RouteThumbnail polylines={polylines} />
+        <View className="flex-1">
+          <View className="min-h-6 flex-row flex-wrap items-center justify-between">
+            <Text variant="secondary" weight="semibold" color="accent-text">
+              {formatDayAndTime(tour.startAt)}
+            </Text>
+            {badge && <Badge {...badge} />}
+          </View>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {tour.title}
+          </Text>
+          <RouteEndpoints tour={tour} />
+          <View className="mt-1 flex-row gap-5">
+            <Figure {...formatDistance(tour.distanceM, unitSystem)} label="Distance" size="small" />
+            <Figure {...formatRideTime(tour.durationS)} label="Ride time" size="small" />
+          </View>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <MemberAvatars members={tour.firstMembers} />
+        <Text variant="secondary" weight="semibold">
+          {formatCount(tour.memberCount, "rider")}
+        </Text>
+        <Text variant="secondary" color="muted" numberOfLines={1} className="flex-1 text-right">
+          {describeHost(tour.host, viewerId)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
