@@ -56,3 +56,14 @@ async def find_routable_waypoints(
         if (await rider.post("/route", json={"points": points})).is_success:
             return waypoints
     raise LookupError(f"no demo route after {attempt_count=}; set SEED_DEMO_DATA=0")
+
+
+async def choose_itinerary(
+    rider: Rider, settlements: Sequence[WaypointRequest], title: str, place_names: Sequence[str]
+) -> tuple[str, list[WaypointRequest]]:
+    """In a region without `place_names`, return other places and a title to match."""
+    settlement_by_name = {settlement.name: settlement for settlement in settlements}
+    if all(name in settlement_by_name for name in place_names):
+        return title, [settlement_by_name[name] for name in place_names]
+    waypoints = await find_routable_waypoints(rider, settlements, random_seed=title)
+    return f"{waypoints[0].name} to {waypoints[-1].name}"[:60], waypoints

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from byway.resources import Resources
 from byway.tours.schemas import WaypointRequest
 from dev.server.riders import Rider
-from dev.server.seed.itineraries import find_routable_waypoints, load_settlements
+from dev.server.seed.itineraries import choose_itinerary, load_settlements
 from dev.server.seed.riders import RidersByNickname
 
 
@@ -13,7 +13,6 @@ from dev.server.seed.riders import RidersByNickname
 class DemoTour:
     title: str
     description: str
-    # In a region without these places, other places and a title to match are used.
     place_names: Sequence[str]
     days_from_now: int
     visibility: str = "public"
@@ -101,13 +100,9 @@ def calculate_start_time(now: datetime, days_from_now: int) -> datetime:
 async def create_demo_tour(
     demo_tour: DemoTour, host: Rider, settlements: Sequence[WaypointRequest], now: datetime
 ) -> str:
-    settlement_by_name = {settlement.name: settlement for settlement in settlements}
-    if all(name in settlement_by_name for name in demo_tour.place_names):
-        waypoints = [settlement_by_name[name] for name in demo_tour.place_names]
-        title = demo_tour.title
-    else:
-        waypoints = await find_routable_waypoints(host, settlements, demo_tour.title)
-        title = f"{waypoints[0].name} to {waypoints[-1].name}"[:60]
+    title, waypoints = await choose_itinerary(
+        host, settlements, demo_tour.title, demo_tour.place_names
+    )
     body = {
         "title": title,
         "description": demo_tour.description,
