@@ -12,16 +12,18 @@ from byway.courses.schemas import CourseSummary
 POPULAR_COURSE_COUNT = 50
 
 
-async def record_course_use(session: AsyncSession, user_id: UUID, course_id: UUID) -> None:
-    """Count a tour saved from the course, unless it was deleted or made private meanwhile."""
+async def record_course_use(session: AsyncSession, user_id: UUID, course_id: UUID) -> bool:
+    """Count a tour saved from the course. Return false if `user_id` can no longer see it."""
     visible_course_id = (
         select_visible_courses(user_id).with_only_columns(Course.id).where(Course.id == course_id)
     )
-    await session.execute(
+    counted_id = await session.scalar(
         update(Course)
         .where(Course.id.in_(visible_course_id))
         .values(use_count=Course.use_count + 1)
+        .returning(Course.id)
     )
+    return counted_id is not None
 
 
 async def adjust_post_reference_count(session: AsyncSession, course_id: UUID, delta: int) -> None:

@@ -7,24 +7,17 @@ The upload routes therefore declare none, and describe theirs to OpenAPI separat
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials
 from pydantic.json_schema import JsonSchemaValue
 from starlette.datastructures import UploadFile
 
-from byway.auth.dependencies import bearer_scheme, get_auth_session, get_user_with_profile
+from byway.auth.dependencies import DetachedCurrentUser
 from byway.common.dependencies import ResourcesDependency
 from byway.common.errors import InvalidInputError
 from byway.courses.schemas import CourseUploadRequest, RecordedPoint
 from byway.users.models import User
 
 
-async def authorize_upload(
-    resources: ResourcesDependency,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> User:
-    """Use a separate transaction, so that a slow upload occupies no database connection."""
-    async with resources.database.open_transaction() as session:
-        user = await get_user_with_profile(await get_auth_session(session, resources, credentials))
+async def authorize_upload(user: DetachedCurrentUser, resources: ResourcesDependency) -> User:
     await resources.rate_limiter.record_request(
         resources.settings.rate_limit_uploads, action="course_uploads", subject=user.id
     )
