@@ -29,6 +29,7 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
     },
+    permissions: ["android.permission.BLUETOOTH_CONNECT"],
     // Tracking starts in the foreground as a foreground service, which "While using" permits.
     blockedPermissions: [
       "android.permission.ACCESS_BACKGROUND_LOCATION",
@@ -76,6 +77,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     "react-native-map-link",
+    "./plugins/withVoiceForegroundService",
   ],
 };
 

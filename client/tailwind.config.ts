@@ -6,6 +6,8 @@ import { FONT_FAMILIES } from "./src/theme/fonts";
 export default {
   content: { relative: true, files: ["./app/**/*.tsx", "./src/**/*.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
+  // With the default, "media", NativeWind throws when the preview's stylesheet loads.
+  darkMode: "class",
   // On the phone each weight is its own font family, so `font-bold` selects a family.
   corePlugins: { fontWeight: false },
   theme: {

@@ -21,6 +21,8 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
+    // Without this permission, Chromium announces its ICE candidates over multicast DNS.
+    permissions: ["microphone"],
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: {

@@ -19,7 +19,7 @@ from byway.ports import Adapters
 from byway.settings import Settings
 from byway.voice.sfu import run_sfu
 from byway.worker import run_worker
-from dev.server import base_map, data_reset
+from dev.server import base_map, data_reset, stamp_tours
 from dev.server.databases import check_redis, open_temporary_database, prepare_database
 from dev.server.fakes import RecordingEmailSender, RecordingPushSender
 from dev.server.road_data import prepare_road_data
@@ -35,6 +35,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, Adapters(email_sender, push_sender, lambda: datetime.now(UTC)))
     app.include_router(create_dev_router(email_sender, push_sender))
     app.include_router(base_map.router)
+    app.include_router(stamp_tours.router)
     app.include_router(create_simulated_ride_router())
     # Only the browser preview needs CORS.
     app.add_middleware(

@@ -5,15 +5,23 @@ import { getLocales } from "expo-localization";
 
 import type { UnitSystem } from "../core/quantities";
 import type { Adapters } from "../ports/Adapters";
+import { createAudioSession } from "./audioSession";
 import { haptics } from "./haptics";
 import { location } from "./location";
 import { NativeMapMarker } from "./map/NativeMapMarker";
 import { NativeMapPolyline } from "./map/NativeMapPolyline";
 import { NativeMapSurface } from "./map/NativeMapSurface";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { navigationApps } from "./navigationApps";
 import { network } from "./network";
 import { permissions } from "./permissions";
+import { photoPicker } from "./photoPicker";
 import { secretStorage } from "./secretStorage";
+import { socketTransport } from "./socketTransport";
+import { speech } from "./speech";
+import { textSharer } from "./textSharer";
+import { wakeLock } from "./wakeLock";
+import { webRtc } from "./webRtc";
 
 function getDeviceUnitSystem(): UnitSystem {
   const { measurementSystem } = getLocales()[0];
@@ -32,6 +40,14 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     haptics,
     deviceUnitSystem: getDeviceUnitSystem(),
     createUuid: randomUUID,
+    socketTransport,
+    photoPicker,
+    navigationApps,
+    textSharer,
+    speech,
+    wakeLock,
+    webRtc,
+    audioSession: createAudioSession(),
     map: { Surface: NativeMapSurface, Polyline: NativeMapPolyline, Marker: NativeMapMarker },
     DateTimePicker: NativeDateTimePicker,
   };

@@ -41,12 +41,12 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorResponse["code"], string> = {
   gpx_coordinate_invalid: "That GPX file has a point with an invalid position.",
   gpx_empty: "That GPX file has no track, route or waypoints.",
   gpx_malformed: "That file is damaged, or isn’t a GPX file.",
-  gpx_unsupported_format: "That’s not a GPX file. Export it as GPX and try again.",
+  gpx_format_unsupported: "That’s not a GPX file. Export it as GPX and try again.",
 
   check_in_inaccurate: "Your GPS position wasn’t accurate enough to check in.",
   check_in_out_of_range: "You were too far from the spot to check in.",
 
-  photo_not_owned: "One of the photos has expired. Remove it and add it again.",
+  photo_unavailable: "One of the photos has expired. Try again to upload it anew.",
   photo_pixel_limit_exceeded: "That photo is over 100 megapixels.",
   photo_unreadable: "That file isn’t a photo that Byway can read.",
 };

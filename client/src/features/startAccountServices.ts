@@ -1,6 +1,9 @@
 import type { Account } from "../services/account";
+import { registerPhotoCacheCleanup } from "./media/photoCache";
+import { startOutbox } from "./outbox/accountOutbox";
 
 /** Starts the services that run whether or not one of their screens is open. */
 export async function startAccountServices(account: Account): Promise<void> {
-  await Promise.all([account]);
+  registerPhotoCacheCleanup(account);
+  await Promise.all([startOutbox(account)]);
 }

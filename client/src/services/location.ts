@@ -7,6 +7,8 @@ import type {
 } from "../ports/LocationProvider";
 import type { PermissionService } from "./permissions";
 
+const MAX_RECENT_FIX_AGE_MS = 60_000;
+
 interface Subscription {
   mode: TrackingMode;
   listener: FixListener;
@@ -15,6 +17,7 @@ interface Subscription {
 /** Shares one system subscription, in the most demanding mode that any subscriber needs. */
 export class LocationService {
   private readonly subscriptions = new Set<Subscription>();
+  private latestFix: LocationFix | undefined;
   private isStarted = false;
   /** Null when unknown: at launch, since a task outlives the process, and after a failure. */
   private appliedMode: TrackingMode | null = null;
@@ -52,8 +55,16 @@ export class LocationService {
     this.scheduleModeUpdate();
   }
 
+  /** The latest fix, unless it is outdated or the permission has been revoked since. */
+  getRecentFix(): LocationFix | null {
+    const fix = this.latestFix;
+    if (fix === undefined || !this.permissions.isGranted("location")) return null;
+    return Date.now() - fix.ts < MAX_RECENT_FIX_AGE_MS ? fix : null;
+  }
+
   private deliverFixes(fixes: readonly LocationFix[]): void {
     const orderedFixes = [...fixes].sort((a, b) => a.ts - b.ts);
+    this.latestFix = orderedFixes.at(-1) ?? this.latestFix;
     for (const { listener } of this.subscriptions) {
       // A failure in the ride must not cost the recorder its points.
       try {

@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 
-import type { CurrentUserResponse, SignInResponse } from "../api/generated";
+import { isConnectionError } from "../api/errors";
+import { type CurrentUserResponse, deleteCurrentUser, type SignInResponse } from "../api/generated";
 import { startQueryPersistence } from "../api/queryPersistence";
 import { logError, runDetached } from "../core/logging";
 import { Account, type CloseReason } from "./account";
@@ -23,6 +24,8 @@ export class SessionService {
   private readonly credentials: CredentialStore;
   /** Set before the state is "signedIn", since starting services already send requests. */
   private account: Account | null = null;
+  /** An account whose deletion the server may already have carried out. */
+  private accountPendingDeletion: Account | null = null;
 
   constructor(
     private readonly device: DeviceServices,
@@ -64,9 +67,23 @@ export class SessionService {
     await this.credentials.saveUser(user);
   }
 
-  async endSession(reason: CloseReason): Promise<void> {
+  async deleteAccount(): Promise<void> {
+    this.accountPendingDeletion = this.account;
+    try {
+      await deleteCurrentUser();
+    } catch (error) {
+      if (!isConnectionError(error)) this.accountPendingDeletion = null;
+      throw error;
+    }
+    await this.endSession("deleted");
+  }
+
+  async endSession(cause: CloseReason): Promise<void> {
     const { account } = this;
     if (account === null) return;
+    // The revoked token can be noticed before the deletion's response arrives, or instead of it.
+    const reason =
+      cause === "expired" && account === this.accountPendingDeletion ? "deleted" : cause;
     this.account = null;
     this.store.setState({ status: "signedOut" }, true);
     await Promise.all([account.close(reason), this.credentials.clearCredentials()]);

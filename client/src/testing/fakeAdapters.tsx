@@ -4,6 +4,9 @@ import { View } from "react-native";
 
 import type { Adapters } from "../ports/Adapters";
 import { FakeLocation, FakeNetwork, FakePermissions, FakeStorage } from "./fakeDevice";
+import { FakePhotoPicker } from "./fakePhotoPicker";
+import { FakeSocketTransport } from "./fakeSocketTransport";
+import { FakeAudioSession, FakeWebRtc } from "./fakeVoice";
 
 /** Exposes its props to queries, and its callbacks to `fireEvent`. */
 function createFakeComponent(testID: string) {
@@ -24,6 +27,14 @@ export function createFakeAdapters(httpAdapter: AxiosAdapter) {
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
     deviceUnitSystem: "metric",
     createUuid: randomUUID,
+    socketTransport: new FakeSocketTransport(),
+    photoPicker: new FakePhotoPicker(),
+    navigationApps: { openDirections: jest.fn(async () => {}) },
+    textSharer: { shareText: jest.fn(async () => {}) },
+    speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },
+    wakeLock: { acquireLock: jest.fn(() => jest.fn()) },
+    webRtc: new FakeWebRtc(),
+    audioSession: new FakeAudioSession(),
     map: {
       Surface: createFakeComponent("map-surface"),
       Polyline: createFakeComponent("map-polyline"),

@@ -17,6 +17,7 @@ interface TestAppOptions {
 /** The real routes and services on a fake phone. Arrange `api` and `adapters`, then `render`. */
 export function createTestApp({ user = buildCurrentUser() }: TestAppOptions = {}) {
   const { api, adapters } = createTestDevice();
+  api.onPut("/auth/sessions/current/push-token").reply(204);
   let renderResult: ReturnType<typeof renderRouter>;
 
   async function render(initialUrl: string) {

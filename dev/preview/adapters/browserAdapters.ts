@@ -1,13 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { speech } from "../../../client/src/adapters/speech";
 import type { Adapters } from "../../../client/src/ports/Adapters";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createSimulatedLocation } from "./location";
 import { LeafletMapMarker } from "./map/LeafletMapMarker";
 import { LeafletMapPolyline } from "./map/LeafletMapPolyline";
 import { LeafletMapSurface } from "./map/LeafletMapSurface";
+import { navigationApps } from "./navigationApps";
 import { httpAdapter, network } from "./network";
 import { permissions } from "./permissions";
+import { photoPicker } from "./photoPicker";
+import { socketTransport } from "./socketTransport";
+import { textSharer } from "./textSharer";
+import { audioSession, webRtc } from "./voice";
 
 export function createBrowserAdapters(apiUrl: string): Adapters {
   return {
@@ -22,6 +28,14 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     haptics: { playTap() {}, playSuccess() {}, playWarning() {} },
     deviceUnitSystem: "metric",
     createUuid: () => crypto.randomUUID(),
+    socketTransport,
+    photoPicker,
+    navigationApps,
+    textSharer,
+    speech,
+    wakeLock: { acquireLock: () => () => {} },
+    webRtc,
+    audioSession,
     map: { Surface: LeafletMapSurface, Polyline: LeafletMapPolyline, Marker: LeafletMapMarker },
     DateTimePicker: BrowserDateTimePicker,
   };

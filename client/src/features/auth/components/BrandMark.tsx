@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { useThemeColors } from "../../../theme/useThemeColors";
 
-/** The app icon: a road whose two hairpins form a B. */
+/** The app icon: a winding road and the dotted straight one that it avoids form a B. */
 export function BrandMark({ size }: { size: number }): ReactNode {
   const colors = useThemeColors();
   return (
@@ -16,6 +16,12 @@ export function BrandMark({ size }: { size: number }): ReactNode {
         strokeWidth={8}
         strokeLinecap="round"
         strokeLinejoin="round"
+      />
+      <Path
+        d="M32 42v3M32 55v3"
+        stroke={colors["on-accent"]}
+        strokeWidth={5.5}
+        strokeLinecap="round"
       />
       {[25, 75].map((y) => (
         <Circle
