@@ -106,11 +106,8 @@ class Room:
         if self._connected_by_user_id.get(participant.user_id) is participant:
             del self._connected_by_user_id[participant.user_id]
             self._selector.remove_speaker(participant.user_id)
-        # The reason is sent first, because a client that sees the connection close reconnects.
-        try:
-            await self._publish_closure(participant.user_id, participant.peer_id, reason)
-        finally:
-            await participant.peer.close()
+        await participant.peer.close()
+        await self._publish_closure(participant.user_id, participant.peer_id, reason)
 
     async def refresh_state(self) -> None:
         """Act on the peer connections that have opened or ended, and publish what has changed."""

@@ -2,6 +2,7 @@ import pytest
 
 from dev.server.voice_client import VoiceClient
 from tests.support.waiting import wait_until
+from tests.voice.phone import Phone
 
 
 class RecordingVoiceClient(VoiceClient):
@@ -37,3 +38,34 @@ async def create_voice_client():
 @pytest.fixture
 async def offer_sdp(create_voice_client):
     return await create_voice_client().create_offer()
+
+
+@pytest.fixture
+async def tour(insert_tour, rider, other_rider):
+    return await insert_tour(rider, status="live", members=[other_rider])
+
+
+@pytest.fixture
+def join_voice(running_sfu, tour, open_socket, create_voice_client):
+    """Each test module defines how its `running_sfu` runs."""
+
+    async def connect_phone(rider):
+        phone = Phone(rider, await open_socket(rider, tour.id), create_voice_client())
+        await phone.join_voice()
+        return phone
+
+    return connect_phone
+
+
+@pytest.fixture
+async def host(join_voice, rider):
+    return await join_voice(rider)
+
+
+@pytest.fixture
+async def member(join_voice, host, other_rider):
+    phone = await join_voice(other_rider)
+    # Each arrival is announced with both frames, which a test must not mistake for its own.
+    await host.receive_participants()
+    await host.socket.receive_frame("speaking")
+    return phone
