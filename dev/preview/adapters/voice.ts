@@ -1,6 +1,16 @@
 import { runDetached } from "../../../client/src/core/logging";
 import type { AudioSession } from "../../../client/src/ports/AudioSession";
 import type { WebRtc } from "../../../client/src/ports/WebRtc";
+import { simulator } from "../simulation/simulator";
+
+function closeWhenOffline(connection: RTCPeerConnection): void {
+  const unsubscribe = simulator.store.subscribe(({ isOffline }) => {
+    if (!isOffline) return;
+    unsubscribe();
+    connection.close();
+    connection.dispatchEvent(new Event("connectionstatechange"));
+  });
+}
 
 export const webRtc: WebRtc = {
   createPeerConnection(configuration) {
@@ -11,6 +21,7 @@ export const webRtc: WebRtc = {
       player.srcObject = new MediaStream([track]);
       runDetached("play remote audio", player.play());
     });
+    closeWhenOffline(connection);
     return connection;
   },
 

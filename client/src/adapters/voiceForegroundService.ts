@@ -1,0 +1,50 @@
+import BackgroundService from "react-native-background-actions";
+
+const START_TIMEOUT_MS = 5000;
+
+/** plugins/withVoiceForegroundService.js declares the same types in the manifest. */
+export type ServiceType = "mediaPlayback" | "microphone";
+
+/** Android's foreground service, without which a locked phone loses its microphone and timers. */
+export class VoiceForegroundService {
+  private runningTypes: readonly ServiceType[] = [];
+  private latestChange: Promise<unknown> = Promise.resolve();
+
+  /** Restarts the service if its types differ. An empty list stops it. */
+  setTypes(types: ServiceType[]): Promise<void> {
+    const applyChange = () => this.applyTypes(types);
+    // Android crashes an app that stops a service while it is starting, so changes are serialized.
+    const change = this.latestChange.then(applyChange, applyChange);
+    this.latestChange = change;
+    return change;
+  }
+
+  private async applyTypes(types: ServiceType[]): Promise<void> {
+    if (types.join() === this.runningTypes.join()) return;
+    this.runningTypes = [];
+    await BackgroundService.stop();
+    if (types.length > 0) await startService(types);
+    this.runningTypes = types;
+  }
+}
+
+/** Resolves once the service is in the foreground, which is when it runs the task. */
+function startService(types: ServiceType[]): Promise<void> {
+  return new Promise((resolve, reject) => {
+    setTimeout(
+      () => reject(new Error(`service did not start within START_TIMEOUT_MS=${START_TIMEOUT_MS}`)),
+      START_TIMEOUT_MS,
+    );
+    function runUntilStopped(): Promise<void> {
+      resolve();
+      return new Promise(() => {});
+    }
+    BackgroundService.start(runUntilStopped, {
+      taskName: "voice",
+      taskTitle: "Voice chat is on",
+      taskDesc: "You can hear your group while the screen is off.",
+      taskIcon: { name: "notification_icon", type: "drawable" },
+      foregroundServiceType: types,
+    }).catch(reject);
+  });
+}

@@ -1,0 +1,69 @@
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { UserSummary, VoiceParticipant } from "../../../api/generated";
+import { Icon } from "../../../components/Icon";
+import { showToast } from "../../../components/overlays/toasts";
+import { Touchable } from "../../../components/Touchable";
+import { useAccount } from "../../../services/useAccount";
+import { useIsSpeaking, useVoiceChat, useVoiceState } from "../hooks/useVoice";
+
+const APPEARANCES = {
+  mutedByHost: { icon: MicOff, color: "warning-text", description: "is muted by the host" },
+  speaking: { icon: AudioLines, color: "accent-text", description: "is speaking" },
+  muted: { icon: MicOff, color: "muted", description: "is listening" },
+  unmuted: { icon: Mic, color: "foreground", description: "has their mic on" },
+} as const;
+
+function selectAppearance(participant: VoiceParticipant, isSpeaking: boolean) {
+  if (participant.isMutedByHost) return APPEARANCES.mutedByHost;
+  if (isSpeaking) return APPEARANCES.speaking;
+  return participant.isMuted ? APPEARANCES.muted : APPEARANCES.unmuted;
+}
+
+interface RiderVoiceStateProps {
+  rider: Pick<UserSummary, "id" | "nickname">;
+  isViewerHost: boolean;
+}
+
+/** A roster row's microphone state, which the host taps to mute. Empty for a rider not in voice. */
+export function RiderVoiceState({ rider, isViewerHost }: RiderVoiceStateProps): ReactNode {
+  const { userId: viewerId } = useAccount();
+  const voiceChat = useVoiceChat();
+  const participant = useVoiceState((state) => state.participantByUserId.get(rider.id));
+  const isSpeaking = useIsSpeaking(rider.id);
+  if (participant === undefined) return null;
+
+  const { isMutedByHost } = participant;
+  const { icon, color, description } = selectAppearance(participant, isSpeaking);
+  const stateLabel = `${rider.nickname} ${description}`;
+  const className = "h-12 w-12 items-center justify-center rounded-full";
+
+  function toggleHostMute(): void {
+    if (!voiceChat.setHostMute(rider.id, !isMutedByHost)) {
+      showToast("error", "You’re offline. Try again when you have signal.");
+    } else if (isMutedByHost) {
+      showToast("success", `${rider.nickname} can speak again.`);
+    } else {
+      showToast("success", `${rider.nickname} is muted for everyone.`);
+    }
+  }
+
+  return isViewerHost && rider.id !== viewerId ? (
+    <Touchable
+      accessibilityLabel={isMutedByHost ? `Let ${rider.nickname} speak` : `Mute ${rider.nickname}`}
+      accessibilityHint={stateLabel}
+      onPress={toggleHostMute}
+      className={`${className} ${isMutedByHost ? "bg-warning-soft" : "border border-border"}`}
+    >
+      <Icon icon={icon} color={color} />
+    </Touchable>
+  ) : (
+    <View accessible role="img" accessibilityLabel={stateLabel} className={className}>
+      <Icon icon={icon} color={color} />
+    </View>
+  );
+}

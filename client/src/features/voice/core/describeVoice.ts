@@ -1,0 +1,47 @@
+import type { VoiceStatus } from "./voiceState";
+
+export type VoiceSummaryKind = "speaking" | "idle" | "muted" | "restricted" | "interrupted" | "off";
+
+export interface VoiceSummary {
+  kind: VoiceSummaryKind;
+  text: string;
+}
+
+interface VoiceSituation {
+  status: VoiceStatus;
+  isMuted: boolean;
+  isMutedByHost: boolean;
+  isMicrophoneDenied: boolean;
+  isSpeaking: boolean;
+  otherSpeakerNames: readonly string[];
+}
+
+const SUMMARY_BY_STATUS: Record<Exclude<VoiceStatus, "connected">, VoiceSummary> = {
+  off: { kind: "off", text: "Voice is off" },
+  replaced: { kind: "off", text: "Voice moved to your other phone" },
+  unsupported: { kind: "off", text: "Update Byway to use voice" },
+  connecting: { kind: "idle", text: "Connecting to voice…" },
+  reconnecting: { kind: "interrupted", text: "Reconnecting to voice…" },
+};
+
+function describeSpeakers([firstName, ...otherNames]: readonly string[]): string {
+  if (otherNames.length === 0) return `${firstName} is speaking`;
+  const others = otherNames.length === 1 ? otherNames[0] : `${otherNames.length} others`;
+  return `${firstName} and ${others} are speaking`;
+}
+
+/** Returns the one fact about voice that matters most to a rider who can only glance. */
+export function describeVoice(situation: VoiceSituation): VoiceSummary {
+  const { status, otherSpeakerNames } = situation;
+  if (status !== "connected") return SUMMARY_BY_STATUS[status];
+  if (otherSpeakerNames.length > 0) {
+    return { kind: "speaking", text: describeSpeakers(otherSpeakerNames) };
+  }
+  if (situation.isMutedByHost) return { kind: "restricted", text: "The host muted you" };
+  if (situation.isMicrophoneDenied) {
+    return { kind: "restricted", text: "Listening only: no mic access" };
+  }
+  if (situation.isMuted) return { kind: "muted", text: "You’re muted" };
+  if (situation.isSpeaking) return { kind: "speaking", text: "You’re speaking" };
+  return { kind: "idle", text: "Your mic is on" };
+}
