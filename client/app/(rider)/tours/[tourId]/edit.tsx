@@ -1,0 +1,1 @@
+export { EditTourScreen as default } from "../../../../src/features/tour-editor/screens/EditTourScreen";

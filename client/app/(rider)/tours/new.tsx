@@ -1,0 +1,1 @@
+export { NewTourScreen as default } from "../../../src/features/tour-editor/screens/NewTourScreen";

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "../../../components/Button";
+import type { DraftRoute } from "../hooks/useDraftRoute";
+import type { Itinerary } from "../hooks/useItinerary";
+import { AddWaypointRow } from "./AddWaypointRow";
+import { EditableWaypointList } from "./EditableWaypointList";
+import { PanelHandle } from "./PanelHandle";
+import { RouteStatusHeader } from "./RouteStatusHeader";
+import { WaypointActionSheet } from "./WaypointActionSheet";
+
+interface ItineraryPanelProps {
+  itinerary: Itinerary;
+  draftRoute: DraftRoute;
+  onAddPlace: () => void;
+  onChangePlace: (waypointId: string) => void;
+  onContinue: () => void;
+}
+
+export function ItineraryPanel({
+  itinerary,
+  draftRoute: { status, retryRequest },
+  onAddPlace,
+  onChangePlace,
+  onContinue,
+}: ItineraryPanelProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [isExpanded, setIsExpanded] = useState(true);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const waypointCount = itinerary.waypoints.length;
+  const isListVisible = isExpanded || status.type === "legFailed";
+
+  return (
+    <View
+      className="rounded-t-sheet border border-b-0 border-border bg-surface"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+    >
+      <PanelHandle isExpanded={isListVisible} onExpandedChange={setIsExpanded}>
+        <RouteStatusHeader status={status} hasStart={waypointCount > 0} onRetry={retryRequest} />
+      </PanelHandle>
+      {isListVisible && (
+        <>
+          <EditableWaypointList itinerary={itinerary} status={status} onSelect={setSelectedIndex} />
+          <AddWaypointRow waypointCount={waypointCount} onPress={onAddPlace} />
+        </>
+      )}
+      <Button
+        label="Next: details"
+        className="mx-4 mt-1"
+        isDisabled={status.type !== "ready"}
+        onPress={onContinue}
+      />
+      {selectedIndex !== null && (
+        <WaypointActionSheet
+          itinerary={itinerary}
+          index={selectedIndex}
+          onChangePlace={onChangePlace}
+          onClose={() => setSelectedIndex(null)}
+        />
+      )}
+    </View>
+  );
+}

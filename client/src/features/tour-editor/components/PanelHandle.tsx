@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { Touchable } from "../../../components/Touchable";
+
+const PULL_DISTANCE = 24;
+
+interface PanelHandleProps {
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  /** The panel's header, which the rider can pull as well. */
+  children: ReactNode;
+}
+
+export function PanelHandle({
+  isExpanded,
+  onExpandedChange,
+  children,
+}: PanelHandleProps): ReactNode {
+  const togglePanel = (): void => onExpandedChange(!isExpanded);
+  const pullGesture = Gesture.Pan()
+    .activeOffsetY(isExpanded ? PULL_DISTANCE : -PULL_DISTANCE)
+    .runOnJS(true)
+    .onStart(togglePanel);
+
+  return (
+    <GestureDetector gesture={pullGesture}>
+      <View collapsable={false}>
+        <Touchable
+          accessibilityLabel={isExpanded ? "Hide the stops" : "Show the stops"}
+          hitSlop={{ bottom: 24 }}
+          className="h-5 items-center justify-center"
+          onPress={togglePanel}
+        >
+          <View className="h-[5px] w-10 rounded-full bg-route-dimmed" />
+        </Touchable>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

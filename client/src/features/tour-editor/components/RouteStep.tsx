@@ -1,0 +1,130 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import Scan from "lucide-react-native/icons/scan";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "../../../components/IconButton";
+import { MapView } from "../../../components/map/MapView";
+import { OwnPositionDot } from "../../../components/map/OwnPositionDot";
+import type { Coordinate } from "../../../core/geometry";
+import { useCurrentFix } from "../../../hooks/useCurrentFix";
+import type { ChosenPoint } from "../core/waypoints";
+import type { DraftRoute } from "../hooks/useDraftRoute";
+import { useEditorCamera } from "../hooks/useEditorCamera";
+import type { Itinerary } from "../hooks/useItinerary";
+import { DraftRouteLayers } from "./DraftRouteLayers";
+import { ItineraryPanel } from "./ItineraryPanel";
+import { PlaceSearch } from "./PlaceSearch";
+import { RouteStepTopBar, TOP_BAR_HEIGHT } from "./RouteStepTopBar";
+
+// Keeps the map's buttons above its attribution.
+const MAP_BUTTON_OFFSET = 26;
+
+type SearchPurpose = { type: "add" } | { type: "replace"; waypointId: string };
+
+interface RouteStepProps {
+  itinerary: Itinerary;
+  draftRoute: DraftRoute;
+  trackSegments?: readonly Coordinate[][];
+  onClose: () => void;
+  onContinue: () => void;
+}
+
+export function RouteStep({
+  itinerary,
+  draftRoute,
+  trackSegments,
+  onClose,
+  onContinue,
+}: RouteStepProps): ReactNode {
+  const { waypoints } = itinerary;
+  const insets = useSafeAreaInsets();
+  const position = useCurrentFix();
+  const camera = useEditorCamera(waypoints, draftRoute.path, position);
+  // The map stays still while the rider works on it, until they choose a place elsewhere.
+  const [isCameraManual, setIsCameraManual] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [searchPurpose, setSearchPurpose] = useState<SearchPurpose | null>(null);
+
+  function addPressedPoint(point: Coordinate): void {
+    setIsCameraManual(true);
+    itinerary.addWaypoint(point);
+  }
+
+  function openSearch(): void {
+    if (itinerary.checkWaypointLimit()) setSearchPurpose({ type: "add" });
+  }
+
+  function applySearchResult(point: ChosenPoint): void {
+    if (searchPurpose?.type === "replace") {
+      itinerary.replaceWaypoint(searchPurpose.waypointId, point);
+    } else {
+      itinerary.addWaypoint(point);
+    }
+    setSearchPurpose(null);
+    setIsCameraManual(false);
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" aria-hidden={searchPurpose !== null}>
+        <MapView
+          camera={isCameraManual ? null : camera}
+          padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: panelHeight }}
+          onLongPress={addPressedPoint}
+          onPan={() => setIsCameraManual(true)}
+        >
+          <DraftRouteLayers
+            waypoints={waypoints}
+            draftRoute={draftRoute}
+            trackSegments={trackSegments}
+          />
+          {position && waypoints.length === 0 && <OwnPositionDot coordinate={position} />}
+        </MapView>
+        <View style={{ marginTop: insets.top }}>
+          <RouteStepTopBar onClose={onClose} onSearch={openSearch} />
+        </View>
+        {waypoints.length > 1 && (
+          <View
+            className="absolute right-4 gap-2"
+            style={{ bottom: panelHeight + MAP_BUTTON_OFFSET }}
+          >
+            {isCameraManual && (
+              <IconButton
+                icon={Scan}
+                accessibilityLabel="Show the whole route"
+                onPress={() => setIsCameraManual(false)}
+              />
+            )}
+            <IconButton
+              icon={ArrowUpDown}
+              accessibilityLabel="Reverse the route"
+              onPress={itinerary.reverseWaypoints}
+            />
+          </View>
+        )}
+        <View
+          className="absolute inset-x-0 bottom-0"
+          onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+        >
+          <ItineraryPanel
+            itinerary={itinerary}
+            draftRoute={draftRoute}
+            onAddPlace={openSearch}
+            onChangePlace={(waypointId) => setSearchPurpose({ type: "replace", waypointId })}
+            onContinue={onContinue}
+          />
+        </View>
+      </View>
+      {searchPurpose && (
+        <PlaceSearch
+          waypoints={waypoints}
+          position={position}
+          onChoose={applySearchResult}
+          onClose={() => setSearchPurpose(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,206 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { encodePolyline } from "../../../core/geometry";
+import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { advanceTime } from "../../../testing/testApp";
+import {
+  BEGUES,
+  createEditorApp,
+  GAVA,
+  GELIDA,
+  holdMapAt,
+  listMapLines,
+  listWaypointNames,
+  pressButton,
+} from "../../../testing/tourEditor";
+import { buildTour, serveTour } from "../../../testing/tourFactories";
+
+let app: ReturnType<typeof createEditorApp>;
+
+beforeEach(() => {
+  app = createEditorApp();
+  serveTour(app.api, buildTour());
+  app.api.onPost("/tours").reply(201, buildTour());
+  app.api.onPatch("/tours/garraf").reply(200, buildTour());
+});
+
+async function renderWithRoute(url: string) {
+  await app.render(url);
+  await screen.findByText("No highways");
+}
+
+async function typeTitle(title: string) {
+  fireEvent.changeText(screen.getByLabelText("Title"), title);
+  await advanceTime(0);
+}
+
+function getSavedTour() {
+  const request = app.api.history.find(({ url, data }) => url?.startsWith("/tours") && data);
+  return JSON.parse(request?.data);
+}
+
+describe("a new tour", () => {
+  beforeEach(async () => {
+    await app.render("/tours/new");
+    await holdMapAt(GAVA, BEGUES);
+    await pressButton("Next: details");
+  });
+
+  it("is saved with its details and waypoints", async () => {
+    await typeTitle("  Sunday bends ");
+    fireEvent.changeText(screen.getByLabelText("Description (optional)"), "Full tank, please.");
+    fireEvent(screen.getByLabelText("Date"), "change", new Date("2099-05-03T08:00:00Z"));
+    fireEvent.press(screen.getByRole("radio", { name: "Invite only" }));
+
+    await pressButton("Save tour");
+
+    expect(getSavedTour()).toEqual({
+      title: "Sunday bends",
+      description: "Full tank, please.",
+      startAt: "2099-05-03T08:00:00.000Z",
+      visibility: "invite_only",
+      waypoints: [
+        { name: "Gavà", lat: 41.305, lon: 2.006 },
+        { name: "Begues", lat: 41.333, lon: 1.925 },
+      ],
+    });
+  });
+
+  it("opens in Tour Detail once saved", async () => {
+    await pressButton("Save tour");
+
+    expect(app.getPathname()).toBe("/tours/garraf");
+  });
+
+  it("needs a title", async () => {
+    await typeTitle(" ");
+
+    await pressButton("Save tour");
+
+    expect(screen.getByText("Give the tour a title.")).toBeVisible();
+  });
+
+  it("has a default title that follows the route", async () => {
+    await pressButton("Back to the route");
+
+    await holdMapAt(GELIDA);
+    await pressButton("Next: details");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Gavà to Gelida");
+  });
+
+  it("keeps a typed title when the route changes", async () => {
+    await typeTitle("Sunday bends");
+    await pressButton("Back to the route");
+
+    await holdMapAt(GELIDA);
+    await pressButton("Next: details");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
+  });
+
+  it("keeps its input when saving fails", async () => {
+    app.api.onPost("/tours").reply(503, buildErrorBody("service_unavailable"));
+    await typeTitle("Sunday bends");
+
+    await pressButton("Save tour");
+
+    expect(screen.getByText(/server isn’t available/)).toBeVisible();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
+  });
+
+  it("cannot be saved offline", () => {
+    act(() => app.adapters.network.setAvailable(false));
+
+    expect(screen.getByRole("button", { name: "Save tour" })).toBeDisabled();
+  });
+
+  it("is not discarded without a confirmation", async () => {
+    await pressButton("Back to the route");
+
+    await pressButton("Close editor");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+describe("editing a tour", () => {
+  it("saves the changed route with the unchanged details", async () => {
+    await renderWithRoute("/tours/garraf/edit");
+    await holdMapAt(GELIDA);
+    await pressButton("Next: details");
+
+    await pressButton("Save tour");
+
+    expect(JSON.parse(app.api.history.patch[0]?.data)).toMatchObject({
+      title: "Garraf bends",
+      visibility: "public",
+      waypoints: [{ name: "Gavà" }, { name: "Begues" }, { name: "Gelida" }],
+    });
+  });
+
+  it("closes without a confirmation when nothing has changed", async () => {
+    await renderWithRoute("/tours/garraf/edit");
+
+    await pressButton("Close editor");
+
+    expect(app.getPathname()).toBe("/tours/garraf");
+  });
+
+  it.each([
+    { reason: "the ride has started", tour: buildTour({ status: "live" }) },
+    { reason: "another rider hosts it", tour: buildTour({ host: buildRider("Jordi") }) },
+  ])("is refused when $reason", async ({ tour }) => {
+    serveTour(app.api, tour);
+
+    await app.render("/tours/garraf/edit");
+
+    expect(await screen.findByText("This tour can’t be edited")).toBeVisible();
+  });
+});
+
+it("copies a tour's title and waypoints into a new tour for friends", async () => {
+  await renderWithRoute("/tours/new?copyTourId=garraf");
+  await pressButton("Next: details");
+
+  await pressButton("Save tour");
+
+  expect(getSavedTour()).toMatchObject({
+    title: "Garraf bends",
+    visibility: "friends",
+    waypoints: [{ name: "Gavà" }, { name: "Begues" }],
+  });
+});
+
+describe("planning from a course", () => {
+  const HOME = { lat: 41.28, lon: 2.02 };
+  const SHARED_TRACK = [GAVA, { lat: 41.319, lon: 1.9655 }, BEGUES, GELIDA];
+
+  beforeEach(async () => {
+    app.api.onGet("/courses/ordal").reply(200, {
+      id: "ordal",
+      name: "Ordal loop",
+      polylines: [encodePolyline([HOME, ...SHARED_TRACK])],
+      sharedPolylines: [encodePolyline(SHARED_TRACK)],
+    });
+    await renderWithRoute("/tours/new?courseId=ordal");
+  });
+
+  it("takes the waypoints from the corners of the trimmed track", () => {
+    expect(listWaypointNames()).toEqual(["Gavà", "Begues", "Gelida"]);
+  });
+
+  it("draws the trimmed track under the route", () => {
+    const [lowestLine] = listMapLines().sort((first, second) => first.zIndex - second.zIndex);
+
+    expect(SHARED_TRACK).toMatchObject(lowestLine?.path);
+  });
+
+  it("sends the course's id with the tour", async () => {
+    await pressButton("Next: details");
+
+    await pressButton("Save tour");
+
+    expect(getSavedTour().courseId).toBe("ordal");
+  });
+});

@@ -1,0 +1,99 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+
+import type { TourResponse } from "../../../api/generated";
+import type { Coordinate } from "../../../core/geometry";
+import { navigateBack } from "../../../navigation/navigateBack";
+import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
+import {
+  createDefaultDetails,
+  createDefaultTitle,
+  createDetailsSchema,
+  type TourDetails,
+} from "../core/tourDetails";
+import type { ChosenPoint } from "../core/waypoints";
+import { useDraftRoute } from "../hooks/useDraftRoute";
+import { useItinerary } from "../hooks/useItinerary";
+import { useSaveTourMutation } from "../queries";
+import { DetailsStep } from "./DetailsStep";
+import { RouteStep } from "./RouteStep";
+import { RouteSummaryCard } from "./RouteSummaryCard";
+
+interface TourEditorProps {
+  /** The tour that is edited. Without it, saving creates a tour. */
+  tourId?: string;
+  /** The course that the tour is planned from. Its track is drawn under the new route. */
+  course?: { id: string; trackSegments: readonly Coordinate[][] };
+  initialPoints?: readonly ChosenPoint[];
+  initialDetails?: Partial<TourDetails>;
+}
+
+export function TourEditor({
+  tourId,
+  course,
+  initialPoints = [],
+  initialDetails,
+}: TourEditorProps): ReactNode {
+  const [defaults] = useState(() => ({ ...createDefaultDetails(new Date()), ...initialDetails }));
+  const [step, setStep] = useState<"route" | "details">("route");
+  const itinerary = useItinerary(initialPoints);
+  const { waypoints } = itinerary;
+  const draftRoute = useDraftRoute(waypoints);
+  const saveMutation = useSaveTourMutation(tourId);
+  const form = useForm({
+    resolver: zodResolver(createDetailsSchema(defaults.startAt)),
+    // The title follows the waypoints until the rider types one.
+    values: { ...defaults, title: defaults.title || createDefaultTitle(waypoints) },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const hasChangedDetails = Object.keys(form.formState.dirtyFields).length > 0;
+  const allowLeaving = useUnsavedChangesGuard({
+    hasUnsavedChanges: itinerary.isChanged || hasChangedDetails,
+    title: "Discard your changes?",
+    message: "The stops and details you haven’t saved will be lost.",
+  });
+
+  function closeEditor(): void {
+    navigateBack(tourId === undefined ? "/" : `/tours/${tourId}`);
+  }
+
+  function showSavedTour(tour: TourResponse): void {
+    allowLeaving();
+    if (tourId === undefined) router.replace(`/tours/${tour.id}`);
+    else closeEditor();
+  }
+
+  const submitForm = form.handleSubmit((details) => {
+    const tour = {
+      ...details,
+      startAt: details.startAt.toISOString(),
+      waypoints: waypoints.map(({ name, lat, lon }) => ({ name, lat, lon })),
+      courseId: course?.id,
+    };
+    saveMutation.mutate(tour, { onSuccess: showSavedTour });
+  });
+
+  if (step === "details" && draftRoute.status.type === "ready") {
+    return (
+      <DetailsStep
+        control={form.control}
+        routeSummary={<RouteSummaryCard route={draftRoute.status.route} waypoints={waypoints} />}
+        isSaving={saveMutation.isPending || saveMutation.isSuccess}
+        saveError={saveMutation.error}
+        onBack={() => setStep("route")}
+        onSubmit={submitForm}
+      />
+    );
+  }
+  return (
+    <RouteStep
+      itinerary={itinerary}
+      draftRoute={draftRoute}
+      trackSegments={course?.trackSegments}
+      onClose={closeEditor}
+      onContinue={() => setStep("details")}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { decodePolyline } from "../../../core/geometry";
+import { useFullTourQuery } from "../../tours/queries";
+import { SourceStateScreen } from "../components/SourceStateScreen";
+import { TourEditor } from "../components/TourEditor";
+import { sampleWaypoints } from "../core/trackSampling";
+import { useSourceCourseQuery } from "../queries";
+
+function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
+  const query = useFullTourQuery(tourId);
+  const tour = query.data;
+  if (!tour) return <SourceStateScreen title="Ride again" subject="tour" query={query} />;
+
+  const { title, description, waypoints } = tour;
+  return <TourEditor initialPoints={waypoints} initialDetails={{ title, description }} />;
+}
+
+function CourseTourEditor({ courseId }: { courseId: string }): ReactNode {
+  const query = useSourceCourseQuery(courseId);
+  const course = query.data;
+  if (!course) return <SourceStateScreen title="Plan a tour" subject="course" query={query} />;
+
+  // The owner plans from the trimmed track too, so that the tour doesn't reveal where they live.
+  const trackSegments = course.sharedPolylines.map(decodePolyline);
+  return (
+    <TourEditor
+      course={{ id: course.id, trackSegments }}
+      initialPoints={sampleWaypoints(trackSegments.flat())}
+      initialDetails={{ title: course.name }}
+    />
+  );
+}
+
+export function NewTourScreen(): ReactNode {
+  const { copyTourId, courseId } = useLocalSearchParams<{
+    copyTourId?: string;
+    courseId?: string;
+  }>();
+  if (copyTourId) return <TourCopyEditor tourId={copyTourId} />;
+  if (courseId) return <CourseTourEditor courseId={courseId} />;
+  return <TourEditor />;
+}
