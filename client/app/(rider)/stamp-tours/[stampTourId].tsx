@@ -1,0 +1,1 @@
+export { StampTourScreen as default } from "../../../src/features/stamps/screens/StampTourScreen";

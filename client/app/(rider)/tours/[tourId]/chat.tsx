@@ -1,0 +1,1 @@
+export { TourChatScreen as default } from "../../../../src/features/chat/screens/TourChatScreen";

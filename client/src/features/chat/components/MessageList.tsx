@@ -1,0 +1,78 @@
+import { type ReactNode, useEffect, useRef } from "react";
+import { FlatList } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { useIsOnline } from "../../../services/useServices";
+import { useMembersQuery } from "../../tours/queries";
+import type { TimelineEntry } from "../core/timeline";
+import { useLoadOlderMessagesMutation } from "../queries";
+import { type MessageActions, MessageRow } from "./MessageRow";
+
+// Within this many points of the newest message, the list follows new ones.
+const AUTOSCROLL_THRESHOLD = 80;
+
+interface MessageListProps extends MessageActions {
+  tourId: string;
+  entries: readonly TimelineEntry[];
+  nextCursor: string | null;
+}
+
+export function MessageList({
+  tourId,
+  entries,
+  nextCursor,
+  ...actions
+}: MessageListProps): ReactNode {
+  const listRef = useRef<FlatList<TimelineEntry>>(null);
+  const isOnline = useIsOnline();
+  const members = useMembersQuery(tourId).data;
+  const olderMessages = useLoadOlderMessagesMutation(tourId);
+
+  const newestOwnClientId = entries[0]?.isOwn ? entries[0].clientId : null;
+  useEffect(() => {
+    if (newestOwnClientId !== null) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestOwnClientId]);
+
+  const canLoadOlder = nextCursor !== null && isOnline;
+  function loadOlderMessages(): void {
+    if (canLoadOlder && !olderMessages.isPending) olderMessages.mutate(nextCursor);
+  }
+
+  // An inverted list keeps the newest message in view as the keyboard opens. FlashList 2.0 has none.
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={entries}
+      keyExtractor={({ sender, clientId }) => `${sender.id}/${clientId}`}
+      renderItem={({ item }) => (
+        <MessageRow
+          entry={item}
+          joinIndex={
+            members?.find(({ userId }) => userId === item.sender.id)?.joinOrder ?? undefined
+          }
+          {...actions}
+        />
+      )}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
+      }}
+      contentContainerStyle={{ paddingVertical: 8 }}
+      onEndReached={loadOlderMessages}
+      ListFooterComponent={
+        canLoadOlder ? (
+          <Button
+            label={olderMessages.isError ? "Retry loading earlier messages" : "Earlier messages"}
+            variant="plain"
+            size="small"
+            isBusy={olderMessages.isPending}
+            onPress={loadOlderMessages}
+          />
+        ) : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "../../../components/Text";
+import { formatRelativeDay } from "../../../core/dates";
+import type { Coordinate } from "../../../core/geometry";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import type { TimelineEntry } from "../core/timeline";
+import { DeliveryStatus } from "./DeliveryStatus";
+import { MemberMessageBubble } from "./MemberMessageBubble";
+import { OwnMessageBubble } from "./OwnMessageBubble";
+import { SignalCard } from "./SignalCard";
+
+const DAY_LABEL_REFRESH_INTERVAL_MS = 60_000;
+
+export interface MessageActions {
+  onShowPosition: (position: Coordinate) => void;
+  onShowRider: (riderId: string) => void;
+}
+
+interface MessageRowProps extends MessageActions {
+  entry: TimelineEntry;
+  joinIndex: number | undefined;
+}
+
+function DaySeparator({ date }: { date: string }): ReactNode {
+  const now = useCurrentTime(DAY_LABEL_REFRESH_INTERVAL_MS);
+  return (
+    <Text variant="caption" color="muted" className="pb-3 pt-2 text-center">
+      {formatRelativeDay(date, now)}
+    </Text>
+  );
+}
+
+function MessageBody({
+  entry,
+  joinIndex,
+  onShowPosition,
+  onShowRider,
+}: MessageRowProps): ReactNode {
+  if (entry.kind !== "text")
+    return <SignalCard kind={entry.kind} message={entry} onShowPosition={onShowPosition} />;
+  if (entry.isOwn) return <OwnMessageBubble entry={entry} />;
+  return <MemberMessageBubble entry={entry} joinIndex={joinIndex} onShowRider={onShowRider} />;
+}
+
+export function MessageRow(props: MessageRowProps): ReactNode {
+  const { entry } = props;
+  return (
+    <View className={`px-4 ${entry.isFirstOfGroup ? "pt-3" : "pt-1"}`}>
+      {entry.isFirstOfDay && <DaySeparator date={entry.createdAt} />}
+      <MessageBody {...props} />
+      {entry.isOwn && entry.isLastOfGroup && <DeliveryStatus message={entry} />}
+    </View>
+  );
+}

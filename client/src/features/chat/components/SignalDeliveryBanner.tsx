@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import { type Tone, TONES } from "../../../components/tones";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useIsOnline } from "../../../services/useServices";
+import { getMessageTime } from "../core/history";
+import { EMERGENCY_NOTE, isSignal, SIGNALS } from "../core/signals";
+import type { TimelineMessage } from "../core/timeline";
+import { useTimeline } from "../hooks/useTimeline";
+import { useMessageHistoryQuery } from "../queries";
+
+const CONFIRMATION_DURATION_MS = 10_000;
+const REFRESH_INTERVAL_MS = 2000;
+
+function describeDelivery(
+  signal: TimelineMessage,
+  isOnline: boolean,
+): { text: string; tone: Tone } {
+  switch (signal.deliveryStatus) {
+    case "sent":
+      return { text: "Sent to the group", tone: "accent" };
+    case "queued":
+      return {
+        text: isOnline ? "Sending…" : "Not sent yet. Waiting for connection",
+        tone: "warning",
+      };
+    case "rejected":
+      return { text: "Not sent. Open Chat to retry", tone: "danger" };
+  }
+}
+
+/** The rider's own latest signal: until it is sent, and briefly afterwards. */
+export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode {
+  const isOnline = useIsOnline();
+  const now = useCurrentTime(REFRESH_INTERVAL_MS);
+  const entries = useTimeline(tourId, useMessageHistoryQuery(tourId).data);
+
+  const signal = entries.filter(isSignal).find((entry) => entry.isOwn);
+  if (signal === undefined) return null;
+  const isExpired = now - getMessageTime(signal) > CONFIRMATION_DURATION_MS;
+  if (signal.deliveryStatus === "sent" && isExpired) return null;
+
+  const { text, tone } = describeDelivery(signal, isOnline);
+  const { className, color } = TONES[tone];
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className={`flex-row items-center gap-3 rounded-control px-4 py-2.5 ${className}`}
+    >
+      <Icon icon={SIGNALS[signal.kind].icon} color={color} size={28} />
+      <View className="flex-1">
+        <Text variant="cardTitle">{SIGNALS[signal.kind].label}</Text>
+        <Text weight="semibold" color={color}>
+          {text}
+        </Text>
+        {signal.kind === "need_help" && <Text variant="secondary">{EMERGENCY_NOTE}</Text>}
+      </View>
+    </View>
+  );
+}

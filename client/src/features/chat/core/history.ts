@@ -1,0 +1,69 @@
+import type { ChatMessagePage, ChatMessageResponse } from "../../../api/generated";
+
+// After a longer absence, the remaining messages load as the rider scrolls back.
+const MAX_CATCH_UP_MESSAGE_COUNT = 1000;
+
+/** A tour's loaded messages, newest first, and the cursor of those before them. */
+export interface MessageHistory extends ChatMessagePage {
+  /**
+   * The time of the newest message of the latest fetch, or null before the first fetch.
+   * A later message arrived live, possibly after a gap, so it does not advance this.
+   */
+  fetchedUntil: number | null;
+}
+
+type PageFetcher = (cursor?: string) => Promise<ChatMessagePage>;
+
+export const EMPTY_HISTORY: MessageHistory = { items: [], nextCursor: null, fetchedUntil: null };
+
+/** Epoch milliseconds, or 0 without a message. */
+export function getMessageTime(message: { createdAt: string } | undefined): number {
+  return message === undefined ? 0 : Date.parse(message.createdAt);
+}
+
+export function addMessages(
+  history: MessageHistory,
+  messages: readonly ChatMessageResponse[],
+): MessageHistory {
+  const messageById = new Map([...messages, ...history.items].map((item) => [item.id, item]));
+  const items = [...messageById.values()].sort((a, b) => getMessageTime(b) - getMessageTime(a));
+  return { ...history, items };
+}
+
+/** Fetches the newest page, and further pages until they reach `fetchedUntil`. */
+async function fetchNewestMessages(
+  fetchPage: PageFetcher,
+  fetchedUntil: number | null,
+): Promise<ChatMessagePage> {
+  let { items, nextCursor } = await fetchPage();
+  while (
+    nextCursor !== null &&
+    fetchedUntil !== null &&
+    getMessageTime(items.at(-1)) > fetchedUntil &&
+    items.length < MAX_CATCH_UP_MESSAGE_COUNT
+  ) {
+    const page = await fetchPage(nextCursor);
+    items = [...items, ...page.items];
+    nextCursor = page.nextCursor;
+  }
+  return { items, nextCursor };
+}
+
+/**
+ * Returns a history without gaps. The previous messages are replaced instead of merged, so that
+ * erased positions and hidden riders leave the phone too.
+ */
+export async function refreshHistory(
+  fetchPage: PageFetcher,
+  getCurrentHistory: () => MessageHistory,
+): Promise<MessageHistory> {
+  const { items, fetchedUntil } = getCurrentHistory();
+  const previousIds = new Set(items.map(({ id }) => id));
+  const page = await fetchNewestMessages(fetchPage, fetchedUntil);
+  const receivedDuringFetch = getCurrentHistory().items.filter(({ id }) => !previousIds.has(id));
+  const newestTime = getMessageTime(page.items[0]);
+  return addMessages(
+    { ...page, fetchedUntil: newestTime },
+    receivedDuringFetch.filter((message) => getMessageTime(message) >= newestTime),
+  );
+}

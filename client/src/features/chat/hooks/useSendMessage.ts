@@ -1,0 +1,16 @@
+import { useAdapters } from "../../../services/useServices";
+import type { MessageItem } from "../../outbox/items";
+import { useOutbox } from "../../outbox/useOutbox";
+
+export function useSendMessage(tourId: string): (content: MessageItem["content"]) => void {
+  const outbox = useOutbox();
+  const { createUuid } = useAdapters();
+  return (content) =>
+    outbox.enqueueItem({
+      type: "message",
+      id: createUuid(),
+      createdAt: new Date().toISOString(),
+      tourId,
+      content,
+    });
+}

@@ -1,0 +1,176 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { ChatMessageResponse, TourStatus } from "../../../api/generated";
+import { buildMessage } from "../../../testing/chatFactories";
+import { buildErrorBody, buildFix, buildRider } from "../../../testing/factories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildTour, serveTour } from "../../../testing/tourFactories";
+
+const MESSAGES_PATH = "/tours/tour/messages";
+
+/** `messages` is the server's history, newest first. */
+function createApp(messages: ChatMessageResponse[] = [], status: TourStatus = "live") {
+  const app = createTestApp();
+  serveTour(app.api, buildTour({ id: "tour", status }));
+  app.api.onPost("/notifications/read").reply(204);
+  app.api.onGet(MESSAGES_PATH).reply(() => [200, { items: messages, nextCursor: null }]);
+  app.api.onPost(MESSAGES_PATH).reply(acceptMessage);
+  return app;
+}
+
+function acceptMessage({ data }: { data?: string }) {
+  const body = JSON.parse(String(data));
+  return [200, buildMessage(body.text, { ...body, sender: buildRider("Marta") })] satisfies [
+    number,
+    unknown,
+  ];
+}
+
+async function renderChat(app = createApp()) {
+  await app.render("/tours/tour/chat");
+  await advanceTime(100);
+  return app;
+}
+
+function listPostedBodies({ api }: ReturnType<typeof createApp>, path: string) {
+  return api.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(100);
+}
+
+async function submitMessage(text: string) {
+  fireEvent.changeText(screen.getByLabelText("Message"), text);
+  await pressButton("Send");
+}
+
+async function renderWithRefusedMessage() {
+  const app = await renderChat();
+  app.api.onPost(MESSAGES_PATH).reply(404, buildErrorBody("not_found"));
+  await submitMessage("Hello");
+  return app;
+}
+
+it("shows a message that arrives on the socket", async () => {
+  const { socketTransport } = (await renderChat()).adapters;
+  act(() => socketTransport.acceptConnection());
+  await advanceTime(100);
+
+  act(() => socketTransport.emitFrame({ type: "chat", message: buildMessage("On my way") }));
+
+  expect(await screen.findByText("On my way")).toBeVisible();
+});
+
+it("fetches missed messages when the socket connects", async () => {
+  const messages: ChatMessageResponse[] = [];
+  const app = await renderChat(createApp(messages));
+  messages.push(buildMessage("Missed"));
+
+  act(() => app.adapters.socketTransport.acceptConnection());
+
+  expect(await screen.findByText("Missed")).toBeVisible();
+});
+
+it("loads earlier messages", async () => {
+  const app = createApp();
+  const newerPage = { items: [buildMessage("Newer")], nextCursor: "next" };
+  const olderPage = { items: [buildMessage("Older")], nextCursor: null };
+  app.api.onGet(MESSAGES_PATH).reply(({ params }) => [200, params.cursor ? olderPage : newerPage]);
+  await renderChat(app);
+
+  await pressButton("Earlier messages");
+
+  expect(screen.getByText("Older")).toBeVisible();
+});
+
+it("marks the tour's chat notification read", async () => {
+  const app = await renderChat(createApp([buildMessage("Hello")]));
+
+  expect(listPostedBodies(app, "/notifications/read")).toContainEqual({
+    type: "chat",
+    targetId: "tour",
+  });
+});
+
+it.each([
+  { isOnline: true, expectedStatus: /^Sent \d\d:\d\d$/ },
+  { isOnline: false, expectedStatus: /^Waiting for connection$/ },
+])("shows the delivery status when online is $isOnline", async ({ isOnline, expectedStatus }) => {
+  const app = await renderChat();
+  act(() => app.adapters.network.setAvailable(isOnline));
+
+  await submitMessage("Hello");
+
+  expect(screen.getByText(expectedStatus)).toBeVisible();
+});
+
+it.each([
+  { emojiCount: 500, isDisabled: false },
+  { emojiCount: 501, isDisabled: true },
+])(
+  "sets Send to disabled=$isDisabled for $emojiCount emoji",
+  async ({ emojiCount, isDisabled }) => {
+    await renderChat();
+
+    fireEvent.changeText(screen.getByLabelText("Message"), "🏍".repeat(emojiCount));
+
+    expect(screen.getByRole("button", { name: "Send", disabled: isDisabled })).toBeOnTheScreen();
+  },
+);
+
+it("shows why a message was refused", async () => {
+  await renderWithRefusedMessage();
+
+  expect(screen.getByText("Not sent. You’re no longer a member of this tour.")).toBeVisible();
+});
+
+it("sends a refused message again on Retry", async () => {
+  const app = await renderWithRefusedMessage();
+  app.api.onPost(MESSAGES_PATH).reply(acceptMessage);
+
+  await pressButton("Retry");
+
+  expect(screen.getByText(/^Sent/)).toBeVisible();
+});
+
+it("removes a refused message on Delete", async () => {
+  await renderWithRefusedMessage();
+
+  await pressButton("Delete");
+
+  expect(screen.getByText("No messages yet")).toBeVisible();
+});
+
+it("sends a signal with the current position", async () => {
+  const app = await renderChat();
+  act(() => app.adapters.location.emitFixes([buildFix({ lat: 41.33, lon: 1.92 })]));
+
+  await pressButton("Need fuel");
+
+  expect(listPostedBodies(app, MESSAGES_PATH)).toMatchObject([
+    { kind: "need_fuel", position: { lat: 41.33, lon: 1.92 } },
+  ]);
+});
+
+it("offers no signals before the ride", async () => {
+  await renderChat(createApp([], "planned"));
+
+  expect(screen.queryByRole("button", { name: "Need fuel" })).toBeNull();
+});
+
+it("says that Need help does not call emergency services", async () => {
+  await renderChat(createApp([buildMessage("Need help", { kind: "need_help" })]));
+
+  expect(screen.getByText(/doesn’t call emergency services/)).toBeVisible();
+});
+
+it("is unavailable to a rider who has not joined", async () => {
+  const app = createApp();
+  app.api.onGet(MESSAGES_PATH).reply(404, buildErrorBody("not_found"));
+
+  await renderChat(app);
+
+  expect(screen.getByText("This chat isn’t available")).toBeVisible();
+});

@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Badge } from "../../../components/Badge";
+import { KeyboardAvoidingArea } from "../../../components/form/KeyboardAvoidingArea";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { formatCount } from "../../../core/quantities";
+import { useTourQuery } from "../../tours/queries";
+import { Conversation } from "../components/Conversation";
+
+export function TourChatScreen(): ReactNode {
+  const { tourId } = useLocalSearchParams<{ tourId: string }>();
+  const tour = useTourQuery(tourId).data;
+  const isLive = tour?.status === "live";
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={tour?.title ?? "Chat"}
+        subtitle={tour?.access === "full" ? formatCount(tour.memberCount, "rider") : undefined}
+        parentHref={`/tours/${tourId}`}
+        trailing={isLive && <Badge label="Live" />}
+      />
+      <KeyboardAvoidingArea>
+        <Conversation
+          tourId={tourId}
+          isLive={isLive}
+          onShowPosition={({ lat, lon }) =>
+            router.navigate(`/tours/${tourId}/ride?lat=${lat}&lon=${lon}`)
+          }
+          onShowRider={(riderId) => router.push(`/riders/${riderId}`)}
+        />
+      </KeyboardAvoidingArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import Stamp from "lucide-react-native/icons/stamp";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
+import { Text } from "../../../components/Text";
+import { formatDistance, joinQuantity } from "../../../core/quantities";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import type { LocationFix } from "../../../ports/LocationProvider";
+import { usePermissionStatus, useUnitSystem } from "../../../services/useServices";
+import type { CheckInItem } from "../../outbox/items";
+import { useOutbox } from "../../outbox/useOutbox";
+import { getCheckInEligibility, MAX_ACCURACY_M } from "../core/checkInRules";
+import { describeStamp } from "../core/labels";
+import type { SpotProgress } from "../core/spotProgress";
+
+const FIX_AGE_CHECK_INTERVAL_MS = 5000;
+
+interface CheckInControlProps {
+  spot: SpotProgress;
+  fix: LocationFix | null;
+  onCheckIn: (fix: CheckInItem["fix"]) => void;
+}
+
+export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): ReactNode {
+  const outbox = useOutbox();
+  const unitSystem = useUnitSystem();
+  const hasPermission = usePermissionStatus("location") === "granted";
+  const eligibility = getCheckInEligibility(spot, fix, useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS));
+
+  if (spot.isQueued) {
+    return (
+      <Banner
+        tone="accent"
+        icon={Clock}
+        message="Stamped, and saved on this phone until it syncs"
+      />
+    );
+  }
+  if (spot.stampedAt !== null)
+    return <Banner tone="accent" icon={Check} message={describeStamp(spot.stampedAt)} />;
+  if (!hasPermission) {
+    return (
+      <PermissionPrompt
+        permission="location"
+        icon={MapPinOff}
+        message="Byway needs your location to point the way and to check you in."
+      />
+    );
+  }
+
+  const radius = joinQuantity(formatDistance(spot.radiusM, unitSystem));
+  const maxAccuracy = joinQuantity(formatDistance(MAX_ACCURACY_M, unitSystem));
+  const hintByStatus = {
+    noFix: "Waiting for a GPS signal…",
+    outOfRange: `Get within ${radius} to collect this stamp.`,
+    inaccurate: `GPS must be accurate to ${maxAccuracy}. Move under open sky, and turn on precise location.`,
+    eligible: "Park safely, then collect your stamp.",
+  };
+  return (
+    <>
+      {spot.rejectionReason !== undefined && (
+        <View className="flex-row items-center gap-2">
+          <Banner tone="danger" message={spot.rejectionReason} className="flex-1 rounded-control" />
+          <Button
+            label="Retry"
+            size="small"
+            variant="secondary"
+            onPress={() => outbox.retryItem(spot.id)}
+          />
+        </View>
+      )}
+      <Button
+        label="Check in"
+        icon={Stamp}
+        isDisabled={eligibility.status !== "eligible"}
+        onPress={() => {
+          if (eligibility.status === "eligible") onCheckIn(eligibility.fix);
+        }}
+      />
+      <Text variant="secondary" color="muted" className="text-center" aria-live="polite">
+        {hintByStatus[eligibility.status]}
+      </Text>
+    </>
+  );
+}

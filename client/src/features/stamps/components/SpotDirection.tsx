@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Figure } from "../../../components/Figure";
+import { Text } from "../../../components/Text";
+import { calculateBearingDegrees, calculateDistanceMeters } from "../../../core/geometry";
+import { formatDistance } from "../../../core/quantities";
+import type { LocationFix } from "../../../ports/LocationProvider";
+import { useUnitSystem } from "../../../services/useServices";
+import { getDirectionName } from "../core/compass";
+import { isStamped, type SpotProgress } from "../core/spotProgress";
+import { CompassDial } from "./CompassDial";
+import { EmptySeal, StampSeal } from "./StampSeal";
+
+const SEAL_SIZE = 64;
+
+interface SpotDirectionProps {
+  spot: SpotProgress;
+  fix: LocationFix | null;
+}
+
+export function SpotDirection({ spot, fix }: SpotDirectionProps): ReactNode {
+  const unitSystem = useUnitSystem();
+
+  if (fix === null) {
+    return (
+      <View className="flex-row items-center gap-4 p-1">
+        {isStamped(spot) ? (
+          <StampSeal order={spot.order} size={SEAL_SIZE} />
+        ) : (
+          <EmptySeal size={SEAL_SIZE} />
+        )}
+        <View className="flex-1">
+          <Text variant="subheading">{spot.name}</Text>
+          <Text color="muted">Distance unknown</Text>
+        </View>
+      </View>
+    );
+  }
+
+  const distanceM = calculateDistanceMeters(fix, spot);
+  const bearingDegrees = calculateBearingDegrees(fix, spot);
+  return (
+    <View className="flex-row items-center gap-5 pl-1">
+      <CompassDial fix={fix} bearingDegrees={bearingDegrees} />
+      <View className="flex-1">
+        <Figure {...formatDistance(distanceM, unitSystem)} size="display" />
+        <Text variant="cardTitle" numberOfLines={3}>
+          {spot.name}
+        </Text>
+        <Text color="muted">
+          {distanceM <= spot.radiusM ? "You’re here" : `To the ${getDirectionName(bearingDegrees)}`}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { FlatList, View } from "react-native";
+
+import type { CollectedStamp } from "../../../api/generated";
+import { Card } from "../../../components/Card";
+import { SectionTitle } from "../../../components/SectionTitle";
+import { QueryState } from "../../../components/states/QueryState";
+import { Skeleton } from "../../../components/states/Skeleton";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { formatStampDate } from "../core/labels";
+import { useQueuedCheckIns } from "../hooks/useQueuedCheckIns";
+import { useCollectedStampsQuery } from "../queries";
+import { EmptySeal, StampSeal } from "./StampSeal";
+
+type Stamp = Pick<CollectedStamp, "spot" | "createdAt">;
+
+function StampTile({ spot, createdAt }: Stamp): ReactNode {
+  return (
+    <Touchable
+      className="w-[88px] items-center pt-1"
+      onPress={() => router.push(`/stamp-tours/${spot.stampTourId}`)}
+    >
+      <StampSeal order={spot.order} size={72} />
+      <Text variant="caption" weight="semibold" numberOfLines={2} className="mt-2 text-center">
+        {spot.name}
+      </Text>
+      <Text variant="caption" color="muted" className="text-center">
+        {formatStampDate(createdAt)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function CollectionSkeleton(): ReactNode {
+  return (
+    <View className="flex-row gap-5 px-4 pb-10">
+      {[0, 1, 2, 3].map((index) => (
+        <Skeleton key={index} className="h-[72px] w-[72px] rounded-full" />
+      ))}
+    </View>
+  );
+}
+
+function EmptyCollection(): ReactNode {
+  return (
+    <Card className="mx-4 flex-row items-center gap-3 p-3">
+      <EmptySeal size={56} />
+      <View className="flex-1">
+        <Text weight="semibold">No stamps yet</Text>
+        <Text variant="secondary" color="muted">
+          Pick one of the Stamp Tours on Home, ride to a spot and check in.
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function StampCollection(): ReactNode {
+  const stampsQuery = useCollectedStampsQuery();
+  const queuedStamps: Stamp[] = useQueuedCheckIns().filter(
+    ({ spot }) => !stampsQuery.data?.some(({ spotId }) => spotId === spot.id),
+  );
+  const stamps = [...queuedStamps.reverse(), ...(stampsQuery.data ?? [])];
+
+  return (
+    <View className="gap-2">
+      <SectionTitle className="px-4">Stamps</SectionTitle>
+      {stamps.length > 0 ? (
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          data={stamps}
+          keyExtractor={({ spot }) => spot.id}
+          renderItem={({ item }) => <StampTile spot={item.spot} createdAt={item.createdAt} />}
+          contentContainerStyle={{ paddingHorizontal: 8 }}
+          onEndReached={() => {
+            if (stampsQuery.hasNextPage) void stampsQuery.fetchNextPage({ cancelRefetch: false });
+          }}
+        />
+      ) : (
+        <QueryState query={stampsQuery} skeleton={<CollectionSkeleton />}>
+          {() => <EmptyCollection />}
+        </QueryState>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { CheckInItem } from "../../outbox/items";
+import { useOutboxCheckIns } from "../../outbox/useOutbox";
+
+/** The check-ins that already count as stamps, although the server does not have them yet. */
+export function useQueuedCheckIns(): CheckInItem[] {
+  return useOutboxCheckIns().filter((item) => item.rejectionReason === undefined);
+}

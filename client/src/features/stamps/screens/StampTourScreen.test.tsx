@@ -1,0 +1,119 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { StampTourResponse } from "../../../api/generated";
+import { offsetCoordinate } from "../../../core/geometry";
+import { buildErrorBody, buildFix } from "../../../testing/factories";
+import { buildStampTour, GELIDA_SPOT } from "../../../testing/stampFactories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+
+const PATH = "/stamp-tours/hill-towns";
+const CHECK_IN_PATH = "/stamp-spots/gelida/check-ins";
+
+function buildCheckIn(spotId: string) {
+  return { id: spotId, spotId, createdAt: new Date().toISOString() };
+}
+
+function createApp(overrides: Partial<StampTourResponse> = {}) {
+  const app = createTestApp();
+  const stampTour = buildStampTour(overrides);
+  app.api.onGet(PATH).reply(() => [200, stampTour]);
+  app.api.onPost(CHECK_IN_PATH).reply(() => {
+    stampTour.checkIns.push(buildCheckIn("gelida"));
+    return [200, buildCheckIn("gelida")];
+  });
+  return app;
+}
+
+async function renderSouthOfGelida({ distanceM = 50, accuracyM = 5, app = createApp() } = {}) {
+  await app.render(PATH);
+  await screen.findByRole("heading", { name: "Hill towns" });
+  const fix = buildFix({ ...offsetCoordinate(GELIDA_SPOT, distanceM, 180), accuracyM });
+  act(() => app.adapters.location.emitFixes([fix]));
+  return app;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(100);
+}
+
+it("selects the nearest spot without a stamp", async () => {
+  await renderSouthOfGelida({ distanceM: 300 });
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveTextContent("Gelida300 m");
+});
+
+it("points the arrow at the bearing minus the heading", async () => {
+  const app = await renderSouthOfGelida({ distanceM: 300 });
+
+  act(() => app.adapters.location.emitHeading(90));
+
+  expect(screen.getByLabelText("Arrow pointing to 9 o’clock")).toBeVisible();
+});
+
+it.each([
+  { distanceM: 300, accuracyM: 5, expectedHint: /Get within 100 m/ },
+  { distanceM: 20, accuracyM: 80, expectedHint: /GPS must be accurate to 50 m/ },
+])(
+  "says why Check in is disabled at $distanceM m ± $accuracyM m",
+  async ({ expectedHint, ...fix }) => {
+    await renderSouthOfGelida(fix);
+
+    expect(screen.getByRole("button", { name: "Check in" })).toBeDisabled();
+    expect(screen.getByText(expectedHint)).toBeVisible();
+  },
+);
+
+it("offers system settings when location is denied", async () => {
+  const app = createApp();
+  app.adapters.permissions.statuses.location = "denied";
+
+  await app.render(PATH);
+
+  expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
+});
+
+it("confirms a new stamp with a sheet and haptic feedback", async () => {
+  const app = await renderSouthOfGelida();
+
+  await pressButton("Check in");
+
+  expect(screen.getByRole("heading", { name: "Stamp collected!" })).toBeVisible();
+  expect(app.adapters.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+it("continues from a new stamp to the next spot", async () => {
+  await renderSouthOfGelida();
+  await pressButton("Check in");
+
+  await pressButton("Next: Begues");
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(/Begues/);
+});
+
+it("announces completion on the last stamp", async () => {
+  await renderSouthOfGelida({ app: createApp({ checkIns: [buildCheckIn("begues")] }) });
+
+  await pressButton("Check in");
+
+  expect(screen.getByRole("heading", { name: "Tour complete!" })).toBeVisible();
+});
+
+it("counts a check-in made offline", async () => {
+  const app = await renderSouthOfGelida();
+  act(() => app.adapters.network.setAvailable(false));
+
+  await pressButton("Check in");
+  await pressButton("Close");
+
+  expect(screen.getByText("1 of 2 stamps")).toBeVisible();
+});
+
+it("shows why the server refused a check-in", async () => {
+  const app = await renderSouthOfGelida();
+  app.api.onPost(CHECK_IN_PATH).reply(422, buildErrorBody("check_in_out_of_range"));
+
+  await pressButton("Check in");
+
+  expect(screen.getByText("You were too far from the spot to check in.")).toBeVisible();
+});
