@@ -61,7 +61,8 @@ async def rider_with_all_data(
         message = {"text": "Hello", "clientId": str(uuid4())}
         await actor.post(f"/tours/{tour.id}/messages", json=message)
         await insert_member(await insert_tour(actor), target, "invited")
-        await actor.post("/reports", json={"riderId": target.id, "reason": "spam"})
+        report = {"targetType": "rider", "targetId": target.id, "reason": "spam"}
+        await actor.post("/reports", json=report)
     third_rider, blocked_rider = await create_rider("Neus"), await create_rider("Pau")
     await create_friendship(other_rider, rider)
     await rider.put(f"/friend-requests/{third_rider.id}")

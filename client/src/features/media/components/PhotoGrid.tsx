@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Photo } from "../../../components/Photo";
+import { Touchable } from "../../../components/Touchable";
+import { buildGridRows } from "../core/gridLayout";
+
+interface PhotoGridProps {
+  urls: string[];
+  onOpenPhoto: (index: number) => void;
+}
+
+export function PhotoGrid({ urls, onOpenPhoto }: PhotoGridProps): ReactNode {
+  return (
+    <View className="gap-[3px] overflow-hidden rounded-control">
+      {buildGridRows(urls).map((row, rowIndex) => (
+        <View
+          key={rowIndex}
+          className="w-full flex-row gap-[3px]"
+          style={{ aspectRatio: row.aspectRatio }}
+        >
+          {row.urls.map((url) => (
+            <Touchable
+              key={url}
+              accessibilityLabel={`Open photo ${urls.indexOf(url) + 1} of ${urls.length}`}
+              onPress={() => onOpenPhoto(urls.indexOf(url))}
+              className="flex-1 bg-raised"
+            >
+              <Photo url={url} size={row.urls.length === 1 ? "display" : "thumbnail"} />
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

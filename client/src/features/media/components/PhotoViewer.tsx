@@ -1,0 +1,113 @@
+import { Portal } from "@gorhom/portal";
+import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useRef, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
+import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+
+import { useMediaUrl } from "../../../api/useMediaUrl";
+import { Icon } from "../../../components/Icon";
+import { Photo } from "../../../components/Photo";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
+
+const CLOSE_PULL_DISTANCE = 80;
+
+/** Takes the photo's own shape, which the gallery uses as the bounds for panning. */
+function FittedPhoto({ url }: { url: string }): ReactNode {
+  const frame = useSafeAreaFrame();
+  const displayUri = useMediaUrl(url, "display");
+  const thumbnailUri = useMediaUrl(url, "thumbnail");
+  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
+  return (
+    <Image
+      source={{ uri: displayUri }}
+      placeholder={{ uri: thumbnailUri }}
+      contentFit="contain"
+      placeholderContentFit="contain"
+      accessibilityLabel=""
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={fitContainer(aspectRatio, frame)}
+    />
+  );
+}
+
+interface PhotoViewerProps {
+  urls: string[];
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** Full screen: swipe sideways for the next photo, pinch to zoom, pull down to close. */
+export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  useAndroidBackButton(onClose);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityLabel="Photos"
+        className="absolute inset-0 bg-black"
+      >
+        <StatusBar style="light" />
+        <Gallery
+          ref={galleryRef}
+          data={urls}
+          initialIndex={initialIndex}
+          gap={16}
+          keyExtractor={(url) => url}
+          renderItem={(url) => <FittedPhoto url={url} />}
+          onIndexChange={setCurrentIndex}
+          onVerticalPull={({ released, translateY }) => {
+            "worklet";
+            if (released && Math.abs(translateY) > CLOSE_PULL_DISTANCE) scheduleOnRN(onClose);
+          }}
+        />
+        <View
+          className="absolute inset-x-4 flex-row items-center justify-between"
+          style={{ top: insets.top + 8 }}
+        >
+          <Touchable
+            accessibilityLabel="Close"
+            onPress={onClose}
+            className="h-[46px] w-[46px] items-center justify-center rounded-full bg-slate-800"
+          >
+            <Icon icon={X} color="on-dark" />
+          </Touchable>
+          {urls.length > 1 && (
+            <View className="rounded-full bg-slate-800 px-3.5 py-1.5">
+              <Text weight="semibold" color="on-dark" aria-live="polite">
+                {currentIndex + 1} of {urls.length}
+              </Text>
+            </View>
+          )}
+        </View>
+        {urls.length > 1 && (
+          <View
+            className="absolute inset-x-4 flex-row justify-center gap-2"
+            style={{ bottom: insets.bottom + 16 }}
+          >
+            {urls.map((url, index) => (
+              <Touchable
+                key={url}
+                accessibilityLabel={`Show photo ${index + 1}`}
+                onPress={() => galleryRef.current?.setIndex(index)}
+                className={`h-14 w-14 overflow-hidden rounded-xl border-2 ${index === currentIndex ? "border-accent" : "border-slate-800"}`}
+              >
+                <Photo url={url} size="thumbnail" />
+              </Touchable>
+            ))}
+          </View>
+        )}
+      </View>
+    </Portal>
+  );
+}

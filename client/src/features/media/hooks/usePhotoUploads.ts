@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import { getErrorCode } from "../../../api/errors";
+import { uploadPhoto } from "../../../api/generated";
+import { buildUploadOptions } from "../../../api/uploads";
+import type { LocalPhoto } from "../../../ports/PhotoPicker";
+import { type DraftPhoto, getPhotoKey, type UploadState } from "../core/draftPhotos";
+
+// The timeout covers the whole transfer, and 1 MB takes about a minute on a weak signal.
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+export interface PhotoUploads {
+  getUploadState: (photo: DraftPhoto) => UploadState | undefined;
+  /** Resolves to the photo's URL on the server, uploading it unless an earlier call did. */
+  resolvePhotoUrl: (photo: DraftPhoto) => Promise<string>;
+  /** Pass the error of a failed save, so that the next attempt replaces expired uploads. */
+  discardExpiredUploads: (saveError: Error) => void;
+}
+
+export function usePhotoUploads(): PhotoUploads {
+  const [stateByKey, setStateByKey] = useState<Record<string, UploadState>>({});
+
+  function getUploadState(photo: DraftPhoto): UploadState | undefined {
+    return stateByKey[getPhotoKey(photo)];
+  }
+
+  function setUploadState(photo: LocalPhoto, state: UploadState): void {
+    setStateByKey((states) => ({ ...states, [getPhotoKey(photo)]: state }));
+  }
+
+  async function resolvePhotoUrl(photo: DraftPhoto): Promise<string> {
+    if ("url" in photo) return photo.url;
+    const state = getUploadState(photo);
+    if (state?.status === "uploaded") return state.url;
+
+    setUploadState(photo, { status: "uploading", progress: 0 });
+    try {
+      const { data } = await uploadPhoto({
+        ...buildUploadOptions(photo.file),
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) =>
+          setStateByKey((states) =>
+            // axios throttles progress events, so the last one can follow the response.
+            states[photo.uri]?.status === "uploading"
+              ? { ...states, [photo.uri]: { status: "uploading", progress } }
+              : states,
+          ),
+      });
+      setUploadState(photo, { status: "uploaded", url: data.url });
+      return data.url;
+    } catch (error) {
+      setUploadState(photo, { status: "failed" });
+      throw error;
+    }
+  }
+
+  function discardExpiredUploads(saveError: Error): void {
+    if (getErrorCode(saveError) === "photo_unavailable") setStateByKey({});
+  }
+
+  return { getUploadState, resolvePhotoUrl, discardExpiredUploads };
+}

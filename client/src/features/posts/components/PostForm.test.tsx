@@ -1,0 +1,252 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { buildPost, servePosts } from "../../../testing/postFactories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildTour } from "../../../testing/tourFactories";
+
+type TestApp = ReturnType<typeof createTestApp>;
+
+function listRequests(app: TestApp, url: string) {
+  return app.api.history.post.filter((request) => request.url === url);
+}
+
+function listPublishedBodies(app: TestApp) {
+  return listRequests(app, "/posts").map((request) => JSON.parse(request.data));
+}
+
+/** The nth upload request gets the URL "/media/n.jpg", unless n is `failingUploadNumber`. */
+function createEditorApp({ failingUploadNumber = 0 } = {}) {
+  const app = createTestApp();
+  app.api.onPost("/media").reply(() => {
+    const uploadNumber = listRequests(app, "/media").length;
+    return uploadNumber === failingUploadNumber
+      ? [503]
+      : [201, { url: `/media/${uploadNumber}.jpg` }];
+  });
+  app.api.onPost("/posts").reply(201, buildPost());
+  return app;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+  await advanceTime(100);
+}
+
+async function enterText(text: string) {
+  fireEvent.changeText(await screen.findByLabelText("Your story"), text);
+}
+
+describe("a new post", () => {
+  it("appears in the feed", async () => {
+    const app = createEditorApp();
+    servePosts(app.api, []);
+    await app.render("/feed");
+    await pressButton("New post");
+    await enterText("Fresh tarmac.");
+    servePosts(app.api, [buildPost({ text: "Fresh tarmac." })]);
+
+    await pressButton("Post");
+
+    expect(await screen.findByText("Fresh tarmac.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    { text: " ", expectedMessage: "Write something or add a photo." },
+    { text: "a".repeat(2001), expectedMessage: "Use up to 2,000 characters." },
+  ])("is refused with: $expectedMessage", async ({ text, expectedMessage }) => {
+    await createEditorApp().render("/posts/new");
+    await enterText(text);
+
+    await pressButton("Post");
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  it("sends the linked tour", async () => {
+    const app = createEditorApp();
+    const tour = buildTour({ id: "garraf", title: "Garraf bends" });
+    app.api.onGet("/tours/upcoming").reply(200, { items: [tour], nextCursor: null });
+    await app.render("/posts/new");
+    await enterText("Who’s in?");
+    await pressButton("Link a tour or course");
+    await pressButton(/Garraf bends/);
+
+    await pressButton("Post");
+
+    expect(listPublishedBodies(app)).toMatchObject([{ tourId: "garraf", courseId: null }]);
+  });
+
+  it("is retried with the same id", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/posts").timeout();
+    await app.render("/posts/new");
+    await enterText("Fresh tarmac.");
+    await pressButton("Post");
+
+    await pressButton("Post");
+
+    const [firstBody, secondBody] = listPublishedBodies(app);
+    expect(firstBody.id).toHaveLength(36);
+    expect(secondBody.id).toBe(firstBody.id);
+  });
+
+  it("cannot be sent offline", async () => {
+    const app = createEditorApp();
+    await app.render("/posts/new");
+
+    act(() => app.adapters.network.setAvailable(false));
+
+    expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
+  });
+
+  it("is not discarded without a question", async () => {
+    await createEditorApp().render("/feed");
+    await pressButton("New post");
+    await pressButton("Choose photo");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Discard this post?")).toBeOnTheScreen();
+  });
+});
+
+describe("photos", () => {
+  it("are sent in the order in which they were picked", async () => {
+    const app = createEditorApp();
+    app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg"];
+    await app.render("/posts/new");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(listPublishedBodies(app)).toMatchObject([
+      { photoUrls: ["/media/1.jpg", "/media/2.jpg"] },
+    ]);
+  });
+
+  it("are limited to five", async () => {
+    const app = createEditorApp();
+    await app.render("/posts/new");
+    await pressButton("Take photo");
+    app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg", "c.jpg", "d.jpg", "e.jpg"];
+
+    await pressButton("Choose photo");
+
+    expect(screen.getByText("5 of 5")).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Choose photo" })).toBeNull();
+  });
+
+  it("show the progress of their upload", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/media").reply(({ onUploadProgress }) => {
+      onUploadProgress?.({ progress: 0.4, loaded: 40, bytes: 40, lengthComputable: true });
+      return new Promise(() => {});
+    });
+    await app.render("/posts/new");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(screen.getByLabelText("Uploading photo")).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  it("stay in the draft, with its text, after a failed upload", async () => {
+    await createEditorApp({ failingUploadNumber: 1 }).render("/posts/new");
+    await enterText("Fresh tarmac.");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(screen.getByText("Not sent")).toBeVisible();
+    expect(screen.getByLabelText("Your story")).toHaveDisplayValue("Fresh tarmac.");
+  });
+
+  it("are not uploaded twice by a retry", async () => {
+    const app = createEditorApp({ failingUploadNumber: 2 });
+    app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg"];
+    await app.render("/posts/new");
+    await pressButton("Choose photo");
+    await pressButton("Post");
+
+    await pressButton("Post");
+
+    expect(listPublishedBodies(app)).toMatchObject([
+      { photoUrls: ["/media/1.jpg", "/media/3.jpg"] },
+    ]);
+  });
+
+  it("are uploaded again after their upload expired", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/posts").reply(422, buildErrorBody("photo_unavailable"));
+    await app.render("/posts/new");
+    await pressButton("Choose photo");
+    await pressButton("Post");
+
+    await pressButton("Post");
+
+    expect(listPublishedBodies(app)[1].photoUrls).toEqual(["/media/2.jpg"]);
+  });
+
+  it("over 10 MB are explained", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/media").reply(413, buildErrorBody("payload_too_large"));
+    await app.render("/posts/new");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(screen.getByText(/That photo is over 10 MB/)).toBeVisible();
+  });
+
+  it.each([
+    { permission: "photos", hiddenName: "Choose photo", remainingName: "Take photo" },
+    { permission: "camera", hiddenName: "Take photo", remainingName: "Choose photo" },
+  ])(
+    "lose the $permission source when it is denied",
+    async ({ permission, hiddenName, remainingName }) => {
+      const app = createEditorApp();
+      app.adapters.permissions.statuses = { [permission]: "undetermined" };
+      app.adapters.permissions.dialogAnswer = "denied";
+      await app.render("/posts/new");
+
+      await pressButton(hiddenName);
+
+      expect(screen.queryByRole("button", { name: hiddenName })).toBeNull();
+      expect(screen.getByRole("button", { name: remainingName })).toBeVisible();
+    },
+  );
+});
+
+describe("an existing post", () => {
+  it("is saved with the new text and without the removed photo", async () => {
+    const app = createTestApp();
+    app.api
+      .onGet("/posts/own")
+      .reply(200, buildPost({ id: "own", photoUrls: ["/media/a.jpg", "/media/b.jpg"] }));
+    await app.render("/posts/own/edit");
+    await enterText("Wet after all.");
+    await pressButton("Remove photo 1");
+
+    await pressButton("Save");
+
+    const [request] = app.api.history.patch;
+    expect(request.url).toBe("/posts/own");
+    expect(JSON.parse(request.data)).toMatchObject({
+      text: "Wet after all.",
+      photoUrls: ["/media/b.jpg"],
+    });
+  });
+
+  it.each([
+    { condition: "deleted", status: 404, body: buildErrorBody("not_found") },
+    { condition: "another rider's", status: 200, body: buildPost({ author: buildRider("Jordi") }) },
+  ])("is unavailable when it is $condition", async ({ status, body }) => {
+    const app = createTestApp();
+    app.api.onGet("/posts/other").reply(status, body);
+
+    await app.render("/posts/other/edit");
+
+    expect(await screen.findByText("This post isn’t available")).toBeVisible();
+  });
+});

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import Images from "lucide-react-native/icons/images";
+import SquarePen from "lucide-react-native/icons/square-pen";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { TabHeader } from "../../../components/TabHeader";
+import { BellButton } from "../../notifications/components/BellButton";
+import { PostList } from "../components/PostList";
+
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+function openPostEditor(): void {
+  router.navigate("/posts/new");
+}
+
+export function FeedScreen(): ReactNode {
+  return (
+    <Screen isTab>
+      <TabHeader title="Feed" trailing={<BellButton />} />
+      <OfflineBanner />
+      <PostList
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        emptyState={
+          <StateMessage
+            icon={Images}
+            title="No posts yet"
+            message="Found a great road or a view worth the stop? Be the first to show it."
+            action={{ label: "Write a post", onPress: openPostEditor }}
+          />
+        }
+      />
+      <View className="absolute bottom-4 right-4">
+        <IconButton
+          icon={SquarePen}
+          variant="accent"
+          size="glove"
+          accessibilityLabel="New post"
+          onPress={openPostEditor}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { showToast } from "../../../components/overlays/toasts";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { navigateBack } from "../../../navigation/navigateBack";
+import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
+import { ProfileForm } from "../components/ProfileForm";
+import { useProfileForm } from "../hooks/useProfileForm";
+
+export function EditProfileScreen(): ReactNode {
+  const form = useProfileForm();
+  const markSaved = useUnsavedChangesGuard({
+    hasUnsavedChanges: form.formState.isDirty,
+    title: "Discard your changes?",
+    message: "Your profile stays as it was.",
+  });
+
+  function handleSaved(): void {
+    markSaved();
+    showToast("success", "Profile saved.");
+    navigateBack("/profile");
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Edit profile" parentHref="/profile" />
+      <ProfileForm form={form} submitLabel="Save" onSaved={handleSaved} />
+    </Screen>
+  );
+}

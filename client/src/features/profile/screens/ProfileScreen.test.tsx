@@ -1,0 +1,95 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildCurrentUser } from "../../../testing/factories";
+import { buildPost } from "../../../testing/postFactories";
+import { createTestApp } from "../../../testing/testApp";
+
+const TOTALS = { distanceM: 1_284_000, movingTimeS: 93_600, courseCount: 14, tourCount: 3 };
+
+function createProfileApp(user = buildCurrentUser()) {
+  const app = createTestApp({ user });
+  app.api.onGet("/users/me/totals").reply(200, TOTALS);
+  app.api.onGet("/users/me/stamps").reply(200, { items: [], nextCursor: null });
+  app.api
+    .onGet("/posts", { params: { authorId: "marta", limit: "20" } })
+    .reply(200, { items: [buildPost({ text: "Dry roads today." })], nextCursor: null });
+  return app;
+}
+
+describe("Profile", () => {
+  it("shows the riding totals", async () => {
+    await createProfileApp().render("/profile");
+
+    expect(await screen.findByLabelText("Distance 1284 km")).toBeVisible();
+    expect(screen.getByLabelText("Ride time 26 h")).toBeVisible();
+    expect(screen.getByLabelText("Rides 14")).toBeVisible();
+    expect(screen.getByLabelText("Tours 3")).toBeVisible();
+  });
+
+  it("retries totals that failed to load", async () => {
+    const app = createProfileApp();
+    app.api.onGet("/users/me/totals").reply(503);
+    await app.render("/profile");
+    const retryButton = await screen.findByRole("button", { name: "Retry" });
+    app.api.onGet("/users/me/totals").reply(200, TOTALS);
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByLabelText("Rides 14")).toBeVisible();
+  });
+
+  it("lists the rider's own posts", async () => {
+    await createProfileApp().render("/profile");
+
+    expect(await screen.findByText("Dry roads today.")).toBeOnTheScreen();
+  });
+
+  it("shows a change made on another phone", async () => {
+    const app = createProfileApp();
+    app.api.onGet("/users/me").reply(200, buildCurrentUser({ bikeModel: "Ténéré 700" }));
+
+    await app.render("/profile");
+
+    expect(await screen.findByText("Ténéré 700")).toBeOnTheScreen();
+  });
+});
+
+describe("Edit Profile", () => {
+  async function openEditor(app: ReturnType<typeof createProfileApp>) {
+    await app.render("/profile");
+    fireEvent.press(screen.getByRole("button", { name: "Edit profile" }));
+  }
+
+  it("returns to the profile with the saved nickname", async () => {
+    const app = createProfileApp();
+    app.api.onPatch("/users/me").reply(200, buildCurrentUser({ nickname: "Martona" }));
+    await openEditor(app);
+    fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(await screen.findByText("Martona")).toBeVisible();
+  });
+
+  it("removes the picture", async () => {
+    const app = createProfileApp(buildCurrentUser({ photoUrl: "/media/marta.jpg" }));
+    app.api.onPatch("/users/me").reply(200, buildCurrentUser());
+    await openEditor(app);
+    fireEvent.press(screen.getByRole("button", { name: "Change picture" }));
+    fireEvent.press(screen.getByRole("button", { name: "Remove picture" }));
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    await waitFor(() => expect(app.getPathname()).toBe("/profile"));
+    expect(JSON.parse(app.api.history.patch[0].data).photoUrl).toBeNull();
+  });
+
+  it("asks before discarding a change", async () => {
+    await openEditor(createProfileApp());
+    fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+
+    fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+    expect(await screen.findByText("Discard your changes?")).toBeVisible();
+  });
+});

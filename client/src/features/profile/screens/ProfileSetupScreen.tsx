@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { runDetached } from "../../../core/logging";
+import { useCurrentUser } from "../../../services/useAccount";
+import { useServices } from "../../../services/useServices";
+import { ProfileForm } from "../components/ProfileForm";
+import { useProfileForm } from "../hooks/useProfileForm";
+
+/** The root navigator replaces this screen with Home as soon as the user has a nickname. */
+export function ProfileSetupScreen(): ReactNode {
+  const { session } = useServices();
+  const { email } = useCurrentUser();
+  const form = useProfileForm();
+
+  return (
+    <Screen>
+      <View className="flex-row items-center pl-4 pt-2">
+        <Text variant="secondary" color="muted" numberOfLines={1} className="flex-1">
+          {email}
+        </Text>
+        <Button
+          label="Sign out"
+          variant="plain"
+          size="small"
+          onPress={() => runDetached("endSession", session.endSession("signedOut"))}
+        />
+      </View>
+      <ProfileForm
+        form={form}
+        submitLabel="Start riding"
+        header={
+          <View className="gap-1">
+            <Text role="heading" variant="title">
+              Set up your profile
+            </Text>
+            <Text color="muted">This is what other riders see. Your email stays private.</Text>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+/** Resolves to an empty list when the dialog is cancelled. */
+export function openFileDialog(options: { accept: string; multiple: boolean }): Promise<File[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file", ...options });
+  return new Promise((resolve) => {
+    input.addEventListener("change", () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener("cancel", () => resolve([]));
+    input.click();
+  });
+}

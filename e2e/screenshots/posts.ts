@@ -1,0 +1,72 @@
+import { expect, test } from "../support/fixtures";
+import { pickPhotos } from "../support/photos";
+
+test("feed and editor with demo content", async ({ server, createRider, openPhone }) => {
+  await server.post("/dev/demo-content");
+  const marta = await createRider("Marta");
+  const phone = await openPhone(marta, "/feed");
+  await expect(phone.getButton("Open photo 1 of 3")).toBeVisible();
+  await phone.captureScreen("feed");
+
+  await phone.getButton("Options for Marta’s post").click();
+  await phone.captureScreen("feed-own-post-menu");
+  await phone.getButton("Delete post").click();
+  await phone.captureScreen("feed-delete-post");
+  await phone.getButton("Cancel").click();
+
+  await phone.getButton("Open photo 1 of 1").hover();
+  await phone.page.mouse.wheel(0, 500);
+  await phone.getButton("Open photo 5 of 5").scrollIntoViewIfNeeded();
+  await phone.captureScreen("feed-five-photos");
+  await phone.getButton("Open photo 4 of 5").click();
+  await phone.captureScreen("photo-viewer");
+  await phone.getButton("Close").click();
+
+  await phone.getButton("New post").click();
+  await phone.captureScreen("post-editor-empty");
+  await phone.getButton("Link a tour or course").click();
+  await phone.captureScreen("post-editor-link-picker");
+  await phone.page.getByRole("dialog").getByRole("button", { name: /^Tour/ }).first().click();
+  await phone.page.getByLabel("Your story").fill("Cold start, warm tyres, empty roads.");
+  const [{ photoUrls }] = (await marta.callApi("GET", "/posts")).items;
+  const downloads = photoUrls.map(async (url: string) => (await server.get(url)).body());
+  await pickPhotos(phone, "Choose photo", await Promise.all(downloads));
+  await phone.captureScreen("post-editor");
+
+  await phone.page.route("**/media", (route) => route.fulfill({ status: 503 }));
+  await phone.getButton("Post").click();
+  await phone.captureScreen("post-editor-failed");
+  await phone.page.route("**/media", () => {});
+  await phone.getButton("Post").click();
+  await phone.captureScreen("post-editor-uploading");
+});
+
+test("feed without content", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), "/feed");
+  await expect(phone.getText("No posts yet")).toBeVisible();
+  await phone.captureScreen("feed-empty");
+
+  const uncachedPhone = await openPhone(await createRider("Jordi"), "/friends");
+  await uncachedPhone.page.route("**/posts?*", () => {});
+  await uncachedPhone.selectTab("Feed");
+  await uncachedPhone.captureScreen("feed-loading");
+  await expect(uncachedPhone.getButton("Retry")).toBeVisible({ timeout: 15_000 });
+  await uncachedPhone.captureScreen("feed-error");
+});
+
+test("long post, offline and without photo access", async ({ createRider, openPhone }) => {
+  const rider = await createRider("Montserrat Puigdomèn");
+  await rider.callApi("PATCH", "/users/me", {
+    bikeModel: "Harley-Davidson CVO Road Glide Limited Anniversary Edition",
+  });
+  await rider.callApi("POST", "/posts", { text: "One more bend, then another one. ".repeat(60) });
+  const phone = await openPhone(rider, "/feed", {
+    permissions: { photos: "denied", camera: "denied" },
+  });
+  await expect(phone.getText("Show more")).toBeVisible();
+  await phone.updateDevice({ isOffline: true });
+  await phone.captureScreen("feed-offline");
+
+  await phone.getButton("New post").click();
+  await phone.captureScreen("post-editor-denied");
+});

@@ -1,0 +1,47 @@
+import { expect, test } from "../support/fixtures";
+import { Rider } from "../support/Rider";
+
+test("profile and settings with demo content", async ({ server, createRider, openPhone }) => {
+  await server.post("/dev/demo-content");
+  const phone = await openPhone(await createRider("Marta"), "/profile", {
+    permissions: { microphone: "denied", camera: "undetermined" },
+  });
+  await expect(phone.getText("Ride time")).toBeVisible();
+  await phone.captureScreen("profile");
+
+  await phone.getButton("Edit profile").click();
+  await phone.captureScreen("profile-edit");
+  await phone.getButton(/picture$/).click();
+  await phone.captureScreen("profile-edit-picture");
+  await phone.getButton("Close").click();
+  await phone.getButton("Back").click();
+
+  await phone.getButton("Settings").click();
+  await phone.captureScreen("settings");
+  await phone.getText(/OpenStreetMap contributors/).scrollIntoViewIfNeeded();
+  await phone.captureScreen("settings-account");
+  await phone.getButton("Delete my account and data").click();
+  await phone.captureScreen("settings-delete-account");
+});
+
+test("profile of a new rider", async ({ server, createRider, openPhone }) => {
+  await createRider("Jordi");
+  const response = await server.post("/dev/sessions", {
+    data: { email: "new.rider@example.com", nickname: null },
+  });
+  const phone = await openPhone(new Rider(server, await response.json()));
+  await expect(phone.getButton("Start riding")).toBeVisible();
+  await phone.captureScreen("profile-setup");
+
+  await phone.page.getByLabel("Nickname").fill("jordi");
+  await phone.getButton("Start riding").click();
+  await phone.captureScreen("profile-setup-taken");
+
+  await phone.page.getByLabel("Nickname").fill("Montserrat Puigdomèn");
+  await phone.page
+    .getByLabel("Bike model")
+    .fill("Harley-Davidson CVO Road Glide Limited Anniversary Edition");
+  await phone.getButton("Start riding").click();
+  await phone.selectTab("Profile");
+  await phone.captureScreen("profile-empty");
+});
