@@ -4,6 +4,7 @@ from sqlalchemy import select
 from byway.resources import Resources
 from byway.users.models import User
 from dev.server.seed.chat import seed_chat
+from dev.server.seed.courses import seed_courses
 from dev.server.seed.friends import seed_friends
 from dev.server.seed.posts import seed_posts
 from dev.server.seed.riders import seed_riders
@@ -20,6 +21,7 @@ async def seed_demo_content(app: FastAPI) -> None:
     riders = await seed_riders(app)
     await seed_friends(riders)
     await seed_tours(riders, resources)
+    await seed_courses(riders, resources)
     await seed_chat(riders, resources)
     await seed_stamps(riders, resources)
     await seed_posts(riders, resources)

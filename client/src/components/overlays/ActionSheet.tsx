@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { ListRow } from "../ListRow";
 import { Sheet } from "./Sheet";
@@ -10,6 +10,8 @@ export interface SheetAction {
   subtitle?: string;
   icon: LucideIcon;
   isDestructive?: boolean;
+  /** Disables the action, and replaces its subtitle. */
+  disabledReason?: string;
   onPress: () => void;
 }
 
@@ -23,17 +25,23 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollView>
-        {actions.map(({ onPress, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
+        {actions.map(({ onPress, disabledReason, ...rowProps }) =>
+          disabledReason !== undefined ? (
+            <View key={rowProps.title} aria-disabled className="opacity-60">
+              <ListRow {...rowProps} subtitle={disabledReason} />
+            </View>
+          ) : (
+            <ListRow
+              key={rowProps.title}
+              {...rowProps}
+              trailing={null}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ),
+        )}
       </ScrollView>
     </Sheet>
   );

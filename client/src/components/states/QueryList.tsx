@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { ActivityIndicator, RefreshControl, ScrollView, View } from "react-native";
+import { type ReactElement, type ReactNode } from "react";
+import { ActivityIndicator, ScrollView } from "react-native";
 
-import { useIsOnline } from "../../services/useServices";
+import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { QueryState, type QueryStateProps } from "./QueryState";
 
@@ -35,21 +35,7 @@ export function QueryList<Item>({
   ...stateProps
 }: QueryListProps<Item>): ReactNode {
   const colors = useThemeColors();
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const refreshControl = (
-    <RefreshControl
-      // Offline, the refetch stays paused until the connection returns.
-      refreshing={isRefreshing && isOnline}
-      tintColor={colors.muted}
-      colors={[colors["accent-strong"]]}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void query.refetch().finally(() => setIsRefreshing(false));
-      }}
-    />
-  );
+  const refreshControl = useRefreshControl(query.refetch);
 
   if (!query.data?.length) {
     return (
