@@ -1,0 +1,65 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { TourMemberResponse } from "../../../api/generated";
+import { Icon } from "../../../components/Icon";
+import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { navigateBack } from "../../../navigation/navigateBack";
+import type { ActiveRide } from "../activeRide";
+import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
+import { useRideSession } from "../hooks/useRide";
+
+const PILL_CLASS_NAME =
+  "min-h-11 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3";
+
+function LeaveRideButton({ tourId }: { tourId: string }): ReactNode {
+  const session = useRideSession();
+  const requestConfirmation = useConfirmation();
+
+  function confirmLeaving(): void {
+    requestConfirmation({
+      title: "Leave the ride?",
+      message: "The group stops seeing and hearing you. You can join again while the ride is live.",
+      confirmLabel: "Leave ride",
+      cancelLabel: "Keep riding",
+      onConfirm: () => {
+        navigateBack(`/tours/${tourId}`);
+        session.leaveRide();
+      },
+    });
+  }
+
+  return (
+    <Touchable onPress={confirmLeaving} className={`ml-auto ${PILL_CLASS_NAME}`}>
+      <Icon icon={LogOut} color="danger-text" size={16} />
+      <Text variant="secondary" weight="semibold" color="danger-text">
+        Leave ride
+      </Text>
+    </Touchable>
+  );
+}
+
+interface RideStatusRowProps {
+  ride: ActiveRide;
+  members: readonly TourMemberResponse[];
+  onOpenRoster: () => void;
+}
+
+export function RideStatusRow({ ride, members, onOpenRoster }: RideStatusRowProps): ReactNode {
+  const liveCountLabel = useLiveCountLabel(ride, members);
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Touchable onPress={onOpenRoster} className={PILL_CLASS_NAME}>
+        <Icon icon={Users} size={16} />
+        <Text variant="secondary" weight="semibold">
+          {liveCountLabel}
+        </Text>
+      </Touchable>
+      <LeaveRideButton tourId={ride.tour.id} />
+    </View>
+  );
+}

@@ -1,0 +1,243 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+import type { ServerFrame } from "../../../api/generated";
+import type { LocationFix } from "../../../ports/LocationProvider";
+import { buildFix, buildRider } from "../../../testing/factories";
+import { convertGridPoint } from "../../../testing/guidanceRoutes";
+import {
+  buildLiveTour,
+  buildPositionFrame,
+  buildRidingFix,
+  buildSignal,
+  RIDE_MEMBERS,
+} from "../../../testing/rideFactories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildMember, serveTour } from "../../../testing/tourFactories";
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(0);
+}
+
+async function openLiveRide({
+  tour = buildLiveTour(),
+  members = RIDE_MEMBERS,
+  query = "",
+  app = createTestApp(),
+} = {}) {
+  serveTour(app.api, tour, members);
+  app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
+  await app.render(`/tours/garraf/ride${query}`);
+  await screen.findByText("Garraf bends");
+  return app;
+}
+
+async function joinLiveRide(options?: Parameters<typeof openLiveRide>[0]) {
+  const app = await openLiveRide(options);
+  const { location, socketTransport } = app.adapters;
+  await pressButton("Join ride");
+  act(() => socketTransport.acceptConnection());
+  await advanceTime(10);
+  return {
+    ...app,
+    emitFix: (fix: LocationFix) => act(() => location.emitFixes([fix])),
+    emitFrame: (frame: ServerFrame) => act(() => socketTransport.emitFrame(frame)),
+  };
+}
+
+function getCamera() {
+  return screen.getByTestId("map-surface").props.camera;
+}
+
+describe("before joining", () => {
+  it("does not track a rider who only opens the link", async () => {
+    const { adapters } = await openLiveRide();
+
+    expect(adapters.location.mode).toBe("off");
+  });
+
+  it("explains that a finished ride has ended", async () => {
+    await openLiveRide({ tour: buildLiveTour({ status: "finished" }) });
+
+    expect(screen.getByText("This ride has ended")).toBeVisible();
+  });
+});
+
+describe("guidance", () => {
+  it("shows the next turn and its distance", async () => {
+    const { emitFix } = await joinLiveRide();
+
+    emitFix(buildRidingFix(3800));
+
+    expect(screen.getByTestId("guidance")).toHaveTextContent("1.2 kmTurn right onto BV-2041");
+  });
+
+  it.each(["Speed 72 km/h", "To go 3.0 km", "Arrival 09:05"])("shows %s", async (figure) => {
+    jest.setSystemTime(new Date(2027, 0, 16, 9, 0, 30));
+    const { emitFix } = await joinLiveRide();
+
+    emitFix(buildRidingFix(3000));
+
+    expect(screen.getByLabelText(figure)).toBeVisible();
+  });
+
+  it("hands the meeting point to a navigation app", async () => {
+    const { adapters, emitFix } = await joinLiveRide();
+    emitFix(buildFix(convertGridPoint([-4000, 0])));
+
+    await pressButton(/Directions to Gavà/);
+
+    expect(adapters.navigationApps.openDirections).toHaveBeenCalledWith({ lat: 41.3, lon: 2 });
+  });
+});
+
+describe("the map", () => {
+  it("shows when a rider was last seen once their fix is older than 60 s", async () => {
+    const { emitFrame } = await joinLiveRide();
+
+    emitFrame(buildPositionFrame({ pau: 100 }, { ts: Date.now() - 130_000 }));
+
+    expect(screen.getByText("Pau · last seen 2 min ago")).toBeVisible();
+  });
+
+  it("shows the others to a rider who denied location", async () => {
+    const app = createTestApp();
+    app.adapters.permissions.statuses.location = "denied";
+    const { emitFrame } = await joinLiveRide({ app });
+
+    emitFrame(buildPositionFrame({ pau: 100 }));
+
+    expect(screen.getByText("Pau · now")).toBeVisible();
+  });
+
+  it("renders only the marker of the rider who moved", async () => {
+    const app = createTestApp();
+    const renderMarker = jest.spyOn(app.adapters.map, "Marker");
+    const { emitFrame } = await joinLiveRide({ app });
+    emitFrame(buildPositionFrame({ jordi: 500, pau: 100 }));
+    renderMarker.mockClear();
+
+    emitFrame(buildPositionFrame({ pau: 160 }));
+
+    expect(renderMarker.mock.calls.map(([props]) => props)).toMatchObject([
+      { accessibilityLabel: "Pau · now" },
+    ]);
+  });
+
+  it("draws at most 32 of 200 riders", async () => {
+    const members = Array.from({ length: 200 }, (_, index) => buildMember(`Rider${index}`));
+    const { emitFrame } = await joinLiveRide({ members });
+
+    emitFrame(
+      buildPositionFrame(
+        Object.fromEntries(members.map(({ userId }, index) => [userId, index * 20])),
+      ),
+    );
+
+    expect(screen.getAllByText(/· now/).length).toBeLessThanOrEqual(32);
+  });
+
+  it("stops following the rider when the map is dragged", async () => {
+    const { emitFix } = await joinLiveRide();
+    fireEvent(screen.getByTestId("map-surface"), "pan");
+
+    emitFix(buildRidingFix(100));
+
+    expect(getCamera()).toBeNull();
+  });
+
+  it("follows the rider again after Re-centre", async () => {
+    const { emitFix } = await joinLiveRide();
+    fireEvent(screen.getByTestId("map-surface"), "pan");
+    await pressButton("Re-centre");
+
+    emitFix(buildFix({ lat: 41.32, lon: 2 }));
+
+    expect(getCamera().center).toMatchObject({ lat: 41.32, lon: 2 });
+  });
+
+  it("opens on the position in a signal's link", async () => {
+    await joinLiveRide({ query: "?lat=41.31&lon=2.01" });
+
+    expect(getCamera().center).toEqual({ lat: 41.31, lon: 2.01 });
+  });
+
+  it("lets the screen sleep once the ride is minimised", async () => {
+    const { adapters } = await joinLiveRide();
+    const releaseLock = adapters.wakeLock.acquireLock.mock.results[0]?.value;
+
+    await pressButton("Minimise the ride");
+
+    expect(releaseLock).toHaveBeenCalled();
+  });
+});
+
+describe("signals", () => {
+  it("keeps a call for help on screen, without implying an emergency call", async () => {
+    const { emitFrame } = await joinLiveRide();
+
+    emitFrame({ type: "chat", message: buildSignal("Pau", "need_help") });
+    await advanceTime(31_000);
+
+    expect(screen.getByRole("button", { name: /Pau needs help/ })).toHaveTextContent(
+      /doesn’t call emergency services/,
+    );
+  });
+
+  it("removes any other signal after 30 s", async () => {
+    const { emitFrame } = await joinLiveRide();
+    emitFrame({ type: "chat", message: buildSignal("Pau", "need_fuel") });
+    const banner = screen.getByText("Pau needs fuel");
+
+    await advanceTime(31_000);
+
+    expect(banner).not.toBeOnTheScreen();
+  });
+});
+
+describe("the roster", () => {
+  it("lists the riders in route order, with their gaps", async () => {
+    const { emitFix, emitFrame } = await joinLiveRide();
+    emitFix(buildRidingFix(2000));
+    emitFrame(buildPositionFrame({ jordi: 800, pau: 2400 }));
+
+    await pressButton("3 of 3 live");
+
+    const gaps = screen.getAllByText(/ahead|^You$|behind/).map((text) => text.props.children);
+    expect(gaps).toEqual(["400 m ahead", "You", "1.2 km behind"]);
+  });
+
+  it.each([
+    [true, "No signal · last seen 2 min ago"],
+    [false, "Unknown · last seen 2 min ago"],
+  ])(
+    "when this phone's network is %s, describes a silent rider as %s",
+    async (isAvailable, text) => {
+      const { adapters, emitFrame } = await joinLiveRide();
+      emitFrame(buildPositionFrame({ pau: 100 }, { ts: Date.now() - 130_000 }));
+      act(() => adapters.network.setAvailable(isAvailable));
+
+      await pressButton("Show the riders");
+
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
+  it("shows a tapped rider on the map", async () => {
+    const { emitFrame } = await joinLiveRide();
+    emitFrame(buildPositionFrame({ pau: 100 }));
+    await pressButton("Show the riders");
+
+    fireEvent.press(within(screen.getByLabelText("1 of 3 live")).getByText("Pau"));
+
+    expect(getCamera().center).toMatchObject(convertGridPoint([0, 100]));
+  });
+
+  it("offers End ride only to the host", async () => {
+    await joinLiveRide({ tour: buildLiveTour({ host: buildRider("Jordi") }) });
+
+    await pressButton("Show the riders");
+
+    expect(screen.queryByRole("button", { name: "End ride" })).toBeNull();
+  });
+});

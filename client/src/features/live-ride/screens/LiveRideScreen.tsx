@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { QueryState } from "../../../components/states/QueryState";
+import { Skeleton } from "../../../components/states/Skeleton";
+import { useTourSocket } from "../../realtime/useTourSocket";
+import { useTourQuery } from "../../tours/queries";
+import { ActiveRideView } from "../components/ActiveRideView";
+import { InactiveRideMessage } from "../components/InactiveRideMessage";
+import { useActiveRide } from "../hooks/useRide";
+
+function MessageSkeleton(): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-3">
+      <Skeleton className="h-[72px] w-[72px] rounded-sheet" />
+      <Skeleton className="h-5 w-40 rounded-full" />
+      <Skeleton className="h-4 w-64 rounded-full" />
+    </View>
+  );
+}
+
+function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
+  const tourQuery = useTourQuery(tourId);
+  useTourSocket(tourId, { isEnabled: tourQuery.data?.viewerStatus === "joined" });
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Live ride"
+        subtitle={tourQuery.data?.title}
+        parentHref={`/tours/${tourId}`}
+      />
+      <QueryState query={tourQuery} skeleton={<MessageSkeleton />} subject="tour">
+        {(tour) => <InactiveRideMessage tour={tour} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function LiveRideScreen(): ReactNode {
+  const { tourId } = useLocalSearchParams<{ tourId: string }>();
+  const ride = useActiveRide();
+  return ride?.tour.id === tourId ? (
+    <ActiveRideView ride={ride} />
+  ) : (
+    <InactiveRideView tourId={tourId} />
+  );
+}
