@@ -16,5 +16,11 @@ if (window.innerWidth >= MIN_WIDE_WINDOW_WIDTH) {
   // End-to-end tests choose their own server through localStorage, and drive `simulator`.
   const apiUrl = localStorage.getItem("preview.apiUrl") ?? String(process.env.EXPO_PUBLIC_API_URL);
   Object.assign(window, { simulator });
-  mountControlPanel(startApp(createBrowserAdapters(apiUrl)));
+  const services = startApp(createBrowserAdapters(apiUrl));
+  // On a phone, returning from system settings has this effect.
+  simulator.store.subscribe((state, previousState) => {
+    if (state.permissions !== previousState.permissions)
+      void services.permissions.refreshStatuses();
+  });
+  mountControlPanel(services);
 }

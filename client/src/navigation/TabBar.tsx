@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
+import { ActiveRideBar } from "../features/live-ride/components/ActiveRideBar";
 
 const TABS = [
   { routeName: "index", label: "Home", icon: Compass },
@@ -23,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View>
+      <ActiveRideBar />
       <View
         role="tablist"
         className="flex-row border-t border-border bg-surface"
