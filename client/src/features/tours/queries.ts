@@ -153,7 +153,7 @@ export function useTourMutation(
   return useMutation({
     mutationFn: async (action) => (await REQUEST_BY_TOUR_ACTION[action]({ path })).data,
     onSuccess: (tour) => queryClient.setQueryData(getTourOptions({ path }).queryKey, tour),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
     // The response has already updated the screen, so the mutation does not wait for the lists.
     onSettled: () => void invalidateTags(queryClient, "tours", "notifications"),
   });
@@ -168,7 +168,7 @@ export function useMemberMutation(
   const path = { tour_id: tourId, user_id: userId };
   return useMutation({
     mutationFn: (action) => REQUEST_BY_MEMBER_ACTION[action]({ path }),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
     onSettled: () => invalidateTags(queryClient, "tours", "notifications"),
   });
 }
@@ -182,4 +182,9 @@ export function useInviteFriendsMutation(
     // A refusal usually means that the friend list has changed.
     onSettled: () => void invalidateTags(queryClient, "tours", "friends", "notifications"),
   });
+}
+
+export function useRefreshTours(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, "tours");
 }

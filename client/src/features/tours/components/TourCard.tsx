@@ -1,7 +1,6 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import type { TourCardResponse } from "../../../api/generated";
@@ -17,7 +16,7 @@ import { useCurrentUser } from "../../../services/useAccount";
 import { useUnitSystem } from "../../../services/useServices";
 import { getCardBadge } from "../core/badges";
 import { describeHost } from "../core/labels";
-import { prefetchOwnTour } from "../prefetch";
+import { usePrefetchOwnTours } from "../hooks/usePrefetchOwnTours";
 import { MemberAvatars } from "./MemberAvatars";
 
 function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
@@ -35,13 +34,11 @@ function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
 }
 
 export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
-  const queryClient = useQueryClient();
   const viewerId = useCurrentUser().id;
   const unitSystem = useUnitSystem();
   const polylines = useMemo(() => [tour.thumbnailPolyline], [tour.thumbnailPolyline]);
   const badge = getCardBadge(tour, viewerId);
-
-  useEffect(() => prefetchOwnTour(queryClient, tour), [queryClient, tour]);
+  usePrefetchOwnTours(useMemo(() => [tour], [tour]));
 
   return (
     <Card className="mx-4 mb-3 gap-2.5 p-3" onPress={() => router.push(`/tours/${tour.id}`)}>

@@ -21,7 +21,7 @@ export const BADGE_BY_TOUR_STATUS: Partial<Record<TourStatus, BadgeProps>> = {
   cancelled: { label: "Cancelled", tone: "danger" },
 };
 
-const BADGE_BY_VIEWER_STATUS: Partial<Record<MemberStatus, BadgeProps>> = {
+export const BADGE_BY_MEMBER_STATUS: Partial<Record<MemberStatus, BadgeProps>> = {
   joined: { label: "Joined" },
   invited: { label: "Invited", tone: "warning" },
 };
@@ -30,5 +30,5 @@ const BADGE_BY_VIEWER_STATUS: Partial<Record<MemberStatus, BadgeProps>> = {
 export function getCardBadge(tour: TourCardResponse, viewerId: string): BadgeProps | undefined {
   if (tour.status !== "planned") return BADGE_BY_TOUR_STATUS[tour.status];
   if (tour.hostId === viewerId) return { label: "Hosting" };
-  return tour.viewerStatus === null ? undefined : BADGE_BY_VIEWER_STATUS[tour.viewerStatus];
+  return tour.viewerStatus === null ? undefined : BADGE_BY_MEMBER_STATUS[tour.viewerStatus];
 }

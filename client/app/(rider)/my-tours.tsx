@@ -1,0 +1,1 @@
+export { MyToursScreen as default } from "../../src/features/tours/screens/MyToursScreen";

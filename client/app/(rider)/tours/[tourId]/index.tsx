@@ -1,0 +1,1 @@
+export { TourDetailScreen as default } from "../../../../src/features/tours/screens/TourDetailScreen";

@@ -1,0 +1,1 @@
+export { InviteFriendsScreen as default } from "../../../../src/features/tours/screens/InviteFriendsScreen";

@@ -1,0 +1,58 @@
+import type { LucideIcon } from "lucide-react-native";
+import MapIcon from "lucide-react-native/icons/map";
+import Route from "lucide-react-native/icons/route";
+import Stamp from "lucide-react-native/icons/stamp";
+import Users from "lucide-react-native/icons/users";
+import type { ComponentType, ReactNode } from "react";
+
+import { PopularCourseList } from "../../courses/components/PopularCourseList";
+import { StampTourList } from "../../stamps/components/StampTourList";
+import { TourList } from "../../tours/components/TourList";
+import { useFriendsToursQuery, usePopularToursQuery } from "../../tours/queries";
+
+interface ListProps {
+  emptyState: ReactNode;
+  bottomPadding: number;
+}
+
+export interface HomeTab {
+  label: string;
+  List: ComponentType<ListProps>;
+  emptyIcon: LucideIcon;
+  emptyMessage: string;
+}
+
+function PopularTourList(listProps: ListProps): ReactNode {
+  return <TourList {...listProps} query={usePopularToursQuery()} />;
+}
+
+function FriendsTourList(listProps: ListProps): ReactNode {
+  return <TourList {...listProps} query={useFriendsToursQuery()} />;
+}
+
+export const HOME_TABS = [
+  {
+    label: "Popular Tours",
+    List: PopularTourList,
+    emptyIcon: Route,
+    emptyMessage: "Public tours that riders are joining show up here.",
+  },
+  {
+    label: "Popular Courses",
+    List: PopularCourseList,
+    emptyIcon: MapIcon,
+    emptyMessage: "Rides that people record and share show up here.",
+  },
+  {
+    label: "Friends’ Tours",
+    List: FriendsTourList,
+    emptyIcon: Users,
+    emptyMessage: "Tours that your friends are planning show up here.",
+  },
+  {
+    label: "Stamp Tours",
+    List: StampTourList,
+    emptyIcon: Stamp,
+    emptyMessage: "Places to ride to and collect stamps at show up here.",
+  },
+] as const satisfies HomeTab[];

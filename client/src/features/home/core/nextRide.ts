@@ -1,0 +1,36 @@
+import { differenceInCalendarDays, differenceInMinutes, format } from "date-fns";
+
+import type { TourCardResponse } from "../../../api/generated";
+import { formatDay } from "../../../core/dates";
+import { formatCount } from "../../../core/quantities";
+
+/** `upcomingTours` is ordered soonest first. A ride in progress comes before any planned one. */
+export function findNextRide(
+  upcomingTours: readonly TourCardResponse[],
+): TourCardResponse | undefined {
+  const joinedTours = upcomingTours.filter((tour) => tour.viewerStatus === "joined");
+  return joinedTours.find((tour) => tour.status === "live") ?? joinedTours[0];
+}
+
+function formatTimeUntil(startAt: string, now: number): string {
+  const minutes = differenceInMinutes(startAt, now, { roundingMethod: "ceil" });
+  if (minutes <= 0) return "ready to start";
+  if (minutes < 60) return `in ${minutes} min`;
+  const days = differenceInCalendarDays(startAt, now);
+  if (days === 0) return `in ${Math.round(minutes / 60)} h`;
+  return days === 1 ? "tomorrow" : `in ${days} days`;
+}
+
+export function describeNextRide(
+  tour: TourCardResponse,
+  now: number,
+): { heading: string; detail: string } {
+  if (tour.status === "live") {
+    return { heading: "Your ride is live", detail: formatCount(tour.memberCount, "rider") };
+  }
+  const isWithinWeek = differenceInCalendarDays(tour.startAt, now) < 7;
+  return {
+    heading: `Your next ride · ${formatTimeUntil(tour.startAt, now)}`,
+    detail: isWithinWeek ? format(tour.startAt, "EEE HH:mm") : formatDay(tour.startAt, now),
+  };
+}

@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { TourCardResponse } from "../../../api/generated";
+import { buildRider } from "../../../testing/factories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
+
+type Lists = Partial<Record<"popular" | "friends" | "upcoming", TourCardResponse[]>>;
+
+function createApp({ popular = [], friends = [], upcoming = [] }: Lists = {}) {
+  const app = createTestApp();
+  app.api.onGet("/tours/popular").reply(200, popular);
+  app.api.onGet("/tours/friends").reply(200, { items: friends, nextCursor: null });
+  app.api.onGet("/tours/upcoming").reply(200, { items: upcoming, nextCursor: null });
+  return app;
+}
+
+it("shows a tour’s date, title, distance, member count and host on its card", async () => {
+  jest.setSystemTime(new Date("2027-01-14T08:00:00"));
+  const tour = buildTour({
+    host: buildRider("Pau"),
+    startAt: "2027-01-16T09:00:00",
+    memberCount: 12,
+  });
+
+  await createApp({ popular: [tour] }).render("/");
+
+  expect(await screen.findByRole("button", { name: /Garraf bends/ })).toHaveTextContent(
+    /Sat 16 Jan · 09:00.*Garraf bends.*7\.2km.*12 riders.*Hosted by Pau/,
+  );
+});
+
+it("lists the tours of friends in their own tab", async () => {
+  await createApp({ friends: [buildTour({ title: "Beach run" })] }).render("/");
+
+  fireEvent.press(await screen.findByRole("tab", { name: "Friends’ Tours" }));
+
+  expect(await screen.findByText("Beach run")).toBeOnTheScreen();
+});
+
+it("opens the next ride from its banner", async () => {
+  const app = createApp({ upcoming: [buildTour()] });
+  await app.render("/");
+
+  fireEvent.press(await screen.findByRole("button", { name: /Your next ride/ }));
+  await advanceTime(100);
+
+  expect(app.getPathname()).toBe("/tours/garraf");
+});
+
+it("disables tour creation offline", async () => {
+  const app = createApp();
+  const { connectivity } = await app.render("/");
+
+  act(() => connectivity.setNetworkAvailable(false));
+
+  expect(await screen.findByRole("button", { name: "Create a tour" })).toBeDisabled();
+});
+
+it("opens a joined tour offline after only listing it", async () => {
+  const app = createApp({ popular: [buildTour()] });
+  serveTour(app.api, buildTour(), [buildMember("Neus")]);
+  const { connectivity } = await app.render("/");
+  const card = await screen.findByRole("button", { name: /Garraf bends/ });
+  await advanceTime(100);
+  act(() => connectivity.setNetworkAvailable(false));
+
+  fireEvent.press(card);
+
+  expect(await screen.findByText("Neus")).toBeOnTheScreen();
+});
+
+it("does not download the route of a tour that the rider has not joined", async () => {
+  const app = createApp({ popular: [buildTour({ host: buildRider("Pau"), viewerStatus: null })] });
+
+  await app.render("/");
+  await screen.findByText("Garraf bends");
+
+  expect(app.api.history.get.map(({ url }) => url)).not.toContain("/tours/garraf");
+});

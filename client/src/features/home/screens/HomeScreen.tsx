@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { TabHeader } from "../../../components/TabHeader";
+import { useIsOnline } from "../../../services/useServices";
+import { BellButton } from "../../notifications/components/BellButton";
+import { usePrefetchOwnTours } from "../../tours/hooks/usePrefetchOwnTours";
+import { useUpcomingToursQuery } from "../../tours/queries";
+import { HomeTabRow } from "../components/HomeTabRow";
+import { HOME_TABS, type HomeTab } from "../components/homeTabs";
+import { NextRideBanner } from "../components/NextRideBanner";
+import { findNextRide } from "../core/nextRide";
+
+const FLOATING_BUTTON_CLEARANCE = 84;
+
+export function HomeScreen(): ReactNode {
+  const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
+  const upcomingTours = useUpcomingToursQuery().data;
+  const nextRide = findNextRide(upcomingTours ?? []);
+  const createProps = { isDisabled: !useIsOnline(), onPress: () => router.push("/tours/new") };
+  usePrefetchOwnTours(upcomingTours);
+
+  return (
+    <Screen isTab>
+      <TabHeader title="Tours" trailing={<BellButton />} />
+      <OfflineBanner detail="connect to create or join tours" />
+      {nextRide && <NextRideBanner tour={nextRide} />}
+      <HomeTabRow selectedTab={tab} onSelect={setTab} />
+      <tab.List
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        emptyState={
+          <StateMessage
+            icon={tab.emptyIcon}
+            title="No tours yet — create one."
+            message={tab.emptyMessage}
+            action={{ ...createProps, label: "Plan a route", variant: "secondary" }}
+          />
+        }
+      />
+      <View className="absolute bottom-4 right-4 rounded-full bg-background">
+        <IconButton
+          {...createProps}
+          icon={Plus}
+          variant="accent"
+          size="glove"
+          accessibilityLabel="Create a tour"
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { router } from "expo-router";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Motorbike from "lucide-react-native/icons/motorbike";
+import Repeat from "lucide-react-native/icons/repeat";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { TourOrPreviewResponse } from "../../../api/generated";
+import { Button, type ButtonProps } from "../../../components/Button";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { Text } from "../../../components/Text";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useCurrentUser } from "../../../services/useAccount";
+import { useIsOnline } from "../../../services/useServices";
+import { useRideControls } from "../../live-ride/hooks/useRide";
+import { getActionHint, getOfflineDetail } from "../core/labels";
+import { getPrimaryAction, type PrimaryAction } from "../core/primaryAction";
+import { type TourAction, useTourMutation } from "../queries";
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactNode {
+  const isOnline = useIsOnline();
+  const mutation = useTourMutation(tour.id);
+  const { isRiding, joinRide } = useRideControls(tour.id);
+  const action = getPrimaryAction(tour, useCurrentUser().id, useCurrentTime(CLOCK_INTERVAL_MS));
+  const hint = getActionHint(tour, action);
+
+  function openRide(liveTour: TourOrPreviewResponse): void {
+    if (liveTour.access === "full") joinRide(liveTour);
+  }
+
+  function getRequestProps(
+    tourAction: TourAction,
+    onSuccess?: typeof openRide,
+  ): Omit<ButtonProps, "label"> {
+    const isBusy = mutation.isPending && mutation.variables === tourAction;
+    return {
+      isBusy,
+      isDisabled: !isOnline || (mutation.isPending && !isBusy),
+      onPress: () => mutation.mutate(tourAction, { onSuccess }),
+    };
+  }
+
+  const buttons: Record<PrimaryAction, ButtonProps> = {
+    join: { label: "Join tour", ...getRequestProps("join") },
+    requestToJoin: { label: "Request to join", ...getRequestProps("join") },
+    withdrawRequest: {
+      label: "Withdraw request",
+      variant: "secondary",
+      ...getRequestProps("leave"),
+    },
+    acceptInvitation: { label: "Accept", ...getRequestProps("join") },
+    startRide: { label: "Start Ride", icon: Motorbike, ...getRequestProps("start", openRide) },
+    joinRide: {
+      label: isRiding ? "Back to ride" : "Join ride",
+      icon: Motorbike,
+      onPress: () => openRide(tour),
+    },
+    openChat: {
+      label: "Chat",
+      icon: MessageCircle,
+      onPress: () => router.push(`/tours/${tour.id}/chat`),
+    },
+    inviteFriends: {
+      label: "Invite friends",
+      icon: UserPlus,
+      onPress: () => router.push(`/tours/${tour.id}/invite`),
+    },
+    rideAgain: {
+      label: "Ride again",
+      icon: Repeat,
+      isDisabled: !isOnline,
+      onPress: () => router.push(`/tours/new?copyTourId=${tour.id}`),
+    },
+  };
+
+  return (
+    <View className="gap-2 border-t border-border bg-background px-4 py-3">
+      <OfflineBanner detail={getOfflineDetail(action)} className="rounded-control" />
+      {hint !== null && (
+        <Text variant="secondary" color="muted" aria-live="polite" className="text-center">
+          {hint}
+        </Text>
+      )}
+      {action !== null && (
+        <View className="flex-row gap-2">
+          {tour.viewerStatus === "joined" && action !== "openChat" && (
+            <Button {...buttons.openChat} variant="secondary" />
+          )}
+          {action === "acceptInvitation" && (
+            <Button label="Decline" variant="secondary" {...getRequestProps("leave")} />
+          )}
+          <Button {...buttons[action]} className="flex-1" />
+        </View>
+      )}
+    </View>
+  );
+}

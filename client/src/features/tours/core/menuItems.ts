@@ -1,0 +1,33 @@
+import type { TourResponse } from "../../../api/generated";
+
+export const CONFIRMATION_BY_ACTION = {
+  leave: {
+    title: "Leave this tour?",
+    message: "It disappears from My Tours, and you lose its chat and live ride.",
+    confirmLabel: "Leave tour",
+    cancelLabel: "Stay",
+  },
+  cancel: {
+    title: "Cancel this tour?",
+    message: "Everyone who joined is told, and open invitations expire. You can’t undo this.",
+    confirmLabel: "Cancel tour",
+    cancelLabel: "Keep tour",
+  },
+  finish: {
+    title: "End the ride for everyone?",
+    message: "Live positions and voice stop for the whole group. The chat stays open.",
+    confirmLabel: "End ride",
+    cancelLabel: "Keep riding",
+  },
+};
+
+export type MenuItem = "edit" | "copy" | "exportGpx" | keyof typeof CONFIRMATION_BY_ACTION;
+
+export function listMenuItems(tour: TourResponse, viewerId: string): MenuItem[] {
+  const commonItems: MenuItem[] = ["copy", "exportGpx"];
+  if (tour.hostId !== viewerId) {
+    return tour.viewerStatus === "joined" ? [...commonItems, "leave"] : commonItems;
+  }
+  if (tour.status === "planned") return ["edit", ...commonItems, "cancel"];
+  return tour.status === "live" ? [...commonItems, "finish"] : commonItems;
+}

@@ -1,0 +1,49 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { TourMemberResponse } from "../../../api/generated";
+import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
+
+async function renderWithFriends(members: TourMemberResponse[] = []) {
+  const app = createTestApp();
+  serveTour(app.api, buildTour(), members);
+  app.api.onGet("/friends").reply(200, ["Jordi", "Neus", "Pau"].map(buildRider));
+  app.api.onPost("/tours/garraf/invitations").reply(201, []);
+  await app.render("/tours/garraf/invite");
+  await screen.findByText("Pau");
+  return app;
+}
+
+async function inviteNeusAndPau() {
+  fireEvent.press(screen.getByRole("checkbox", { name: "Neus" }));
+  fireEvent.press(screen.getByRole("checkbox", { name: "Pau" }));
+  fireEvent.press(screen.getByRole("button", { name: "Send 2 invitations" }));
+  await advanceTime(100);
+}
+
+it("invites the checked friends", async () => {
+  const app = await renderWithFriends();
+
+  await inviteNeusAndPau();
+
+  expect(app.api.history.post.map(({ data }) => JSON.parse(data))).toEqual([
+    { userIds: ["neus", "pau"] },
+  ]);
+});
+
+it("offers no checkbox for a friend who is joined or invited", async () => {
+  await renderWithFriends([buildMember("Jordi"), buildMember("Neus", { status: "invited" })]);
+
+  expect(screen.getByRole("checkbox")).toHaveAccessibleName("Pau");
+});
+
+it("keeps the selection when sending fails", async () => {
+  const app = await renderWithFriends();
+  app.api.onPost("/tours/garraf/invitations").reply(409, buildErrorBody("tour_ended"));
+
+  await inviteNeusAndPau();
+  await screen.findByText("This tour is over.");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createTestApp } from "../../../testing/testApp";
+import { buildTour } from "../../../testing/tourFactories";
+
+async function renderWithOnePastTour() {
+  const app = createTestApp();
+  app.api.onGet("/tours/upcoming").reply(200, { items: [], nextCursor: null });
+  app.api
+    .onGet("/tours/past")
+    .reply(200, { items: [buildTour({ status: "finished" })], nextCursor: null });
+  await app.render("/my-tours");
+}
+
+it("opens on the upcoming tours", async () => {
+  await renderWithOnePastTour();
+
+  expect(await screen.findByText("No rides planned")).toBeOnTheScreen();
+});
+
+it("lists finished tours under Past", async () => {
+  await renderWithOnePastTour();
+
+  fireEvent.press(await screen.findByRole("tab", { name: "Past" }));
+
+  expect(await screen.findByText("Garraf bends")).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Flag from "lucide-react-native/icons/flag";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { Chip } from "../../../components/Chip";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { useIsOnline } from "../../../services/useServices";
+import { TourList } from "../components/TourList";
+import { usePastToursQuery, useUpcomingToursQuery } from "../queries";
+
+export function MyToursScreen(): ReactNode {
+  const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
+  const upcomingQuery = useUpcomingToursQuery();
+  const pastQuery = usePastToursQuery();
+  const createAction = {
+    label: "Create a tour",
+    isDisabled: !useIsOnline(),
+    onPress: () => router.push("/tours/new"),
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title="My Tours" parentHref="/profile" />
+      <OfflineBanner />
+      <View role="tablist" className="flex-row gap-2 px-4 pb-3">
+        <Chip
+          label="Upcoming"
+          isSelected={period === "upcoming"}
+          onPress={() => setPeriod("upcoming")}
+        />
+        <Chip label="Past" isSelected={period === "past"} onPress={() => setPeriod("past")} />
+      </View>
+      {period === "upcoming" && (
+        <TourList
+          query={upcomingQuery}
+          emptyState={
+            <StateMessage
+              icon={CalendarClock}
+              title="No rides planned"
+              message="Tours you host, join or are invited to show up here."
+              action={createAction}
+            />
+          }
+        />
+      )}
+      {period === "past" && (
+        <TourList
+          query={pastQuery}
+          emptyState={
+            <StateMessage
+              icon={Flag}
+              title="No past tours yet"
+              message="After a ride, its route and chat stay here."
+              action={createAction}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,190 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { TourMemberResponse, TourOrPreviewResponse } from "../../../api/generated";
+import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+import {
+  buildMember,
+  buildTour,
+  buildTourPreview,
+  serveTour,
+} from "../../../testing/tourFactories";
+
+const PATH = "/tours/garraf";
+const host = buildRider("Jordi");
+
+async function renderTour(tour: TourOrPreviewResponse, members: TourMemberResponse[] = []) {
+  const app = createTestApp();
+  const served = serveTour(app.api, tour, members);
+  const { connectivity } = await app.render(PATH);
+  await screen.findByRole("heading", { name: tour.title });
+  await advanceTime(100);
+
+  function answerAction(action: string, updatedTour: TourOrPreviewResponse) {
+    app.api.onPost(`${PATH}/${action}`).reply(() => {
+      served.tour = updatedTour;
+      return [200, updatedTour];
+    });
+  }
+
+  return { ...app, served, connectivity, answerAction };
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(100);
+}
+
+it("shows the arrival time at the end", async () => {
+  await renderTour(buildTour({ startAt: "2040-05-05T09:00:00" }));
+
+  expect(screen.getByText("09:10")).toBeOnTheScreen();
+});
+
+it("offers the chat after joining", async () => {
+  const app = await renderTour(buildTour({ host, viewerStatus: null }));
+  app.answerAction("join", buildTour({ host }));
+
+  await pressButton("Join tour");
+
+  expect(screen.getByRole("button", { name: "Chat" })).toBeOnTheScreen();
+});
+
+it("explains a refused join", async () => {
+  const app = await renderTour(buildTour({ host, viewerStatus: null }));
+  app.api.onPost(`${PATH}/join`).reply(409, buildErrorBody("tour_ended"));
+
+  await pressButton("Join tour");
+
+  expect(screen.getByText("This tour is over.")).toBeOnTheScreen();
+});
+
+it("disables joining offline and says why", async () => {
+  const app = await renderTour(buildTour({ host, viewerStatus: null }));
+
+  act(() => app.connectivity.setNetworkAvailable(false));
+
+  expect(screen.getByRole("button", { name: "Join tour" })).toBeDisabled();
+  expect(screen.getByText("Offline · joining needs a connection")).toBeOnTheScreen();
+});
+
+it("hides the route after an invitation to an invite-only tour is declined", async () => {
+  const app = await renderTour(
+    buildTour({ host, visibility: "invite_only", viewerStatus: "invited" }),
+  );
+  app.answerAction("leave", buildTourPreview({ viewerStatus: "left" }));
+
+  await pressButton("Decline");
+
+  expect(screen.getByText("The route is private")).toBeOnTheScreen();
+});
+
+it("opens the live ride when the host starts it", async () => {
+  const app = await renderTour(buildTour());
+  app.answerAction("start", buildTour({ status: "live" }));
+
+  await pressButton("Start Ride");
+
+  expect(app.getPathname()).toBe("/tours/garraf/ride");
+});
+
+it("offers a member to join the ride as soon as the host starts it", async () => {
+  const app = await renderTour(buildTour({ host }));
+  app.adapters.socketTransport.acceptConnection();
+  await advanceTime(100);
+
+  app.served.tour = buildTour({ host, status: "live" });
+  app.adapters.socketTransport.emitFrame({ type: "tour_status", status: "live" });
+
+  expect(await screen.findByRole("button", { name: "Join ride" })).toBeOnTheScreen();
+});
+
+it("replaces a cached tour to which the rider has lost access", async () => {
+  const app = await renderTour(buildTour({ host, visibility: "friends" }));
+
+  app.api.onGet(PATH).reply(404, buildErrorBody("not_found"));
+  app.adapters.socketTransport.dropConnection(4404);
+
+  expect(await screen.findByText("This tour isn’t available")).toBeOnTheScreen();
+});
+
+it("does not cancel the tour before the host confirms", async () => {
+  const app = await renderTour(buildTour());
+
+  await pressButton("More actions");
+  await pressButton("Cancel tour");
+
+  expect(app.api.history.post).toEqual([]);
+});
+
+it("cancels the tour once the host confirms", async () => {
+  const app = await renderTour(buildTour());
+  app.answerAction("cancel", buildTour({ status: "cancelled" }));
+  await pressButton("More actions");
+  await pressButton("Cancel tour");
+
+  await pressButton("Cancel tour");
+
+  expect(screen.getByText("This tour was cancelled.")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Approve Neus", "/tours/garraf/members/neus/approve"],
+  ["Decline Neus", "/tours/garraf/members/neus/decline"],
+])("answers a join request with %s", async (buttonName, expectedUrl) => {
+  const app = await renderTour(buildTour(), [buildMember("Neus", { status: "requested" })]);
+
+  await pressButton(buttonName);
+
+  expect(app.api.history.post.map(({ url }) => url)).toEqual([expectedUrl]);
+});
+
+it("removes a member once the host confirms", async () => {
+  const app = await renderTour(buildTour(), [buildMember("Neus")]);
+  await pressButton("Remove Neus");
+
+  await pressButton("Remove");
+
+  expect(app.api.history.delete.map(({ url }) => url)).toEqual(["/tours/garraf/members/neus"]);
+});
+
+it("offers removal only to the host", async () => {
+  await renderTour(buildTour({ host }), [buildMember("Neus")]);
+  await screen.findByText("Neus");
+
+  expect(screen.queryByRole("button", { name: "Remove Neus" })).toBeNull();
+});
+
+it("reveals a long member list on request", async () => {
+  const members = Array.from({ length: 10 }, (_, index) => buildMember(`Rider ${index + 1}`));
+  await renderTour(buildTour(), members);
+
+  await pressButton("Show 2 more");
+
+  expect(screen.getByText("Rider 10")).toBeOnTheScreen();
+});
+
+it("fetches every page of members", async () => {
+  const app = createTestApp();
+  app.api.onGet(PATH).reply(200, buildTour());
+  app.api
+    .onGet(`${PATH}/members`, { params: { status: "joined" } })
+    .reply(200, { items: [buildMember("Neus")], nextCursor: "next" });
+  app.api
+    .onGet(`${PATH}/members`, { params: { status: "joined", cursor: "next" } })
+    .reply(200, { items: [buildMember("Pau")], nextCursor: null });
+
+  await app.render(PATH);
+
+  expect(await screen.findByRole("heading", { name: "Joined · 2" })).toBeOnTheScreen();
+});
+
+it("shares a link to the tour", async () => {
+  const app = await renderTour(buildTour());
+
+  await pressButton("Share tour");
+
+  expect(app.adapters.textSharer.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/\/tours\/garraf$/),
+  );
+});

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { getErrorCode } from "../../../api/errors";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { QueryState } from "../../../components/states/QueryState";
+import { TourDetail } from "../components/TourDetail";
+import { TourDetailSkeleton } from "../components/TourDetailSkeleton";
+import { TourPreview } from "../components/TourPreview";
+import { useTourQuery } from "../queries";
+
+export function TourDetailScreen(): ReactNode {
+  const { tourId } = useLocalSearchParams<{ tourId: string }>();
+  const query = useTourQuery(tourId);
+
+  // The cache still holds the tour after the rider has lost access to it.
+  if (query.data?.access === "full" && getErrorCode(query.error) !== "not_found") {
+    return <TourDetail tour={query.data} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title="Tour" />
+      <QueryState query={query} skeleton={<TourDetailSkeleton />} subject="tour">
+        {(tour) => <TourPreview tour={tour} />}
+      </QueryState>
+    </Screen>
+  );
+}
