@@ -6,6 +6,8 @@ import { getLocales } from "expo-localization";
 import type { UnitSystem } from "../core/quantities";
 import type { Adapters } from "../ports/Adapters";
 import { createAudioSession } from "./audioSession";
+import { documentPicker } from "./documentPicker";
+import { fileSharer } from "./fileSharer";
 import { haptics } from "./haptics";
 import { location } from "./location";
 import { NativeMapMarker } from "./map/NativeMapMarker";
@@ -20,6 +22,7 @@ import { secretStorage } from "./secretStorage";
 import { socketTransport } from "./socketTransport";
 import { speech } from "./speech";
 import { textSharer } from "./textSharer";
+import { createTrackStorage } from "./trackStorage";
 import { wakeLock } from "./wakeLock";
 import { webRtc } from "./webRtc";
 
@@ -48,6 +51,9 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     wakeLock,
     webRtc,
     audioSession: createAudioSession(),
+    createTrackStorage,
+    fileSharer,
+    documentPicker,
     map: { Surface: NativeMapSurface, Polyline: NativeMapPolyline, Marker: NativeMapMarker },
     DateTimePicker: NativeDateTimePicker,
   };

@@ -1,9 +1,10 @@
 import type { Account } from "../services/account";
 import { registerPhotoCacheCleanup } from "./media/photoCache";
 import { startOutbox } from "./outbox/accountOutbox";
+import { startRecorderAndSync } from "./recording/accountRecorder";
 
 /** Starts the services that run whether or not one of their screens is open. */
 export async function startAccountServices(account: Account): Promise<void> {
   registerPhotoCacheCleanup(account);
-  await Promise.all([startOutbox(account)]);
+  await Promise.all([startOutbox(account), startRecorderAndSync(account)]);
 }

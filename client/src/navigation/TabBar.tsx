@@ -11,6 +11,7 @@ import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
 import { ActiveRideBar } from "../features/live-ride/components/ActiveRideBar";
+import { RecordingBar } from "../features/recording/components/RecordingBar";
 
 const TABS = [
   { routeName: "index", label: "Home", icon: Compass },
@@ -25,6 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View>
       <ActiveRideBar />
+      <RecordingBar />
       <View
         role="tablist"
         className="flex-row border-t border-border bg-surface"

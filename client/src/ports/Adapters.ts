@@ -4,6 +4,8 @@ import type { ComponentType } from "react";
 import type { UnitSystem } from "../core/quantities";
 import type { AudioSession } from "./AudioSession";
 import type { DateTimePickerProps } from "./DateTimePicker";
+import type { DocumentPicker } from "./DocumentPicker";
+import type { FileSharer } from "./FileSharer";
 import type { Haptics } from "./Haptics";
 import type { DeviceStorage, KeyValueStorage } from "./KeyValueStorage";
 import type { LocationProvider } from "./LocationProvider";
@@ -15,6 +17,7 @@ import type { PhotoPicker } from "./PhotoPicker";
 import type { SocketTransport } from "./SocketTransport";
 import type { SpeechSynthesizer } from "./SpeechSynthesizer";
 import type { TextSharer } from "./TextSharer";
+import type { TrackStorage } from "./TrackStorage";
 import type { WakeLock } from "./WakeLock";
 import type { WebRtc } from "./WebRtc";
 
@@ -38,6 +41,9 @@ export interface Adapters {
   wakeLock: WakeLock;
   webRtc: WebRtc;
   audioSession: AudioSession;
+  createTrackStorage: (userId: string) => TrackStorage;
+  fileSharer: FileSharer;
+  documentPicker: DocumentPicker;
   map: MapComponents;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

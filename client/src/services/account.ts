@@ -1,5 +1,5 @@
 import { createQueryClient } from "../api/queryClient";
-import { logError } from "../core/logging";
+import { logError, runDetached } from "../core/logging";
 import type { KeyValueStorage } from "../ports/KeyValueStorage";
 import type { DeviceServices } from "./deviceServices";
 
@@ -15,6 +15,7 @@ export class Account {
   readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
   private readonly closeListeners: CloseListener[] = [];
+  private closeReason: CloseReason | null = null;
 
   constructor(
     readonly userId: string,
@@ -32,9 +33,12 @@ export class Account {
 
   onClose(listener: CloseListener): void {
     this.closeListeners.push(listener);
+    // A 401 can close the account while a service is still starting.
+    if (this.closeReason !== null) runDetached("account close", this.close(this.closeReason));
   }
 
   async close(reason: CloseReason): Promise<void> {
+    this.closeReason = reason;
     // In reverse order, so that a service stops before the services that it uses.
     const listeners = this.closeListeners.splice(0).reverse();
     const results = await Promise.allSettled(listeners.map(async (listener) => listener(reason)));

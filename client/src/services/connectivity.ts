@@ -14,7 +14,7 @@ export interface ConnectivityState {
 export class Connectivity {
   readonly store = createStore<ConnectivityState>(() => ({ isOnline: true }));
   private isNetworkAvailable = true;
-  private isProbing = false;
+  private runningProbe: Promise<void> | null = null;
   private nextProbeTime = 0;
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,14 +37,18 @@ export class Connectivity {
 
   /** Tells one slow request apart from a server that cannot be reached. */
   async probeServer(): Promise<void> {
-    if (this.isProbing || !this.isNetworkAvailable) return;
-    this.isProbing = true;
+    if (!this.isNetworkAvailable) return;
+    this.runningProbe ??= this.runProbe();
+    await this.runningProbe;
+  }
+
+  private async runProbe(): Promise<void> {
     clearTimeout(this.probeTimer);
     const isReachable = await getHealth({ timeout: PROBE_TIMEOUT_MS }).then(
       () => true,
       (error: unknown) => !isConnectionError(error),
     );
-    this.isProbing = false;
+    this.runningProbe = null;
     this.store.setState({ isOnline: isReachable && this.isNetworkAvailable });
     if (isReachable) return;
     this.nextProbeTime = Date.now() + PROBE_INTERVAL_MS;

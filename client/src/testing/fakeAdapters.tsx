@@ -6,6 +6,7 @@ import type { Adapters } from "../ports/Adapters";
 import { FakeLocation, FakeNetwork, FakePermissions, FakeStorage } from "./fakeDevice";
 import { FakePhotoPicker } from "./fakePhotoPicker";
 import { FakeSocketTransport } from "./fakeSocketTransport";
+import { createFakeTrackStorageFactory } from "./fakeTrackStorage";
 import { FakeAudioSession, FakeWebRtc } from "./fakeVoice";
 
 /** Exposes its props to queries, and its callbacks to `fireEvent`. */
@@ -35,6 +36,9 @@ export function createFakeAdapters(httpAdapter: AxiosAdapter) {
     wakeLock: { acquireLock: jest.fn(() => jest.fn()) },
     webRtc: new FakeWebRtc(),
     audioSession: new FakeAudioSession(),
+    createTrackStorage: createFakeTrackStorageFactory(),
+    fileSharer: { shareFile: jest.fn() },
+    documentPicker: { pickDocument: jest.fn() },
     map: {
       Surface: createFakeComponent("map-surface"),
       Polyline: createFakeComponent("map-polyline"),

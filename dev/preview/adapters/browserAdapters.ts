@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { speech } from "../../../client/src/adapters/speech";
 import type { Adapters } from "../../../client/src/ports/Adapters";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { documentPicker, fileSharer } from "./files";
 import { createSimulatedLocation } from "./location";
 import { LeafletMapMarker } from "./map/LeafletMapMarker";
 import { LeafletMapPolyline } from "./map/LeafletMapPolyline";
@@ -13,6 +14,7 @@ import { permissions } from "./permissions";
 import { photoPicker } from "./photoPicker";
 import { socketTransport } from "./socketTransport";
 import { textSharer } from "./textSharer";
+import { createTrackStorage } from "./trackStorage";
 import { audioSession, webRtc } from "./voice";
 
 export function createBrowserAdapters(apiUrl: string): Adapters {
@@ -36,6 +38,9 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     wakeLock: { acquireLock: () => () => {} },
     webRtc,
     audioSession,
+    createTrackStorage,
+    fileSharer,
+    documentPicker,
     map: { Surface: LeafletMapSurface, Polyline: LeafletMapPolyline, Marker: LeafletMapMarker },
     DateTimePicker: BrowserDateTimePicker,
   };
