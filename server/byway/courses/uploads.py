@@ -5,6 +5,7 @@ The upload routes therefore declare none, and describe theirs to OpenAPI separat
 """
 
 from typing import Annotated
+from urllib.parse import unquote
 
 from fastapi import Depends, Request
 from pydantic.json_schema import JsonSchemaValue
@@ -33,7 +34,8 @@ async def read_uploaded_file(request: Request) -> tuple[bytes, str]:
         file = form.get("file")
         if not isinstance(file, UploadFile):
             raise InvalidInputError("file: expected a multipart file", field="file")
-        return await file.read(), file.filename or ""
+        # React Native percent-encodes the name.
+        return await file.read(), unquote(file.filename or "")
 
 
 def describe_body(media_type: str, schema: JsonSchemaValue) -> JsonSchemaValue:

@@ -81,6 +81,7 @@ async def test_absurd_elevation_becomes_null(import_gpx):
         ("Ordal\n  pass", "ride.gpx", "Ordal pass"),
         ("x" * 61, "ride.gpx", "x" * 60),
         ("", "Sunday ride.gpx", "Sunday ride"),
+        ("", "To%20Gav%C3%A0.gpx", "To Gavà"),
         ("", " .gpx", "Imported course"),
     ],
 )

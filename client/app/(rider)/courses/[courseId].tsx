@@ -1,0 +1,1 @@
+export { CourseDetailScreen as default } from "../../../src/features/courses/screens/CourseDetailScreen";

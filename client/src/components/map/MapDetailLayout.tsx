@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useRefreshControl } from "../../hooks/useRefreshControl";
+import type { MapPadding } from "../../ports/Map";
+import { BackButton } from "../BackButton";
+import { RowListSkeleton, Skeleton } from "../states/Skeleton";
+import { Text } from "../Text";
+
+const TOP_BAR_HEIGHT = 62;
+const MAP_HEIGHT_RATIO = 0.4;
+// The map continues behind the rounded corners of the content.
+const MAP_OVERLAP = 24;
+// Together with the map's own margin, this keeps the pins clear of the floating buttons.
+const MAP_TOP_PADDING = 36;
+
+interface MapDetailLayoutProps {
+  /** Appears in the top bar once the map has scrolled out of view. */
+  title: string;
+  renderMap: (padding: MapPadding) => ReactNode;
+  topBarButtons: ReactNode;
+  footer: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A detail screen that starts with a map under floating buttons. */
+export function MapDetailLayout({
+  title,
+  renderMap,
+  topBarButtons,
+  footer,
+  onRefresh,
+  children,
+}: MapDetailLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const topBarHeight = insets.top + TOP_BAR_HEIGHT;
+  const [isMapHidden, setIsMapHidden] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - topBarHeight)
+        }
+      >
+        <View style={{ height: mapHeight + MAP_OVERLAP, marginBottom: -MAP_OVERLAP }}>
+          {renderMap({ top: insets.top + MAP_TOP_PADDING, bottom: MAP_OVERLAP })}
+        </View>
+        <View className="rounded-t-sheet bg-background py-4">{children}</View>
+      </ScrollView>
+      <View
+        className={`absolute inset-x-0 top-0 flex-row items-center gap-2 border-b px-4 ${isMapHidden ? "border-border bg-background" : "border-transparent bg-transparent"}`}
+        style={{ paddingTop: insets.top, height: topBarHeight }}
+      >
+        <BackButton />
+        <Text variant="cardTitle" numberOfLines={1} className="flex-1 pl-1">
+          {isMapHidden && title}
+        </Text>
+        {topBarButtons}
+      </View>
+      {footer}
+    </View>
+  );
+}
+
+export function MapDetailSkeleton(): ReactNode {
+  return (
+    <>
+      <View className="gap-3 px-4 pb-2">
+        <Skeleton className="mb-2 h-52 rounded-card" />
+        <Skeleton className="h-3.5 w-2/5 rounded-full" />
+        <Skeleton className="h-8 w-4/5 rounded-lg" />
+        <Skeleton className="h-[68px] rounded-card" />
+      </View>
+      <RowListSkeleton />
+    </>
+  );
+}

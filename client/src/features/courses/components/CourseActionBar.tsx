@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import Route from "lucide-react-native/icons/route";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { useIsOnline } from "../../../services/useServices";
+import type { SyncState } from "../core/course";
+import { RetryUploadButton } from "./RetryUploadButton";
+
+export function CourseActionBar({
+  courseId,
+  syncState,
+}: {
+  courseId: string;
+  syncState: SyncState;
+}): ReactNode {
+  const isOnline = useIsOnline();
+  const isSynced = syncState === "synced";
+  return (
+    <View className="gap-2 border-t border-border bg-background px-4 py-3">
+      {syncState === "failed" ? (
+        <>
+          <Banner tone="danger" message="Not uploaded, but safe on this phone." />
+          <RetryUploadButton courseId={courseId} />
+        </>
+      ) : (
+        <>
+          <OfflineBanner
+            detail={isSynced ? "connect to share, export or plan" : "uploads when you’re back"}
+            className="rounded-control"
+          />
+          <Button
+            label="Plan tour from this course"
+            icon={Route}
+            isDisabled={!isSynced || !isOnline}
+            onPress={() => router.push(`/tours/new?courseId=${courseId}`)}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { getErrorMessage } from "../../../api/errors";
+import { IconButton } from "../../../components/IconButton";
+import { ActionSheet, type SheetAction } from "../../../components/overlays/ActionSheet";
+import { Sheet } from "../../../components/overlays/Sheet";
+import { navigateBack } from "../../../navigation/navigateBack";
+import type { OwnCourse } from "../core/course";
+import { useCourseDeletion } from "../hooks/useCourseDeletion";
+import { useUpdateCourseMutation } from "../queries";
+import { CourseNameForm } from "./CourseNameForm";
+
+function RenameSheet({ course, onClose }: { course: OwnCourse; onClose: () => void }): ReactNode {
+  const update = useUpdateCourseMutation(course.id);
+  return (
+    <Sheet title="Rename course" onClose={onClose}>
+      <View className="px-4">
+        <CourseNameForm
+          initialName={course.name}
+          submitLabel="Save name"
+          isSubmitting={update.isPending}
+          errorMessage={update.error && getErrorMessage(update.error)}
+          onSubmit={(name) => update.mutate({ name }, { onSuccess: onClose })}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+export function OwnCourseMenu({ course }: { course: OwnCourse }): ReactNode {
+  const [openSheet, setOpenSheet] = useState<"menu" | "rename" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const requestDeletion = useCourseDeletion(() => navigateBack("/my-records"));
+
+  const actions: SheetAction[] = [
+    {
+      title: "Rename",
+      icon: Pencil,
+      disabledReason: course.syncState === "synced" ? undefined : "Available once it’s uploaded",
+      onPress: () => setOpenSheet("rename"),
+    },
+    { title: "Delete", icon: Trash2, isDestructive: true, onPress: () => requestDeletion(course) },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel="More actions"
+        onPress={() => setOpenSheet("menu")}
+      />
+      {openSheet === "menu" && (
+        <ActionSheet title={course.name} actions={actions} onClose={closeSheet} />
+      )}
+      {openSheet === "rename" && <RenameSheet course={course} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import type { ReactNode } from "react";
+
+import { Button, type ButtonProps } from "../../../components/Button";
+import { useAccount } from "../../../services/useAccount";
+import { getCourseSync } from "../courseSync";
+
+interface RetryUploadButtonProps extends Pick<ButtonProps, "size" | "variant"> {
+  courseId: string;
+}
+
+export function RetryUploadButton({ courseId, ...buttonProps }: RetryUploadButtonProps): ReactNode {
+  const courseSync = getCourseSync(useAccount());
+  return (
+    <Button
+      {...buttonProps}
+      label="Retry upload"
+      icon={RotateCw}
+      onPress={() => courseSync.retryUpload(courseId)}
+    />
+  );
+}

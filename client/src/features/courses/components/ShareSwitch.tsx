@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { Card } from "../../../components/Card";
+import { SwitchRow } from "../../../components/form/SwitchRow";
+import { showErrorToast } from "../../../components/overlays/toasts";
+import { useIsOnline } from "../../../services/useServices";
+import type { OwnCourse } from "../core/course";
+import { useUpdateCourseMutation } from "../queries";
+
+export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
+  const isOnline = useIsOnline();
+  const update = useUpdateCourseMutation(course.id);
+  const isSynced = course.syncState === "synced";
+
+  return (
+    <Card className="py-1">
+      <SwitchRow
+        title="Share with all riders"
+        subtitle={
+          isSynced
+            ? "They get the blue track. Its grey ends and when you rode stay private."
+            : "You can share it once it’s uploaded."
+        }
+        value={update.isPending ? Boolean(update.variables.isPublic) : course.isPublic}
+        isDisabled={!isSynced || !isOnline || update.isPending}
+        onValueChange={(isPublic) => update.mutate({ isPublic }, { onError: showErrorToast })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { isConnectionError } from "../../api/errors";
+import { type CourseResponse, deleteCourse, uploadCourse } from "../../api/generated";
+import { runDetached } from "../../core/logging";
+import { type Account, defineAccountService } from "../../services/account";
+import { DeadlineTimer } from "../realtime/DeadlineTimer";
+import type { LocalCourse } from "./core/course";
+import { BYTES_PER_POINT, calculateTransferTimeoutMs } from "./core/transfers";
+import {
+  getLocalCourses,
+  getTrackStorage,
+  type LocalCourses,
+  type SyncProgress,
+} from "./localCourses";
+import { cacheCourse, refreshOwnCourses, WITHOUT_POINTS } from "./queries";
+
+const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAY_MS = 15_000;
+
+/** Uploads the local courses, one at a time, whenever the phone is online. */
+export class CourseSync {
+  private readonly localCourses: LocalCourses;
+  private readonly retryTimer = new DeadlineTimer();
+  private currentRun = Promise.resolve();
+  private isStopped = false;
+
+  constructor(private readonly account: Account) {
+    this.localCourses = getLocalCourses(account);
+  }
+
+  start(): void {
+    const { connectivity, location } = this.account.device;
+    this.account.onClose(connectivity.onReconnect(() => this.requestSync()));
+    this.account.onClose(location.subscribe("off", () => this.retryTimer.runIfOverdue()));
+    this.account.onClose(() => {
+      this.isStopped = true;
+      this.retryTimer.cancelAction();
+    });
+    this.requestSync();
+  }
+
+  requestSync(): void {
+    this.currentRun = this.currentRun.then(() => this.syncCourses());
+  }
+
+  retryUpload(courseId: string): void {
+    this.recordProgress(courseId, { syncState: "local", failedAttemptCount: 0 });
+    this.requestSync();
+  }
+
+  private async syncCourses(): Promise<void> {
+    for (const course of this.localCourses.courses) {
+      if (this.isStopped || !this.account.device.connectivity.isOnline) return;
+      if (course.syncState === "local") await this.attemptUpload(course);
+      if (course.syncState === "synced") this.releaseLocalCopy(course.id);
+    }
+  }
+
+  private async attemptUpload(course: LocalCourse): Promise<void> {
+    this.recordProgress(course.id, { syncState: "uploading" });
+    try {
+      this.handleSuccess(await this.sendCourse(course));
+    } catch (error) {
+      await this.handleFailure(course, error);
+    }
+  }
+
+  private async sendCourse({ id, name, startedAt }: LocalCourse): Promise<CourseResponse> {
+    const points = await getTrackStorage(this.account).readPoints(id);
+    const response = await uploadCourse({
+      body: { id, name, startedAt, points },
+      query: WITHOUT_POINTS,
+      timeout: calculateTransferTimeoutMs(points.length * BYTES_PER_POINT),
+    });
+    return response.data;
+  }
+
+  private handleSuccess(course: CourseResponse): void {
+    if (this.isStopped) return;
+    if (!this.localCourses.hasCourse(course.id)) {
+      // The rider deleted the course during its upload.
+      runDetached("deleteCourse", deleteCourse({ path: { course_id: course.id } }));
+      return;
+    }
+    cacheCourse(this.account.queryClient, course);
+    this.recordProgress(course.id, { syncState: "synced" });
+    this.releaseLocalCopy(course.id);
+  }
+
+  private async handleFailure(course: LocalCourse, error: unknown): Promise<void> {
+    const { connectivity } = this.account.device;
+    if (isConnectionError(error)) await connectivity.probeServer();
+    const failedAttemptCount = course.failedAttemptCount + (connectivity.isOnline ? 1 : 0);
+    const syncState = failedAttemptCount < MAX_ATTEMPT_COUNT ? "local" : "failed";
+    this.recordProgress(course.id, { syncState, failedAttemptCount });
+    this.retryTimer.scheduleAction(RETRY_DELAY_MS, () => this.requestSync());
+  }
+
+  /** Waits until the cached list has the course, so that it never disappears while offline. */
+  private releaseLocalCopy(courseId: string): void {
+    const removal = refreshOwnCourses(this.account.queryClient).then(async () => {
+      if (!this.isStopped) await this.localCourses.removeCourse(courseId);
+    });
+    runDetached("releaseLocalCopy", removal);
+  }
+
+  /** A full disk must not prevent an upload, so a failed write is only logged. */
+  private recordProgress(courseId: string, progress: SyncProgress): void {
+    // A late response must not overwrite the list of the account's next session.
+    if (this.isStopped) return;
+    runDetached("updateCourse", this.localCourses.updateCourse(courseId, progress));
+  }
+}
+
+export const getCourseSync = defineAccountService((account) => new CourseSync(account));

@@ -1,0 +1,45 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { getErrorCode } from "../../../api/errors";
+import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { QueryState } from "../../../components/states/QueryState";
+import { CourseDetail } from "../components/CourseDetail";
+import { useLocalCourses } from "../hooks/useLocalCourses";
+import { useCourseQuery, useLocalTrackQuery } from "../queries";
+
+export function CourseDetailScreen(): ReactNode {
+  const { courseId } = useLocalSearchParams<{ courseId: string }>();
+  const localCourse = useLocalCourses().find(
+    ({ id, syncState }) => id === courseId && syncState !== "synced",
+  );
+  const serverQuery = useCourseQuery(courseId, { isEnabled: localCourse === undefined });
+  const localQuery = useLocalTrackQuery(courseId, { isEnabled: localCourse !== undefined });
+
+  if (localCourse && localQuery.data) {
+    return (
+      <CourseDetail
+        course={{ ...localCourse, ...localQuery.data }}
+        onRefresh={localQuery.refetch}
+      />
+    );
+  }
+  // The cache still holds a course after its owner has deleted it or made it private.
+  if (serverQuery.data && getErrorCode(serverQuery.error) !== "not_found") {
+    return <CourseDetail course={serverQuery.data} onRefresh={serverQuery.refetch} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title="Course" />
+      <QueryState
+        query={localCourse ? localQuery : serverQuery}
+        skeleton={<MapDetailSkeleton />}
+        subject="course"
+      >
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import FileUp from "lucide-react-native/icons/file-up";
+import Route from "lucide-react-native/icons/route";
+import type { ReactNode } from "react";
+
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { QueryList } from "../../../components/states/QueryList";
+import { CardListSkeleton } from "../../../components/states/Skeleton";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { useIsOnline } from "../../../services/useServices";
+import { OwnCourseRow } from "../components/OwnCourseRow";
+import { mergeOwnCourses } from "../core/course";
+import { useCourseDeletion } from "../hooks/useCourseDeletion";
+import { useGpxImport } from "../hooks/useGpxImport";
+import { useLocalCourses } from "../hooks/useLocalCourses";
+import { useOwnCoursesQuery } from "../queries";
+
+const EMPTY_STATE = (
+  <StateMessage
+    icon={Route}
+    title="No rides recorded yet"
+    message="Record your next ride, or import a GPX file from another app."
+    action={{ label: "Record a ride", icon: CircleDot, onPress: () => router.dismissTo("/record") }}
+  />
+);
+
+export function MyRecordsScreen(): ReactNode {
+  const isOnline = useIsOnline();
+  const query = useOwnCoursesQuery();
+  const localCourses = useLocalCourses();
+  const requestDeletion = useCourseDeletion();
+  const { importGpx, isImporting, errorMessage } = useGpxImport();
+  const hasData = query.data !== undefined || localCourses.length > 0;
+  const courses = hasData ? mergeOwnCourses(localCourses, query.data ?? []) : undefined;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="My Records"
+        parentHref="/profile"
+        trailing={
+          <Button
+            label="Import GPX"
+            icon={FileUp}
+            variant="secondary"
+            size="small"
+            isBusy={isImporting}
+            isDisabled={!isOnline}
+            onPress={importGpx}
+          />
+        }
+      />
+      <OfflineBanner detail="uploads and imports need a connection" />
+      {errorMessage !== null && (
+        <Banner tone="danger" message={errorMessage} className="mx-4 mb-3 rounded-control" />
+      )}
+      <QueryList
+        query={{ ...query, data: courses }}
+        skeleton={<CardListSkeleton />}
+        emptyState={EMPTY_STATE}
+        getItemKey={(course) => course.id}
+        // The list recycles rows. The key keeps a swiped row from staying open for another course.
+        renderItem={(course) => (
+          <OwnCourseRow key={course.id} course={course} onDelete={requestDeletion} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { type Account, defineAccountService } from "../../services/account";
+import { getCourseSync } from "../courses/courseSync";
+import { getLocalCourses, getTrackStorage } from "../courses/localCourses";
+import { Recorder } from "./recorder";
+import { RecordingStorage } from "./recordingStorage";
+
+export const getRecorder = defineAccountService(
+  (account) =>
+    new Recorder({
+      storage: new RecordingStorage(account.storage, getTrackStorage(account)),
+      localCourses: getLocalCourses(account),
+      location: account.device.location,
+      createUuid: account.device.adapters.createUuid,
+      onCourseSaved: () => getCourseSync(account).requestSync(),
+    }),
+);
+
+export async function startRecorderAndSync(account: Account): Promise<void> {
+  const recorder = getRecorder(account);
+  await getLocalCourses(account).restoreCourses();
+  await recorder.restoreRecording();
+  account.onClose(async (reason) => {
+    if (reason === "deleted") {
+      recorder.discardRecording();
+      await getTrackStorage(account).deleteAllTracks();
+    } else {
+      recorder.pauseRecording();
+    }
+  });
+  getCourseSync(account).start();
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import Square from "lucide-react-native/icons/square";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button, type ButtonProps } from "../../../components/Button";
+import { usePermissionStatus } from "../../../services/useServices";
+import { useRecorder } from "../hooks/useRecorder";
+import { useRecordToggle } from "../hooks/useRecordToggle";
+
+function ControlButton(buttonProps: ButtonProps): ReactNode {
+  return <Button {...buttonProps} size="glove" className="flex-1" />;
+}
+
+/** Stop stays enabled without permission, so that a ride recorded so far can still be saved. */
+export function RecordingControls(): ReactNode {
+  const recorder = useRecorder();
+  const isLocationDenied = usePermissionStatus("location") === "denied";
+  const { isRecording, isPaused, toggleRecording, dialog } = useRecordToggle((courseId) =>
+    router.push(`/courses/${courseId}`),
+  );
+
+  return (
+    <View className="flex-row gap-3">
+      {!isRecording && (
+        <ControlButton
+          label="Start recording"
+          icon={CircleDot}
+          isDisabled={isLocationDenied}
+          onPress={toggleRecording}
+        />
+      )}
+      {isPaused && (
+        <ControlButton
+          label="Resume"
+          icon={Play}
+          isDisabled={isLocationDenied}
+          onPress={() => recorder.resumeRecording()}
+        />
+      )}
+      {isRecording && !isPaused && (
+        <ControlButton
+          label="Pause"
+          icon={Pause}
+          variant="secondary"
+          onPress={() => recorder.pauseRecording()}
+        />
+      )}
+      {isRecording && (
+        <ControlButton label="Stop" icon={Square} variant="danger" onPress={toggleRecording} />
+      )}
+      {dialog}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { UploadFile } from "../api/uploads";
+
+export interface PickedDocument {
+  file: UploadFile;
+  sizeBytes: number;
+}
+
+export interface DocumentPicker {
+  /** Resolves to null when the rider cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+}
