@@ -96,4 +96,6 @@ async def lock_tours(session: AsyncSession, *conditions: ColumnElement[bool]) ->
 
 
 async def load_route(session: AsyncSession, tour: Tour) -> None:
+    # A refresh discards changes that are not flushed yet.
+    await session.flush()
     await session.refresh(tour, ["route_polyline", "legs", "waypoints"])
