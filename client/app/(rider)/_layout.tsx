@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useIncomingPushes } from "../../src/features/notifications/hooks/useIncomingPushes";
 import { useRefetchOnNavigation } from "../../src/navigation/useRefetchOnNavigation";
 
 // Puts the tabs under a screen that a link opened, so that Back stays in the app.
@@ -8,5 +9,6 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RiderLayout(): ReactNode {
   useRefetchOnNavigation();
+  useIncomingPushes();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

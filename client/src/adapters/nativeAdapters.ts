@@ -18,6 +18,7 @@ import { navigationApps } from "./navigationApps";
 import { network } from "./network";
 import { permissions } from "./permissions";
 import { photoPicker } from "./photoPicker";
+import { pushNotifications } from "./pushNotifications";
 import { secretStorage } from "./secretStorage";
 import { socketTransport } from "./socketTransport";
 import { speech } from "./speech";
@@ -54,6 +55,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     createTrackStorage,
     fileSharer,
     documentPicker,
+    pushNotifications,
     map: { Surface: NativeMapSurface, Polyline: NativeMapPolyline, Marker: NativeMapMarker },
     DateTimePicker: NativeDateTimePicker,
   };

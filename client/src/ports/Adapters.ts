@@ -14,6 +14,7 @@ import type { NavigationAppLauncher } from "./NavigationAppLauncher";
 import type { NetworkMonitor } from "./NetworkMonitor";
 import type { PermissionProvider } from "./PermissionProvider";
 import type { PhotoPicker } from "./PhotoPicker";
+import type { PushNotifications } from "./PushNotifications";
 import type { SocketTransport } from "./SocketTransport";
 import type { SpeechSynthesizer } from "./SpeechSynthesizer";
 import type { TextSharer } from "./TextSharer";
@@ -44,6 +45,7 @@ export interface Adapters {
   createTrackStorage: (userId: string) => TrackStorage;
   fileSharer: FileSharer;
   documentPicker: DocumentPicker;
+  pushNotifications: PushNotifications;
   map: MapComponents;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { Adapters } from "../ports/Adapters";
 import { FakeLocation, FakeNetwork, FakePermissions, FakeStorage } from "./fakeDevice";
 import { FakePhotoPicker } from "./fakePhotoPicker";
+import { FakePushNotifications } from "./fakePushNotifications";
 import { FakeSocketTransport } from "./fakeSocketTransport";
 import { createFakeTrackStorageFactory } from "./fakeTrackStorage";
 import { FakeAudioSession, FakeWebRtc } from "./fakeVoice";
@@ -39,6 +40,7 @@ export function createFakeAdapters(httpAdapter: AxiosAdapter) {
     createTrackStorage: createFakeTrackStorageFactory(),
     fileSharer: { shareFile: jest.fn() },
     documentPicker: { pickDocument: jest.fn() },
+    pushNotifications: new FakePushNotifications(),
     map: {
       Surface: createFakeComponent("map-surface"),
       Polyline: createFakeComponent("map-polyline"),

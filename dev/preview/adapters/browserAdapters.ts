@@ -12,6 +12,7 @@ import { navigationApps } from "./navigationApps";
 import { httpAdapter, network } from "./network";
 import { permissions } from "./permissions";
 import { photoPicker } from "./photoPicker";
+import { pushNotifications } from "./pushNotifications";
 import { socketTransport } from "./socketTransport";
 import { textSharer } from "./textSharer";
 import { createTrackStorage } from "./trackStorage";
@@ -41,6 +42,7 @@ export function createBrowserAdapters(apiUrl: string): Adapters {
     createTrackStorage,
     fileSharer,
     documentPicker,
+    pushNotifications,
     map: { Surface: LeafletMapSurface, Polyline: LeafletMapPolyline, Marker: LeafletMapMarker },
     DateTimePicker: BrowserDateTimePicker,
   };
