@@ -14,15 +14,16 @@ def upgrade() -> None:
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("term", sa.Text(collation="C"), nullable=False),
         sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("is_locality", sa.Boolean(), nullable=False),
         sa.Column("weight", sa.Double(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_place_terms")),
     )
     op.create_index(
-        op.f("ix_place_terms_term"),
+        op.f("ix_place_terms_is_locality_term"),
         "place_terms",
-        ["term"],
+        ["is_locality", "term"],
         unique=False,
         postgresql_include=["place_id", "weight", "lat", "lon"],
     )
@@ -807,7 +808,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_places_lat_lon"), table_name="places")
     op.drop_table("places")
     op.drop_index(
-        op.f("ix_place_terms_term"),
+        op.f("ix_place_terms_is_locality_term"),
         table_name="place_terms",
         postgresql_include=["place_id", "weight", "lat", "lon"],
     )
