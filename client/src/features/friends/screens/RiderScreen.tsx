@@ -1,0 +1,66 @@
+import { useLocalSearchParams } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import { type ReactNode, useState } from "react";
+
+import { getErrorCode } from "../../../api/errors";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { SectionTitle } from "../../../components/SectionTitle";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { QueryState } from "../../../components/states/QueryState";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { navigateBack } from "../../../navigation/navigateBack";
+import { ModerationSheet } from "../../moderation/components/ModerationSheet";
+import { PostList } from "../../posts/components/PostList";
+import { RiderOverview, RiderOverviewSkeleton } from "../components/RiderOverview";
+import { useRiderProfileQuery } from "../queries";
+
+export function RiderScreen(): ReactNode {
+  const { riderId } = useLocalSearchParams<{ riderId: string }>();
+  const profileQuery = useRiderProfileQuery(riderId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const profile = getErrorCode(profileQuery.error) === "not_found" ? undefined : profileQuery.data;
+  const hasMenu = profile !== undefined && profile.friendshipState !== "self";
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Rider"
+        parentHref="/friends"
+        trailing={
+          hasMenu && (
+            <IconButton
+              icon={Ellipsis}
+              accessibilityLabel="Report or block"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
+        }
+      />
+      <OfflineBanner detail="friend requests need a connection" />
+      <QueryState query={profileQuery} subject="rider" skeleton={<RiderOverviewSkeleton />}>
+        {(loadedProfile) => (
+          <PostList
+            authorId={riderId}
+            header={
+              <>
+                <RiderOverview profile={loadedProfile} />
+                <SectionTitle className="px-4 pb-3 pt-6">Posts</SectionTitle>
+              </>
+            }
+            emptyState={<StateMessage icon={Newspaper} tone="neutral" title="No posts yet" />}
+          />
+        )}
+      </QueryState>
+      {isMenuOpen && profile && (
+        <ModerationSheet
+          rider={profile.user}
+          onClose={() => setIsMenuOpen(false)}
+          onBlocked={() => navigateBack("/friends")}
+        />
+      )}
+    </Screen>
+  );
+}

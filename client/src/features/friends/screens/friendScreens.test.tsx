@@ -1,0 +1,128 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { FriendshipState } from "../../../api/generated";
+import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { buildRiderProfile } from "../../../testing/friendFactories";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(0);
+}
+
+describe("Friends", () => {
+  async function renderFriends(friends = [buildRider("Jordi")]) {
+    const app = createTestApp();
+    app.api.onGet("/friends").reply(200, friends);
+    app.api
+      .onGet("/friend-requests")
+      .reply(200, { received: [buildRider("Oriol")], sent: [buildRider("Laia")] });
+    await app.render("/friends");
+    return app;
+  }
+
+  it("offers a search when there are no friends", async () => {
+    await renderFriends([]);
+
+    expect(await screen.findByRole("button", { name: "Find riders" })).toBeVisible();
+  });
+
+  it("opens a friend’s profile", async () => {
+    const app = await renderFriends();
+
+    fireEvent.press(await screen.findByText("Jordi"));
+    await advanceTime(0);
+
+    expect(app.getPathname()).toBe("/riders/jordi");
+  });
+
+  it.each([
+    ["Accept Oriol’s request", "post", "/friend-requests/oriol/accept"],
+    ["Decline Oriol’s request", "post", "/friend-requests/oriol/decline"],
+    ["Withdraw request to Laia", "delete", "/friend-requests/laia"],
+  ] as const)("sends “%s” to the server", async (buttonName, method, url) => {
+    const app = await renderFriends();
+    app.api.onAny(url).reply(204);
+
+    await pressButton(buttonName);
+
+    expect(app.api.history[method]).toMatchObject([{ url }]);
+  });
+
+  it("removes a request that was withdrawn before it was accepted", async () => {
+    const app = await renderFriends();
+    app.api.onPost().reply(409, buildErrorBody("friend_request_not_pending"));
+    app.api.onGet("/friend-requests").reply(200, { received: [], sent: [] });
+
+    await pressButton("Accept Oriol’s request");
+
+    await waitFor(() => expect(screen.queryByText("Oriol")).toBeNull());
+  });
+
+  it("updates a search result after its request is sent", async () => {
+    const app = await renderFriends();
+    const user = buildRider("Neus");
+    app.api.onGet("/riders").replyOnce(200, [{ user, friendshipState: "none" }]);
+    app.api.onGet("/riders").replyOnce(200, [{ user, friendshipState: "request_sent" }]);
+    app.api.onPut("/friend-requests/neus").reply(204);
+    fireEvent.changeText(screen.getByLabelText("Search by nickname"), "neu");
+
+    await pressButton("Add Neus");
+
+    expect(await screen.findByRole("button", { name: "Withdraw request to Neus" })).toBeVisible();
+  });
+
+  it("disables answers while offline", async () => {
+    const app = await renderFriends();
+
+    act(() => app.adapters.network.setAvailable(false));
+
+    expect(await screen.findByRole("button", { name: "Accept Oriol’s request" })).toBeDisabled();
+  });
+});
+
+describe("Rider", () => {
+  async function renderRider(friendshipState: FriendshipState) {
+    const app = createTestApp();
+    app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", friendshipState));
+    await app.render("/riders/jordi");
+    await screen.findByRole("heading", { name: "Jordi" });
+    return app;
+  }
+
+  it.each([
+    ["none", "Add friend"],
+    ["request_sent", "Withdraw request"],
+    ["request_received", "Accept"],
+    ["friends", "Remove friend"],
+  ] as const)("in the state %s offers “%s”", async (friendshipState, name) => {
+    await renderRider(friendshipState);
+
+    expect(screen.getByRole("button", { name })).toBeEnabled();
+  });
+
+  it("removes a friend only after confirmation", async () => {
+    const app = await renderRider("friends");
+    await pressButton("Remove friend");
+    expect(app.api.history.delete).toHaveLength(0);
+
+    await pressButton("Remove");
+
+    expect(app.api.history.delete).toMatchObject([{ url: "/friends/jordi" }]);
+  });
+
+  it("has no report menu on the rider’s own profile", async () => {
+    await renderRider("self");
+
+    expect(screen.queryByRole("button", { name: "Report or block" })).toBeNull();
+  });
+
+  it("explains a deleted or blocked rider", async () => {
+    const app = createTestApp();
+    app.api.onGet("/riders/jordi").reply(404, buildErrorBody("not_found"));
+
+    await app.render("/riders/jordi");
+
+    expect(await screen.findByText("This rider isn’t available")).toBeVisible();
+  });
+});

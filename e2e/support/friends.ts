@@ -1,0 +1,6 @@
+import type { Rider } from "./Rider";
+
+export async function createFriendship(requester: Rider, addressee: Rider) {
+  await requester.callApi("PUT", `/friend-requests/${addressee.id}`);
+  await addressee.callApi("POST", `/friend-requests/${requester.id}/accept`);
+}
