@@ -1,0 +1,1 @@
+export { BlockListScreen as default } from "../../../src/features/moderation/screens/BlockListScreen";

@@ -1,0 +1,73 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildErrorBody, buildRider } from "../../testing/factories";
+import { buildRiderProfile } from "../../testing/friendFactories";
+import { createTestApp } from "../../testing/testApp";
+
+async function openMenuItem(title: string) {
+  const app = createTestApp();
+  app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", "none"));
+  await app.render("/riders/jordi");
+  fireEvent.press(await screen.findByRole("button", { name: "Report or block" }));
+  fireEvent.press(await screen.findByText(title));
+  return app;
+}
+
+function submitReport(details: string) {
+  fireEvent.press(screen.getByRole("radio", { name: "Spam or a scam" }));
+  fireEvent.changeText(screen.getByLabelText("Details (optional)"), details);
+  fireEvent.press(screen.getByRole("button", { name: "Send report" }));
+}
+
+it("requires a reason for a report", async () => {
+  await openMenuItem("Report rider");
+
+  expect(screen.getByRole("button", { name: "Send report" })).toBeDisabled();
+});
+
+it("sends a report with its reason and details", async () => {
+  const app = await openMenuItem("Report rider");
+  app.api.onPost("/reports").reply(204);
+
+  submitReport("Sells tyres");
+
+  await screen.findByText("Report sent. Thanks for telling us.");
+  expect(JSON.parse(app.api.history.post[0]?.data)).toEqual({
+    targetType: "rider",
+    targetId: "jordi",
+    reason: "spam",
+    details: "Sells tyres",
+  });
+});
+
+it("keeps the details of a report that failed", async () => {
+  const app = await openMenuItem("Report rider");
+  app.api.onPost("/reports").reply(429, buildErrorBody("rate_limit_exceeded"));
+
+  submitReport("Sells tyres");
+
+  await screen.findByText(/Too many tries/);
+  expect(screen.getByLabelText("Details (optional)")).toHaveDisplayValue("Sells tyres");
+});
+
+it("leaves the profile of a rider who was just blocked", async () => {
+  const app = await openMenuItem("Block Jordi");
+  app.api.onPut("/blocks/jordi").reply(204);
+
+  fireEvent.press(screen.getByRole("button", { name: "Block" }));
+
+  await waitFor(() => expect(app.getPathname()).toBe("/"));
+});
+
+it("removes an unblocked rider from the list", async () => {
+  const app = createTestApp();
+  app.api.onGet("/blocks").replyOnce(200, [buildRider("Jordi")]);
+  app.api.onGet("/blocks").replyOnce(200, []);
+  app.api.onDelete("/blocks/jordi").reply(204);
+  await app.render("/settings/blocked");
+
+  fireEvent.press(await screen.findByRole("button", { name: "Unblock Jordi" }));
+  fireEvent.press(await screen.findByLabelText("Unblock"));
+
+  expect(await screen.findByText("You haven’t blocked anyone")).toBeVisible();
+});

@@ -1,0 +1,73 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactNode } from "react";
+
+import type { UserSummary } from "../../../api/generated";
+import { Avatar } from "../../../components/Avatar";
+import { Button } from "../../../components/Button";
+import { ListRow } from "../../../components/ListRow";
+import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { QueryList } from "../../../components/states/QueryList";
+import { RowListSkeleton } from "../../../components/states/Skeleton";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { useIsOnline } from "../../../services/useServices";
+import { useBlockedRidersQuery, useUnblockMutation } from "../queries";
+
+function BlockedRiderRow({ rider }: { rider: UserSummary }): ReactNode {
+  const isOnline = useIsOnline();
+  const unblockMutation = useUnblockMutation(rider);
+  const requestConfirmation = useConfirmation();
+
+  const confirmUnblock = (): void =>
+    requestConfirmation({
+      title: `Unblock ${rider.nickname}?`,
+      message: "You’ll see each other’s posts and tours again, and they can send you requests.",
+      confirmLabel: "Unblock",
+      isDestructive: false,
+      onConfirm: unblockMutation.mutate,
+    });
+
+  return (
+    <ListRow
+      leading={<Avatar rider={rider} size={44} />}
+      title={rider.nickname}
+      subtitle={rider.bikeModel}
+      trailing={
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock ${rider.nickname}`}
+          variant="secondary"
+          size="small"
+          isBusy={unblockMutation.isPending}
+          isDisabled={!isOnline}
+          onPress={confirmUnblock}
+        />
+      }
+    />
+  );
+}
+
+export function BlockListScreen(): ReactNode {
+  const blockedRidersQuery = useBlockedRidersQuery();
+  return (
+    <Screen>
+      <ScreenHeader title="Blocked riders" parentHref="/settings" />
+      <OfflineBanner detail="unblocking needs a connection" />
+      <QueryList
+        query={blockedRidersQuery}
+        getItemKey={(rider) => rider.id}
+        renderItem={(rider) => <BlockedRiderRow key={rider.id} rider={rider} />}
+        skeleton={<RowListSkeleton />}
+        emptyState={
+          <StateMessage
+            icon={ShieldCheck}
+            title="You haven’t blocked anyone"
+            message="To block a rider, open the menu on their profile or on one of their posts."
+          />
+        }
+      />
+    </Screen>
+  );
+}
