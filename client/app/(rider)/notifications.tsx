@@ -1,0 +1,1 @@
+export { NotificationListScreen as default } from "../../src/features/notifications/screens/NotificationListScreen";

@@ -1,0 +1,90 @@
+import { router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactNode } from "react";
+
+import type { NotificationResponse } from "../../../api/generated";
+import { Button } from "../../../components/Button";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
+import { QueryList } from "../../../components/states/QueryList";
+import { RowListSkeleton } from "../../../components/states/Skeleton";
+import { StateMessage } from "../../../components/states/StateMessage";
+import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import { useIsOnline } from "../../../services/useServices";
+import { NotificationRow } from "../components/NotificationRow";
+import { buildTargetPath } from "../core/targets";
+import {
+  useMarkAllReadMutation,
+  useMarkReadMutation,
+  useNotificationsQuery,
+  useUnreadCount,
+} from "../queries";
+
+const AGE_UPDATE_INTERVAL_MS = 60_000;
+
+export function NotificationListScreen(): ReactNode {
+  const notificationsQuery = useNotificationsQuery();
+  const unreadCount = useUnreadCount();
+  const markReadMutation = useMarkReadMutation();
+  const markAllReadMutation = useMarkAllReadMutation();
+  const currentTime = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
+  const isOnline = useIsOnline();
+
+  function openTarget(notification: NotificationResponse): void {
+    if (!notification.read) markReadMutation.mutate(notification);
+    router.push(buildTargetPath(notification));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Notifications"
+        subtitle={unreadCount > 0 ? `${unreadCount} unread` : undefined}
+        trailing={
+          unreadCount > 0 && (
+            <Button
+              label="Mark all read"
+              variant="secondary"
+              size="small"
+              isBusy={markAllReadMutation.isPending}
+              isDisabled={!isOnline}
+              onPress={markAllReadMutation.mutate}
+            />
+          )
+        }
+      />
+      <OfflineBanner detail="answering needs a connection" />
+      <QueryList
+        query={notificationsQuery}
+        header={
+          <PermissionPrompt
+            permission="notifications"
+            icon={BellOff}
+            message="Notifications are off, so invitations and messages only show up here."
+            className="mx-4 mb-3"
+          />
+        }
+        getItemKey={(notification) => notification.id}
+        renderItem={(notification) => (
+          <NotificationRow
+            notification={notification}
+            currentTime={currentTime}
+            onPress={() => openTarget(notification)}
+          />
+        )}
+        skeleton={<RowListSkeleton />}
+        emptyState={
+          <StateMessage
+            icon={Bell}
+            title="You’re all caught up"
+            message="Friend requests, invitations and tour chat show up here."
+            action={{ label: "Find friends", onPress: () => router.dismissTo("/friends") }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
