@@ -76,7 +76,7 @@ def build_inland_area(coastline: LineString, margin_km: float) -> Polygon:
 def build_woods(rng: Generator, land: Polygon, open_ground: shapely.Geometry) -> Iterator[Feature]:
     """Woods grow with their distance from `open_ground`, and never reach it."""
     min_x, min_y, max_x, max_y = land.bounds
-    for center in shapely.points(rng.uniform((min_x, min_y), (max_x, max_y), (MAX_WOOD_COUNT, 2))):
+    for center in map(Point, rng.uniform((min_x, min_y), (max_x, max_y), (MAX_WOOD_COUNT, 2))):
         radius_km = min(0.6 * center.distance(open_ground), rng.uniform(0.5, 2.3))
         if land.contains(center) and radius_km > 0.3:
             yield Feature(build_irregular_area(rng, center, radius_km), {"natural": "wood"})

@@ -8,6 +8,7 @@ import numpy as np
 import shapely
 from numpy.random import Generator
 from shapely import LineString, Point, Polygon, affinity
+from shapely.geometry.base import BaseGeometry
 
 from byway.common.geometry import EARTH_RADIUS_M, FloatArray
 from dev.server.sample_region.geography import LatLon
@@ -59,7 +60,7 @@ def build_irregular_area(rng: Generator, center: Point, radius_km: float) -> Pol
 
 
 def build_street_grid(
-    rng: Generator, area: Polygon, block_km: float = BLOCK_KM
+    rng: Generator, area: BaseGeometry, block_km: float = BLOCK_KM
 ) -> list[LineString]:
     radius_km = shapely.minimum_bounding_radius(area)
     offsets = np.arange(-radius_km, radius_km, block_km)

@@ -20,6 +20,7 @@ KIND_BY_TAG = {
     ("place", "quarter"): PlaceKind.DISTRICT,
     ("place", "neighbourhood"): PlaceKind.DISTRICT,
     ("mountain_pass", "yes"): PlaceKind.PASS,
+    ("natural", "saddle"): PlaceKind.PASS,
     ("tourism", "viewpoint"): PlaceKind.VIEWPOINT,
     ("tourism", "attraction"): PlaceKind.ATTRACTION,
     ("tourism", "museum"): PlaceKind.ATTRACTION,

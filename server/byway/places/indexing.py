@@ -52,8 +52,9 @@ def build_place_rows(places: Sequence[OsmPlace]) -> Iterator[Row]:
 def build_term_rows(places: Sequence[OsmPlace]) -> Iterator[Row]:
     term_ids = count()
     for place_id, place in enumerate(places):
+        is_locality = place.kind in LOCALITY_KINDS
         for term, weight in calculate_term_weights(place).items():
-            yield next(term_ids), term, place_id, weight, place.lat, place.lon
+            yield next(term_ids), term, place_id, is_locality, weight, place.lat, place.lon
 
 
 async def replace_rows(

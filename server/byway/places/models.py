@@ -44,12 +44,16 @@ class PlaceTerm(Base):
     """
 
     __tablename__ = "place_terms"
-    __table_args__ = (Index(None, "term", postgresql_include=["place_id", "weight", "lat", "lon"]),)
+    __table_args__ = (
+        Index(None, "is_locality", "term", postgresql_include=["place_id", "weight", "lat", "lon"]),
+    )
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     # The C collation sorts by code point, which makes the terms with one prefix an index range.
     term: Mapped[str] = mapped_column(Text(collation="C"))
     place_id: Mapped[int]
+    # Whether the place is a city, town or village.
+    is_locality: Mapped[bool]
     weight: Mapped[float]
     lat: Mapped[float]
     lon: Mapped[float]

@@ -4,9 +4,10 @@ from fastapi import APIRouter, Depends, Query
 
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.errors import NotFoundError
 from byway.common.schemas import Coordinate, Latitude, Longitude
 from byway.places.schemas import PlaceResponse
-from byway.places.service import find_nearest_place, find_places_by_name
+from byway.places.service import MAX_AREA_DISTANCE_M, find_nearest_place, find_places_by_name
 
 
 async def record_search(user: CurrentUser, resources: ResourcesDependency) -> None:
@@ -34,7 +35,9 @@ async def search_places(
 @router.get("/nearest")
 async def get_nearest_place(
     point: Annotated[Coordinate, Query()], session: SessionDependency
-) -> PlaceResponse | None:
-    """The place that a point on the map is named after, or null if none is within 10 km."""
+) -> PlaceResponse:
+    """The place that a point on the map is named after."""
     place = await find_nearest_place(session, point)
-    return None if place is None else PlaceResponse.model_validate(place)
+    if place is None:
+        raise NotFoundError(f"no place is within {MAX_AREA_DISTANCE_M=}")
+    return PlaceResponse.model_validate(place)

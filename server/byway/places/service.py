@@ -2,7 +2,18 @@ import math
 import sys
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, case, func, literal, select
+from sqlalchemy import (
+    ARRAY,
+    Boolean,
+    ColumnElement,
+    Select,
+    Text,
+    case,
+    func,
+    literal,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from byway.common.geometry import EARTH_RADIUS_M
@@ -12,6 +23,8 @@ from byway.places.ranking import COMPLETE_TERM_BONUS, DISTANCE_PENALTY, TYPO_PEN
 from byway.places.terms import build_corrections, build_term
 
 MAX_RESULT_COUNT = 10
+# Bounds the work for a common prefix, such as "ca" or "restaurant".
+MAX_TERM_COUNT_PER_RANGE = 5000
 # A place can match with several terms, such as its name in many languages.
 MAX_MATCHED_TERM_COUNT = 200
 LAST_CHARACTER = chr(sys.maxunicode)
@@ -37,19 +50,41 @@ def build_distance_m(model: type[Place | PlaceTerm], origin: Coordinate) -> Colu
     return func.sqrt(north * north + east * east) * METERS_PER_DEGREE
 
 
-def select_matching_places(term: str, bias: Coordinate | None) -> Select[Place]:
-    prefix = func.unnest(literal([term, *build_corrections(term)], ARRAY(Text))).column_valued()
+def build_score(
+    term: str, prefix: ColumnElement[str], bias: Coordinate | None
+) -> ColumnElement[float]:
     score = (
         PlaceTerm.weight
         + case((PlaceTerm.term == prefix, COMPLETE_TERM_BONUS), else_=0)
         - case((prefix == term, 0), else_=TYPO_PENALTY)
     )
-    if bias is not None:
-        score -= DISTANCE_PENALTY * func.log(1 + build_distance_m(PlaceTerm, bias) / 1000)
+    if bias is None:
+        return score
+    return score - DISTANCE_PENALTY * func.log(1 + build_distance_m(PlaceTerm, bias) / 1000)
+
+
+def select_matching_places(term: str, bias: Coordinate | None) -> Select[Place]:
+    """`term` and each of its corrections are two index ranges: localities, and other places."""
+    prefixes = [term, *build_corrections(term)]
+    prefix = func.unnest(literal(prefixes, ARRAY(Text))).column_valued()
+    is_locality = func.unnest(literal([True, False], ARRAY(Boolean))).column_valued(
+        joins_implicitly=True
+    )
+    ranges = select(prefix.label("prefix"), is_locality.label("is_locality")).subquery()
+    candidates = (
+        select(PlaceTerm.place_id, build_score(term, ranges.c.prefix, bias).label("score"))
+        .where(
+            PlaceTerm.is_locality == ranges.c.is_locality,
+            PlaceTerm.term.between(ranges.c.prefix, ranges.c.prefix.concat(LAST_CHARACTER)),
+        )
+        .order_by(PlaceTerm.term)
+        .limit(MAX_TERM_COUNT_PER_RANGE)
+        .lateral()
+    )
     matches = (
-        select(PlaceTerm.place_id, score.label("score"))
-        .where(PlaceTerm.term.between(prefix, prefix.concat(LAST_CHARACTER)))
-        .order_by(score.desc())
+        select(candidates)
+        .join_from(ranges, candidates, true())
+        .order_by(candidates.c.score.desc())
         .limit(MAX_MATCHED_TERM_COUNT)
         .subquery()
     )

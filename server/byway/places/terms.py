@@ -51,11 +51,12 @@ def build_partial_terms(name: str) -> set[str]:
 
 
 def build_corrections(term: str) -> set[str]:
-    """Return the terms that differ by one missing, extra, wrong or swapped Latin letter."""
+    """Return the prefixes that differ by one missing, extra, wrong or swapped Latin letter."""
     if len(term) < MIN_CORRECTED_QUERY_LENGTH:
         return set()
-    corrections = set()
-    for index in range(len(term)):
+    # As a prefix, the term without its last letter covers every edit of that letter.
+    corrections = {term[:-1]}
+    for index in range(len(term) - 1):
         before, letter, after = term[:index], term[index], term[index + 1 :]
         corrections.add(before + after)
         corrections.add(before + after[:1] + letter + after[1:])

@@ -14,7 +14,7 @@ commands = typer.Typer()
 
 async def import_with_progress(resources: Resources, osm_file: Path) -> None:
     """Show one line per step with its elapsed time, or exit with the reason for the failure."""
-    columns = [SpinnerColumn(finished_text="✓"), "{task.description}", TimeElapsedColumn()]
+    columns = (SpinnerColumn(finished_text="✓"), "{task.description}", TimeElapsedColumn())
     with Progress(*columns) as progress:
 
         def finish_steps() -> None:

@@ -15,14 +15,14 @@ class PrebuiltRegion:
     """Tiles and places that are built once, and then given to any number of tests."""
 
     def __init__(self, osm_file, directory):
-        self._tile_directory = directory / "tiles"
-        self._extract = process_extract(osm_file, self._tile_directory, ignore_step)
+        self.tile_directory = directory / "tiles"
+        self._extract = process_extract(osm_file, self.tile_directory, ignore_step)
 
     async def activate(self, resources):
         road_data_id = uuid4()
         tile_directory = get_tile_directory(resources.settings, road_data_id)
         tile_directory.parent.mkdir(parents=True, exist_ok=True)
-        tile_directory.symlink_to(self._tile_directory)
+        tile_directory.symlink_to(self.tile_directory)
         await activate_road_data(resources, road_data_id, self._extract)
 
 
