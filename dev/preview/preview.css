@@ -8,6 +8,11 @@
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 #root .leaflet-container {
   position: absolute;
   inset: 0;
