@@ -29,6 +29,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         "--disable-gpu",
+        "--font-render-hinting=none",
         "--use-fake-device-for-media-stream",
         "--use-fake-ui-for-media-stream",
         "--allow-loopback-in-peer-connection",
