@@ -26,7 +26,7 @@ const CLOCK_INTERVAL_MS = 1000;
 export class ActiveRide {
   readonly tracker: RideTracker;
   readonly notices: RideNotices;
-  private readonly speaker: RideSpeaker;
+  readonly speaker: RideSpeaker;
   private readonly reporter: PositionReporter;
   private readonly gapDetector = new GapDetector();
   private readonly joinTime = Date.now();

@@ -73,7 +73,9 @@ export class RideSession {
   }
 
   private endRide(reason: string): void {
+    const { ride } = this.store.getState();
     this.leaveRide();
+    ride?.speaker.speakText(reason);
     showToast("info", `${reason} Location and voice are off.`);
   }
 }

@@ -1,5 +1,9 @@
 import { invalidateTags } from "../../api/queryClient";
-import { getCurrentUser } from "../../api/generated";
+import type { TourStatus } from "../../api/generated";
+import {
+  getCurrentUserOptions,
+  getTourOptions,
+} from "../../api/generated/@tanstack/react-query.gen";
 import { runDetached } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
 import { TourSocket } from "./TourSocket";
@@ -50,14 +54,14 @@ class TourSocketPool {
     const url = `${apiUrl.replace(/^http/, "ws")}/tours/${tourId}/socket`;
     const socket = new TourSocket(socketTransport, url, this.account.token);
 
-    socket.subscribe(({ type }) => {
-      if (type === "tour_status" || type === "members_changed") this.refreshTours();
+    socket.subscribe((frame) => {
+      if (frame.type === "tour_status") this.cacheTourStatus(tourId, frame.status);
+      if (frame.type === "tour_status" || frame.type === "members_changed") this.refreshTours();
     });
     socket.store.subscribe(({ status }, previousState) => {
       const mayHaveMissedFrames = status === "open" && previousState.status === "reconnecting";
       if (mayHaveMissedFrames || status === "refused") this.refreshTours();
-      // If the session has ended, this request's 401 signs the rider out.
-      if (status === "refused") runDetached("getCurrentUser", getCurrentUser());
+      if (status === "refused") this.verifySession();
     });
 
     const entry = { socket, handles: new Set<TourSocketHandle>() };
@@ -65,8 +69,18 @@ class TourSocketPool {
     return entry;
   }
 
+  private cacheTourStatus(tourId: string, status: TourStatus): void {
+    const { queryKey } = getTourOptions({ path: { tour_id: tourId } });
+    this.account.queryClient.setQueryData(queryKey, (tour) => tour && { ...tour, status });
+  }
+
   private refreshTours(): void {
     runDetached("invalidateTags", invalidateTags(this.account.queryClient, "tours"));
+  }
+
+  /** If the session has ended, this request's 401 signs the rider out. */
+  private verifySession(): void {
+    void this.account.queryClient.prefetchQuery({ ...getCurrentUserOptions(), staleTime: 0 });
   }
 
   private handleNetworkChange(isNetworkAvailable: boolean): void {

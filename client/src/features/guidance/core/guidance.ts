@@ -8,12 +8,11 @@ import type { RouteMatch } from "./routeMatching";
 
 const ARRIVAL_DISTANCE_M = 30;
 
-/** Away from the route, `distanceM` and `directionDegrees` are in a straight line to `target`. */
+/** Away from the route, `distanceM` and `directionDegrees` are those of a straight line to it. */
 export type Guidance =
   | { phase: "onRoute"; turn: RouteTurn; distanceM: number }
   | {
       phase: "beforeStart" | "offRoute";
-      target: Coordinate;
       distanceM: number;
       directionDegrees: number;
     }
@@ -28,7 +27,6 @@ export function calculateGuidance(
     const distanceM = calculateDistanceMeters(position, target);
     return {
       phase,
-      target,
       distanceM,
       directionDegrees: calculateBearingDegrees(position, target),
     };

@@ -38,6 +38,10 @@ describe("on a straight road", () => {
     expect(errorM).toBeLessThan(5);
   });
 
+  it.each([EAST, SOUTH])("does not begin guiding a rider who passes by heading %i°", (heading) => {
+    expect(matchFixes(route, [0, 3000, heading])?.progressM).toBeNull();
+  });
+
   it("tolerates a 70 m offset for a rider who is on the route", () => {
     expect(matchFixes(route, [0, 3000], [70, 3020])?.isOnRoute).toBe(true);
   });

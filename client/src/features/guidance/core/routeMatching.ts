@@ -1,10 +1,15 @@
-import { calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
+import {
+  calculateDistanceMeters,
+  calculateRotationDegrees,
+  type Coordinate,
+} from "../../../core/geometry";
 import type { GuidanceRoute } from "./guidanceRoute";
 import { type Projection, projectOntoNearbySegments } from "./projection";
 
 // The two differ, so that GPS noise at one threshold does not toggle "off route".
 const JOIN_ROUTE_OFFSET_M = 50;
 const LEAVE_ROUTE_OFFSET_M = 80;
+const MAX_FIRST_DEVIATION_DEGREES = 60;
 
 // Costs are in meters of offset. Riding the other way outweighs a jump of any realistic length,
 // so that a rider who turns back early on an out-and-back road moves to the return leg.
@@ -27,9 +32,15 @@ export interface RouteMatch {
   hasDeparted: boolean;
 }
 
+function calculateDeviationDegrees(projection: Projection, heading: number | null): number {
+  return heading === null
+    ? 0
+    : Math.abs(calculateRotationDegrees(projection.directionDegrees, heading));
+}
+
 function calculateCost(projection: Projection, heading: number | null, progressM: number): number {
-  const angleDegrees = heading === null ? 0 : heading - projection.directionDegrees;
-  const opposition = (1 - Math.cos((angleDegrees * Math.PI) / 180)) / 2;
+  const deviationRadians = (calculateDeviationDegrees(projection, heading) * Math.PI) / 180;
+  const opposition = (1 - Math.cos(deviationRadians)) / 2;
   const advanceM = projection.progressM - progressM;
   const jumpM = advanceM >= 0 ? advanceM : -advanceM * BACKWARD_JUMP_FACTOR;
   return (
@@ -63,8 +74,13 @@ export function matchToRoute(
   const halfwayM = route.lengthM / 2;
   const isAtStart = calculateDistanceMeters(position, route.start) <= JOIN_ROUTE_OFFSET_M;
   const maxProgressM = isAtStart && !hasDeparted ? halfwayM : Infinity;
+  // On the way to the meeting point, a rider may cross the route or ride it backwards.
+  const maxDeviationDegrees = progressM === null && !isAtStart ? MAX_FIRST_DEVIATION_DEGREES : 180;
   const candidates = projections.filter(
-    (each) => each.offsetM <= maxOffsetM && each.progressM <= maxProgressM,
+    (each) =>
+      each.offsetM <= maxOffsetM &&
+      each.progressM <= maxProgressM &&
+      calculateDeviationDegrees(each, position.heading) <= maxDeviationDegrees,
   );
 
   if (candidates.length === 0) {

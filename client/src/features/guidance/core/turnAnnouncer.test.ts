@@ -3,7 +3,6 @@ import { TurnAnnouncer } from "./turnAnnouncer";
 
 const OFF_ROUTE: Guidance = {
   phase: "offRoute",
-  target: { lat: 41.3, lon: 2 },
   distanceM: 200,
   directionDegrees: 90,
 };

@@ -14,15 +14,47 @@ import type { MapFocus } from "../core/mapFocus";
 import { formatPositionAge, isPositionStale } from "../core/riders";
 import type { RideTracker } from "../rideTracker";
 
+interface LabeledDiscProps {
+  label: string;
+  isStale: boolean;
+  isSpeaking: boolean;
+  children: ReactNode;
+}
+
+/** The top padding equals the label's height, which centers the disc on the position. */
+function LabeledDisc({ label, isStale, isSpeaking, children }: LabeledDiscProps): ReactNode {
+  return (
+    <View className="items-center pt-6">
+      <View className="h-[52px] w-[52px] items-center justify-center">
+        {isSpeaking && <View className="absolute inset-0 rounded-full bg-accent opacity-30" />}
+        {isSpeaking && <View className="absolute inset-1 rounded-full bg-accent" />}
+        {children}
+      </View>
+      <View className="h-6 justify-center rounded-full border border-border bg-surface px-2">
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={isStale ? "muted" : "foreground"}
+          allowFontScaling={false}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 interface MemberMarkerProps {
   tracker: RideTracker;
   member: TourMemberResponse;
+  hasRoomForLabel: boolean;
   onFocusChange: (focus: MapFocus) => void;
 }
 
 export const MemberMarker = memo(function MemberMarker({
   tracker,
   member: { userId, user, joinOrder },
+  hasRoomForLabel,
   onFocusChange,
 }: MemberMarkerProps): ReactNode {
   const colors = useThemeColors();
@@ -45,44 +77,38 @@ export const MemberMarker = memo(function MemberMarker({
   const label = `${user.nickname} · ${age}`;
   const description = isSpeaking ? `${label} · speaking` : label;
   const fill = isStale ? colors["route-dimmed"] : getRiderColor(joinOrder ?? 0).fill;
+  const isLabeled = hasRoomForLabel || isSpeaking;
+  const disc = (
+    <View
+      testID="marker-disc"
+      className={`items-center justify-center rounded-full ${isLabeled ? "h-9 w-9 border-[3px]" : "h-6 w-6 border-2"}`}
+      style={{ backgroundColor: fill, borderColor: colors[isStale ? "muted" : "on-dark"] }}
+    >
+      <Text
+        variant={isLabeled ? "body" : "caption"}
+        weight="bold"
+        color={isStale ? "foreground" : "on-accent"}
+        allowFontScaling={false}
+      >
+        {getInitial(user.nickname)}
+      </Text>
+    </View>
+  );
   return (
     <MapMarker
       coordinate={position}
-      appearanceKey={description}
+      appearanceKey={isLabeled ? description : fill}
       accessibilityLabel={description}
-      zIndex={isStale ? 4 : 5}
+      zIndex={isLabeled ? 5 : 4}
       onPress={() => onFocusChange({ kind: "rider", userId })}
     >
-      {/* The top padding equals the label's height, which centers the disc on the position. */}
-      <View className="items-center pt-6">
-        <View className="h-[52px] w-[52px] items-center justify-center">
-          {isSpeaking && <View className="absolute inset-0 rounded-full bg-accent opacity-30" />}
-          {isSpeaking && <View className="absolute inset-1 rounded-full bg-accent" />}
-          <View
-            testID="marker-disc"
-            className="h-9 w-9 items-center justify-center rounded-full border-[3px]"
-            style={{ backgroundColor: fill, borderColor: colors[isStale ? "muted" : "on-dark"] }}
-          >
-            <Text
-              weight="bold"
-              color={isStale ? "foreground" : "on-accent"}
-              allowFontScaling={false}
-            >
-              {getInitial(user.nickname)}
-            </Text>
-          </View>
-        </View>
-        <View className="h-6 justify-center rounded-full border border-border bg-surface px-2">
-          <Text
-            variant="caption"
-            weight="semibold"
-            color={isStale ? "muted" : "foreground"}
-            allowFontScaling={false}
-          >
-            {label}
-          </Text>
-        </View>
-      </View>
+      {isLabeled ? (
+        <LabeledDisc label={label} isStale={isStale} isSpeaking={isSpeaking}>
+          {disc}
+        </LabeledDisc>
+      ) : (
+        disc
+      )}
     </MapMarker>
   );
 });

@@ -15,7 +15,7 @@ import type { MapPadding } from "../../../ports/Map";
 import { useAccount } from "../../../services/useAccount";
 import type { ActiveRide } from "../activeRide";
 import type { MapFocus } from "../core/mapFocus";
-import { selectMarkerUserIds } from "../core/markerSelection";
+import { selectLabeledUserIds, selectMarkerUserIds } from "../core/markerSelection";
 import { useRideCamera } from "../hooks/useRideCamera";
 import { MemberMarker } from "./MemberMarker";
 import { OwnMarker } from "./OwnMarker";
@@ -57,15 +57,25 @@ function MemberMarkers({
   const focusedUserId = focus.kind === "rider" ? focus.userId : ownUserId;
   const userIds = useStore(
     tracker.store,
-    useShallow(({ riders }) => selectMarkerUserIds(riders, focusedUserId)),
+    useShallow(({ riders }) =>
+      selectMarkerUserIds(riders, focusedUserId).filter((userId) => userId !== ownUserId),
+    ),
+  );
+  const labeledUserIds = useStore(
+    tracker.store,
+    useShallow(({ riders, now }) => {
+      const markerRiders = userIds.flatMap((userId) => riders.get(userId) ?? []);
+      return selectLabeledUserIds(markerRiders, focus, now);
+    }),
   );
   return members
-    .filter(({ userId }) => userId !== ownUserId && userIds.includes(userId))
+    .filter(({ userId }) => userIds.includes(userId))
     .map((member) => (
       <MemberMarker
         key={member.userId}
         tracker={tracker}
         member={member}
+        hasRoomForLabel={labeledUserIds.includes(member.userId)}
         onFocusChange={onFocusChange}
       />
     ));

@@ -1,3 +1,5 @@
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Hand from "lucide-react-native/icons/hand";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
@@ -8,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { TourMemberResponse } from "../../../api/generated";
 import { Touchable } from "../../../components/Touchable";
 import { useUnreadMessageCount } from "../../chat/hooks/useUnreadMessageCount";
+import { useRecordToggle } from "../../recording/hooks/useRecordToggle";
 import { MuteButton } from "../../voice/components/MuteButton";
 import { VoiceStatusRow } from "../../voice/components/VoiceStatusRow";
 import type { ActiveRide } from "../activeRide";
@@ -17,6 +20,22 @@ import { RideFigures } from "./RideFigures";
 const PULL_UP_DISTANCE = 24;
 
 export type RideSheetName = "roster" | "signal" | "chat";
+
+function RecordButton(): ReactNode {
+  const { isRecording, toggleRecording, dialog } = useRecordToggle();
+  return (
+    <>
+      <RideActionButton
+        icon={isRecording ? CircleStop : CircleDot}
+        label="Record"
+        accessibilityLabel={isRecording ? "Stop recording" : "Record"}
+        color={isRecording ? "danger-text" : "foreground"}
+        onPress={toggleRecording}
+      />
+      {dialog}
+    </>
+  );
+}
 
 interface RidePanelProps {
   ride: ActiveRide;
@@ -66,6 +85,7 @@ export function RidePanel({ ride, members, isChatOpen, onOpenSheet }: RidePanelP
           hasBadge={unreadCount > 0}
           onPress={() => onOpenSheet("chat")}
         />
+        <RecordButton />
       </View>
     </View>
   );

@@ -8,13 +8,36 @@ import { Icon } from "../../../components/Icon";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
+import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { navigateBack } from "../../../navigation/navigateBack";
+import { useUnitSystem } from "../../../services/useServices";
+import { useRecordToggle } from "../../recording/hooks/useRecordToggle";
 import type { ActiveRide } from "../activeRide";
 import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
 import { useRideSession } from "../hooks/useRide";
 
 const PILL_CLASS_NAME =
   "min-h-11 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3";
+
+function RecordedDistance(): ReactNode {
+  const unitSystem = useUnitSystem();
+  const { isRecording, isPaused, distanceM } = useRecordToggle();
+  if (!isRecording) return null;
+
+  const distance = joinQuantity(formatDistance(distanceM, unitSystem));
+  return (
+    <View
+      accessible
+      accessibilityLabel={isPaused ? "Recording paused" : `Recorded ${distance}`}
+      className={PILL_CLASS_NAME}
+    >
+      <View className="h-2.5 w-2.5 rounded-full bg-danger" />
+      <Text variant="secondary" weight="semibold">
+        {isPaused ? "Paused" : distance}
+      </Text>
+    </View>
+  );
+}
 
 function LeaveRideButton({ tourId }: { tourId: string }): ReactNode {
   const session = useRideSession();
@@ -59,6 +82,7 @@ export function RideStatusRow({ ride, members, onOpenRoster }: RideStatusRowProp
           {liveCountLabel}
         </Text>
       </Touchable>
+      <RecordedDistance />
       <LeaveRideButton tourId={ride.tour.id} />
     </View>
   );

@@ -67,9 +67,8 @@ export const RosterRow = memo(function RosterRow({
   );
 
   return (
-    <View className="flex-row items-center gap-1 pl-4 pr-2">
+    <View className="flex-row items-center gap-2 px-4">
       <Touchable
-        testID="roster-row"
         disabled={!hasPosition}
         onPress={() => onShowRider(userId)}
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2"
@@ -90,14 +89,12 @@ export const RosterRow = memo(function RosterRow({
                 Host
               </Text>
             )}
-            <Text weight="semibold" className="ml-auto">
-              {userId === ownUserId ? "You" : gap}
-            </Text>
           </View>
           <Text variant="secondary" weight="medium" color={color}>
             {label}
           </Text>
         </View>
+        <Text weight="semibold">{userId === ownUserId ? "You" : gap}</Text>
       </Touchable>
       <RiderVoiceState rider={user} isViewerHost={ride.tour.hostId === ownUserId} />
     </View>

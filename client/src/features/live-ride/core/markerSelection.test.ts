@@ -1,5 +1,5 @@
-import { buildTrackedRider, indexRiders } from "../../../testing/guidanceRoutes";
-import { selectMarkerUserIds } from "./markerSelection";
+import { buildTrackedRider, convertGridPoint, indexRiders } from "../../../testing/guidanceRoutes";
+import { selectLabeledUserIds, selectMarkerUserIds } from "./markerSelection";
 import type { RidersById } from "./riders";
 
 function buildGroup(riderCount: number): RidersById {
@@ -8,20 +8,48 @@ function buildGroup(riderCount: number): RidersById {
   );
 }
 
-it("selects every rider of a small group", () => {
-  expect(selectMarkerUserIds(buildGroup(32), "0")).toHaveLength(32);
+describe("selectMarkerUserIds", () => {
+  it("selects every rider of a small group", () => {
+    expect(selectMarkerUserIds(buildGroup(32), "0")).toHaveLength(32);
+  });
+
+  it.each([33, 200, 1000])("selects at most 32 of %i riders", (riderCount) => {
+    expect(selectMarkerUserIds(buildGroup(riderCount), "15").length).toBeLessThanOrEqual(32);
+  });
+
+  it("includes the focused rider and their neighbors", () => {
+    const userIds = selectMarkerUserIds(buildGroup(200), "105");
+
+    expect(userIds).toEqual(expect.arrayContaining(["95", "105", "115"]));
+  });
+
+  it("includes both ends of the group", () => {
+    expect(selectMarkerUserIds(buildGroup(200), "105")).toEqual(
+      expect.arrayContaining(["0", "199"]),
+    );
+  });
 });
 
-it.each([33, 200, 1000])("selects at most 32 of %i riders", (riderCount) => {
-  expect(selectMarkerUserIds(buildGroup(riderCount), "15").length).toBeLessThanOrEqual(32);
-});
+describe("selectLabeledUserIds", () => {
+  const riders = [0, 60, 120, 180, 400].map((northM) =>
+    buildTrackedRider(`${northM} m`, northM, convertGridPoint([0, northM])),
+  );
 
-it("includes the focused rider and their neighbors", () => {
-  const userIds = selectMarkerUserIds(buildGroup(200), "105");
+  it("labels all of four riders, however close they are", () => {
+    expect(selectLabeledUserIds(riders.slice(0, 4), { kind: "free" }, 0)).toHaveLength(4);
+  });
 
-  expect(userIds).toEqual(expect.arrayContaining(["95", "105", "115"]));
-});
+  it("skips the labels that would overlap in a larger group", () => {
+    expect(selectLabeledUserIds(riders, { kind: "free" }, 0)).toEqual(["0 m", "400 m"]);
+  });
 
-it("includes both ends of the group", () => {
-  expect(selectMarkerUserIds(buildGroup(200), "105")).toEqual(expect.arrayContaining(["0", "199"]));
+  it("prefers the focused rider", () => {
+    expect(selectLabeledUserIds(riders, { kind: "rider", userId: "60 m" }, 0)).toContain("60 m");
+  });
+
+  it("prefers a rider whose position is stale", () => {
+    const staleRider = buildTrackedRider("stale", 0, { ts: -61_000 });
+
+    expect(selectLabeledUserIds([...riders, staleRider], { kind: "free" }, 0)).toContain("stale");
+  });
 });

@@ -1,8 +1,15 @@
-import { type RidersById, sortInRouteOrder } from "./riders";
+import { calculateBounds, calculateDistanceMeters } from "../../../core/geometry";
+import type { MapFocus } from "./mapFocus";
+import { isPositionStale, type RidersById, sortInRouteOrder, type TrackedRider } from "./riders";
 
 const NEIGHBOR_COUNT_PER_SIDE = 10;
 const SAMPLE_COUNT = 10;
 const MAX_MARKER_COUNT = 2 * NEIGHBOR_COUNT_PER_SIDE + SAMPLE_COUNT + 2;
+
+const MAX_ALWAYS_LABELED_COUNT = 4;
+/** At the zoom of the following camera. */
+const LABEL_WIDTH_M = 250;
+const LABELS_ACROSS_SCREEN = 3;
 
 /**
  * Chooses which riders of a large group get a marker: `focusedUserId` and their neighbors on the
@@ -22,4 +29,39 @@ export function selectMarkerUserIds(riders: RidersById, focusedUserId: string): 
   );
   // In a fixed order, so that overtaking does not change the result.
   return selectedIds.sort();
+}
+
+function calculateLabelSpacingM(riders: readonly TrackedRider[], focus: MapFocus): number {
+  const bounds = calculateBounds(riders.map(({ position }) => position));
+  if (focus.kind !== "group" || bounds === null) return LABEL_WIDTH_M;
+  const { south, west, north, east } = bounds;
+  const diagonalM = calculateDistanceMeters({ lat: south, lon: west }, { lat: north, lon: east });
+  return Math.max(LABEL_WIDTH_M, diagonalM / LABELS_ACROSS_SCREEN);
+}
+
+/**
+ * In a close formation the labels would cover each other, so only those with room are shown.
+ * The focused rider comes first, then riders whose position is stale.
+ */
+export function selectLabeledUserIds(
+  riders: readonly TrackedRider[],
+  focus: MapFocus,
+  now: number,
+): string[] {
+  if (riders.length <= MAX_ALWAYS_LABELED_COUNT) return riders.map(({ userId }) => userId);
+
+  function getPriority({ userId, position }: TrackedRider): number {
+    if (focus.kind === "rider" && focus.userId === userId) return 2;
+    return isPositionStale(position, now) ? 1 : 0;
+  }
+
+  const spacingM = calculateLabelSpacingM(riders, focus);
+  const labeledRiders: TrackedRider[] = [];
+  for (const rider of [...riders].sort((a, b) => getPriority(b) - getPriority(a))) {
+    const hasRoom = labeledRiders.every(
+      ({ position }) => calculateDistanceMeters(position, rider.position) >= spacingM,
+    );
+    if (hasRoom) labeledRiders.push(rider);
+  }
+  return labeledRiders.map(({ userId }) => userId);
 }

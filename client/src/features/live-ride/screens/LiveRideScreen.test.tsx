@@ -134,7 +134,7 @@ describe("the map", () => {
       ),
     );
 
-    expect(screen.getAllByText(/· now/).length).toBeLessThanOrEqual(32);
+    expect(screen.getAllByLabelText(/· now/).length).toBeLessThanOrEqual(32);
   });
 
   it("stops following the rider when the map is dragged", async () => {

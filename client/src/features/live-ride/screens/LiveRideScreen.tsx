@@ -7,6 +7,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { QueryState } from "../../../components/states/QueryState";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { useTourSocket } from "../../realtime/useTourSocket";
+import { TourMap } from "../../tours/components/TourMap";
 import { useTourQuery } from "../../tours/queries";
 import { ActiveRideView } from "../components/ActiveRideView";
 import { InactiveRideMessage } from "../components/InactiveRideMessage";
@@ -33,7 +34,16 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
         parentHref={`/tours/${tourId}`}
       />
       <QueryState query={tourQuery} skeleton={<MessageSkeleton />} subject="tour">
-        {(tour) => <InactiveRideMessage tour={tour} />}
+        {(tour) => (
+          <>
+            {tour.access === "full" && (
+              <View className="mx-4 grow-[8] overflow-hidden rounded-card border border-border">
+                <TourMap tour={tour} padding={{ top: 0, bottom: 0 }} />
+              </View>
+            )}
+            <InactiveRideMessage tour={tour} />
+          </>
+        )}
       </QueryState>
     </Screen>
   );
