@@ -52,7 +52,9 @@ export function MapDetailLayout({
         <View style={{ height: mapHeight + MAP_OVERLAP, marginBottom: -MAP_OVERLAP }}>
           {renderMap({ top: insets.top + MAP_TOP_PADDING, bottom: MAP_OVERLAP })}
         </View>
-        <View className="rounded-t-sheet bg-background py-4">{children}</View>
+        <View className="rounded-t-sheet border-t border-border bg-background py-4">
+          {children}
+        </View>
       </ScrollView>
       <View
         className={`absolute inset-x-0 top-0 flex-row items-center gap-2 border-b px-4 ${isMapHidden ? "border-border bg-background" : "border-transparent bg-transparent"}`}
