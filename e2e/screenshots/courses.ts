@@ -19,7 +19,8 @@ test("recording and sharing", async ({ server, createRider, openPhone }) => {
   const marta = await createRider("Marta");
   const popularCourses: CourseSummary[] = await marta.callApi("GET", "/courses/popular");
   const otherCourse = popularCourses.find((course) => course.ownerId !== marta.id)!;
-  const { points } = await marta.callApi("GET", `/courses/${otherCourse.id}`);
+  const ownCourse = popularCourses.find((course) => course.ownerId === marta.id)!;
+  const { points } = await marta.callApi("GET", `/courses/${ownCourse.id}`);
 
   const phone = await openPhone(marta, "/record", {
     position: { lat: points[0].lat, lon: points[0].lon },

@@ -141,14 +141,20 @@ async function deleteCourseIfExists(courseId: string): Promise<void> {
   }
 }
 
-export function useDeleteCourseMutation(): UseMutationResult<void, Error, OwnCourse> {
+/** `onDeleted` runs even if the deletion has already unmounted the caller. */
+export function useDeleteCourseMutation(
+  onDeleted?: () => void,
+): UseMutationResult<void, Error, OwnCourse> {
   const account = useAccount();
   return useMutation({
     mutationFn: async ({ id, syncState }) => {
       if (syncState === "synced") await deleteCourseIfExists(id);
       await getLocalCourses(account).removeCourse(id);
     },
-    onSuccess: () => void invalidateTags(account.queryClient, ...AFFECTED_TAGS),
+    onSuccess: () => {
+      onDeleted?.();
+      void invalidateTags(account.queryClient, ...AFFECTED_TAGS);
+    },
     onError: (error) => showErrorToast(error),
   });
 }

@@ -63,12 +63,14 @@ export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNod
       )}
       topBarButtons={
         <>
-          <IconButton
-            icon={Share}
-            accessibilityLabel="Export GPX"
-            isDisabled={syncState !== "synced" || !isOnline || isExporting}
-            onPress={exportGpx}
-          />
+          {!isLocal && (
+            <IconButton
+              icon={Share}
+              accessibilityLabel="Export GPX"
+              isDisabled={!isOnline || isExporting}
+              onPress={exportGpx}
+            />
+          )}
           {isOwn && <OwnCourseMenu course={{ ...course, syncState }} />}
         </>
       }
@@ -81,7 +83,7 @@ export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNod
               {formatCourseDate(course)}
             </Text>
             {isOwn && <SyncBadge syncState={syncState} />}
-            {syncState === "synced" && <VisibilityBadge isPublic={course.isPublic} />}
+            {!isLocal && <VisibilityBadge isPublic={course.isPublic} />}
           </View>
           <Text role="heading" variant="title">
             {course.name}

@@ -3,13 +3,18 @@ import type { ReactNode } from "react";
 import { Card } from "../../../components/Card";
 import { SwitchRow } from "../../../components/form/SwitchRow";
 import { showErrorToast } from "../../../components/overlays/toasts";
-import { useIsOnline } from "../../../services/useServices";
+import { formatDistance, joinQuantity } from "../../../core/quantities";
+import { useIsOnline, useUnitSystem } from "../../../services/useServices";
 import type { OwnCourse } from "../core/course";
 import { useUpdateCourseMutation } from "../queries";
+
+// What the server removes from each end for other riders.
+const TRIM_DISTANCE_M = 500;
 
 export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
   const isOnline = useIsOnline();
   const update = useUpdateCourseMutation(course.id);
+  const trimDistance = joinQuantity(formatDistance(TRIM_DISTANCE_M, useUnitSystem()));
   const isSynced = course.syncState === "synced";
 
   return (
@@ -18,7 +23,7 @@ export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
         title="Share with all riders"
         subtitle={
           isSynced
-            ? "They get the blue track. Its grey ends and when you rode stay private."
+            ? `They get the blue track: no timestamps, and up to ${trimDistance} hidden at each end.`
             : "You can share it once it’s uploaded."
         }
         value={update.isPending ? Boolean(update.variables.isPublic) : course.isPublic}

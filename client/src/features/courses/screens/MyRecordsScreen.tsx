@@ -12,6 +12,7 @@ import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryList } from "../../../components/states/QueryList";
 import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
+import { Text } from "../../../components/Text";
 import { useIsOnline } from "../../../services/useServices";
 import { OwnCourseRow } from "../components/OwnCourseRow";
 import { mergeOwnCourses } from "../core/course";
@@ -27,6 +28,12 @@ const EMPTY_STATE = (
     message="Record your next ride, or import a GPX file from another app."
     action={{ label: "Record a ride", icon: CircleDot, onPress: () => router.dismissTo("/record") }}
   />
+);
+
+const SWIPE_HINT = (
+  <Text variant="secondary" color="muted" className="px-4 pb-3">
+    Swipe a course to the left to delete it.
+  </Text>
 );
 
 export function MyRecordsScreen(): ReactNode {
@@ -63,6 +70,7 @@ export function MyRecordsScreen(): ReactNode {
         query={{ ...query, data: courses }}
         skeleton={<CardListSkeleton />}
         emptyState={EMPTY_STATE}
+        header={courses?.length ? SWIPE_HINT : undefined}
         getItemKey={(course) => course.id}
         // The list recycles rows. The key keeps a swiped row from staying open for another course.
         renderItem={(course) => (

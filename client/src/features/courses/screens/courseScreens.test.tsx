@@ -42,6 +42,7 @@ describe("Course Detail", () => {
 
     fireEvent(screen.getByLabelText("Share with all riders"), "valueChange", true);
     await screen.findByText(/server isn’t available/);
+    await advanceTime(100);
 
     expect(screen.getByLabelText("Share with all riders")).not.toBeChecked();
   });

@@ -1,9 +1,4 @@
-import {
-  type Bounds,
-  calculateBounds,
-  type Coordinate,
-  offsetCoordinate,
-} from "../../../core/geometry";
+import { type Bounds, type Coordinate, offsetCoordinate } from "../../../core/geometry";
 import type { TrackPoint } from "../../../ports/TrackStorage";
 import { simplifyLine } from "../../courses/core/trackLines";
 
@@ -22,20 +17,20 @@ export interface LiveTrack {
 
 export const EMPTY_LIVE_TRACK: LiveTrack = { completedLines: [], currentLine: [], bounds: null };
 
-function extendBounds(bounds: Bounds | null, point: Coordinate): Bounds | null {
-  const { south, west, north, east } = bounds ?? {
-    south: point.lat,
-    north: point.lat,
-    west: point.lon,
-    east: point.lon,
+function isWithinBounds({ lat, lon }: Coordinate, { south, west, north, east }: Bounds): boolean {
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}
+
+function extendBounds(bounds: Bounds | null, point: Coordinate): Bounds {
+  if (bounds !== null && isWithinBounds(point, bounds)) return bounds;
+  const southWest = offsetCoordinate(point, BOUNDS_MARGIN_M, 225);
+  const northEast = offsetCoordinate(point, BOUNDS_MARGIN_M, 45);
+  return {
+    south: Math.min(southWest.lat, bounds?.south ?? 90),
+    west: Math.min(southWest.lon, bounds?.west ?? 180),
+    north: Math.max(northEast.lat, bounds?.north ?? -90),
+    east: Math.max(northEast.lon, bounds?.east ?? -180),
   };
-  if (point.lat > south && point.lat < north && point.lon > west && point.lon < east) return bounds;
-  return calculateBounds([
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-    offsetCoordinate(point, BOUNDS_MARGIN_M, 45),
-    offsetCoordinate(point, BOUNDS_MARGIN_M, 225),
-  ]);
 }
 
 export function addPointToLiveTrack(track: LiveTrack, point: TrackPoint): LiveTrack {

@@ -88,6 +88,18 @@ it("requires a course name", async () => {
   expect(screen.getByText("Give the course a name.")).toBeOnTheScreen();
 });
 
+it("returns to Record after deleting the course that was just saved", async () => {
+  const app = await renderRecordingOf(1500);
+  await pressButton("Stop");
+  await pressButton("Save course");
+  fireEvent.press(await screen.findByRole("button", { name: "More actions" }));
+  await pressButton("Delete");
+
+  await pressButton("Delete course");
+
+  expect(app.getPathname()).toBe("/record");
+});
+
 it("returns to the recording from the bar above the tabs", async () => {
   const app = await renderRecordingOf(1500);
   fireEvent.press(screen.getByRole("tab", { name: "Feed" }));

@@ -61,12 +61,12 @@ export function RecordScreen(): ReactNode {
               message="Your position is only approximate. Go outside, and check that precise location is on."
             />
           )}
-          <LocationPrompt />
           {recording === null && (
             <View className="self-end">
               <Chip label="My Records" icon={Route} onPress={() => router.push("/my-records")} />
             </View>
           )}
+          <LocationPrompt />
         </View>
       </View>
       <View className="gap-4 rounded-t-sheet border border-b-0 border-border bg-background p-4">

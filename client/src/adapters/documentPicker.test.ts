@@ -1,0 +1,21 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import { documentPicker } from "./documentPicker";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+it("gives a file without a MIME type one, which Android's upload requires", async () => {
+  const asset = { uri: "file:///cache/ride.gpx", name: "ride.gpx", size: 2048, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await documentPicker.pickDocument()).toEqual({
+    file: { uri: "file:///cache/ride.gpx", name: "ride.gpx", type: "application/octet-stream" },
+    sizeBytes: 2048,
+  });
+});
+
+it("resolves to null when the rider cancels", async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await documentPicker.pickDocument()).toBeNull();
+});
