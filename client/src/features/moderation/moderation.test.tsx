@@ -50,6 +50,18 @@ it("keeps the details of a report that failed", async () => {
   expect(screen.getByLabelText("Details (optional)")).toHaveDisplayValue("Sells tyres");
 });
 
+it("asks before discarding typed details", async () => {
+  await openMenuItem("Report rider");
+  fireEvent.changeText(screen.getByLabelText("Details (optional)"), "Sells tyres");
+
+  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+  // Testing Library treats each of two open sheets as hidden by the other.
+  expect(
+    await screen.findByText("Discard this report?", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
 it("leaves the profile of a rider who was just blocked", async () => {
   const app = await openMenuItem("Block Jordi");
   app.api.onPut("/blocks/jordi").reply(204);

@@ -5,9 +5,8 @@ import { type ReactNode, useState } from "react";
 import type { UserSummary } from "../../../api/generated";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/overlays/Sheet";
-import { OfflineBanner } from "../../../components/states/OfflineBanner";
-import { BlockConfirmation } from "./BlockConfirmation";
-import { ReportForm } from "./ReportForm";
+import { BlockSheet } from "./BlockSheet";
+import { ReportFormSheet } from "./ReportFormSheet";
 
 interface ModerationSheetProps {
   rider: UserSummary;
@@ -26,45 +25,31 @@ export function ModerationSheet({
 }: ModerationSheetProps): ReactNode {
   const [step, setStep] = useState<"menu" | "report" | "block">("menu");
   const targetType = postId === undefined ? "rider" : "post";
-  const titles = {
-    menu: targetType === "post" ? `${rider.nickname}’s post` : rider.nickname,
-    report: `Report ${targetType}`,
-    block: `Block ${rider.nickname}?`,
-  };
 
+  if (step === "report") {
+    return (
+      <ReportFormSheet targetType={targetType} targetId={postId ?? rider.id} onClose={onClose} />
+    );
+  }
+  if (step === "block") return <BlockSheet rider={rider} onClose={onClose} onBlocked={onBlocked} />;
   return (
-    <Sheet title={titles[step]} onClose={onClose}>
-      <OfflineBanner detail="reporting and blocking need a connection" />
-      {step === "menu" && (
-        <>
-          <ListRow
-            icon={Flag}
-            title={titles.report}
-            subtitle={`${rider.nickname} won’t know who reported`}
-            onPress={() => setStep("report")}
-          />
-          <ListRow
-            icon={Ban}
-            title={`Block ${rider.nickname}`}
-            subtitle="Hide each other on Byway"
-            isDestructive
-            onPress={() => setStep("block")}
-          />
-        </>
-      )}
-      {step === "report" && (
-        <ReportForm targetType={targetType} targetId={postId ?? rider.id} onSent={onClose} />
-      )}
-      {step === "block" && (
-        <BlockConfirmation
-          rider={rider}
-          onCancel={onClose}
-          onBlocked={() => {
-            onClose();
-            onBlocked?.();
-          }}
-        />
-      )}
+    <Sheet
+      title={targetType === "post" ? `${rider.nickname}’s post` : rider.nickname}
+      onClose={onClose}
+    >
+      <ListRow
+        icon={Flag}
+        title={`Report ${targetType}`}
+        subtitle="They won’t know it was you"
+        onPress={() => setStep("report")}
+      />
+      <ListRow
+        icon={Ban}
+        title={`Block ${rider.nickname}`}
+        subtitle="Hide each other on Byway"
+        isDestructive
+        onPress={() => setStep("block")}
+      />
     </Sheet>
   );
 }

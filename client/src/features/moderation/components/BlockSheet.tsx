@@ -7,7 +7,9 @@ import { ScrollView, View } from "react-native";
 import type { UserSummary } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
+import { Sheet } from "../../../components/overlays/Sheet";
 import { ErrorBanner } from "../../../components/states/ErrorBanner";
+import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { Text } from "../../../components/Text";
 import { useIsOnline } from "../../../services/useServices";
 import { useBlockMutation } from "../queries";
@@ -18,21 +20,28 @@ const BLOCK_EFFECTS = [
   { icon: BellOff, text: "They aren’t told. You can unblock them in Settings." },
 ];
 
-interface BlockConfirmationProps {
+interface BlockSheetProps {
   rider: UserSummary;
-  onBlocked: () => void;
-  onCancel: () => void;
+  onBlocked?: () => void;
+  onClose: () => void;
 }
 
-export function BlockConfirmation({
-  rider,
-  onBlocked,
-  onCancel,
-}: BlockConfirmationProps): ReactNode {
+export function BlockSheet({ rider, onBlocked, onClose }: BlockSheetProps): ReactNode {
   const blockMutation = useBlockMutation(rider);
   const isOnline = useIsOnline();
+
+  function submitBlock(): void {
+    blockMutation.mutate(undefined, {
+      onSuccess: () => {
+        onClose();
+        onBlocked?.();
+      },
+    });
+  }
+
   return (
-    <>
+    <Sheet title={`Block ${rider.nickname}?`} onClose={onClose}>
+      <OfflineBanner detail="blocking needs a connection" />
       <ScrollView contentContainerClassName="gap-4 px-4 pb-5">
         {BLOCK_EFFECTS.map(({ icon, text }) => (
           <View key={text} className="flex-row items-center gap-3">
@@ -48,10 +57,10 @@ export function BlockConfirmation({
           variant="danger"
           isBusy={blockMutation.isPending}
           isDisabled={!isOnline}
-          onPress={() => blockMutation.mutate(undefined, { onSuccess: onBlocked })}
+          onPress={submitBlock}
         />
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
       </View>
-    </>
+    </Sheet>
   );
 }
