@@ -45,13 +45,13 @@ export function FriendshipPanel({ user, friendshipState }: RiderResponse): React
     case "request_received":
       return (
         <View className="flex-row gap-2">
+          <Button {...getActionProps("accept")} label="Accept" className="flex-1" />
           <Button
             {...getActionProps("decline")}
             label="Decline"
             variant="secondary"
             className="flex-1"
           />
-          <Button {...getActionProps("accept")} label="Accept" className="flex-1" />
         </View>
       );
     case "friends":
@@ -60,6 +60,7 @@ export function FriendshipPanel({ user, friendshipState }: RiderResponse): React
           {...getActionProps("remove")}
           label="Remove friend"
           variant="secondary"
+          size="small"
           icon={UserMinus}
           onPress={confirmRemoval}
         />

@@ -8,14 +8,13 @@ import { View } from "react-native";
 
 import type { FriendshipState, RiderProfileResponse } from "../../../api/generated";
 import { Avatar } from "../../../components/Avatar";
-import { AvatarStack } from "../../../components/AvatarStack";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { Icon } from "../../../components/Icon";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { Text } from "../../../components/Text";
-import { describeMutualFriends } from "../core/mutualFriends";
+import { describeMutualFriends, MAX_NAMED_FRIEND_COUNT } from "../core/mutualFriends";
 import { FriendshipPanel } from "./FriendshipPanel";
 
 const BADGE_BY_STATE: Record<FriendshipState, BadgeProps | null> = {
@@ -34,7 +33,7 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
       <View className="flex-row items-center gap-4">
         <Avatar rider={user} size={88} />
         <View className="flex-1 gap-1">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {user.nickname}
           </Text>
           {user.bikeModel !== null && (
@@ -60,7 +59,11 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
         </View>
         {mutualFriends.length > 0 && friendshipState !== "self" && (
           <View className="flex-row items-center gap-2 border-t border-border pt-3">
-            <AvatarStack riders={mutualFriends.slice(0, 3)} />
+            <View className="flex-row gap-1">
+              {mutualFriends.slice(0, MAX_NAMED_FRIEND_COUNT).map((friend) => (
+                <Avatar key={friend.id} rider={friend} size={24} />
+              ))}
+            </View>
             <Text variant="secondary" color="muted" className="flex-1">
               {describeMutualFriends(mutualFriends.map((friend) => friend.nickname))}
             </Text>

@@ -1,4 +1,4 @@
-const MAX_NAMED_FRIEND_COUNT = 2;
+export const MAX_NAMED_FRIEND_COUNT = 2;
 
 /** "You both know Jordi and Neus", or "You both know Jordi, Neus and 3 more". */
 export function describeMutualFriends(nicknames: readonly string[]): string {
