@@ -63,6 +63,8 @@ def deliver_pushes(resources, push_sender):
             keep_result=0,
             poll_delay=0,
             burst=True,
+            # Without a limit, the worker would wait for the delayed retries of failed pushes.
+            max_burst_jobs=await resources.redis.zcard(get_queue_name(resources)),
         )
         await worker.async_run()
         return [

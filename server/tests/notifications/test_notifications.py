@@ -120,6 +120,21 @@ async def test_concurrent_messages_create_one_entry(rider, other_rider, tour):
     assert await get_unread_count(rider) == 1
 
 
+async def test_concurrent_events_with_opposite_recipient_orders_do_not_deadlock(
+    rider, other_rider, create_rider, tour, notify_riders
+):
+    recipients = [rider, await create_rider("Neus"), await create_rider("Pau")]
+
+    await asyncio.gather(
+        *(
+            notify_riders("chat", tour, actor=other_rider, recipients=order)
+            for order in [recipients, recipients[::-1]] * 4
+        )
+    )
+
+    assert [await get_unread_count(recipient) for recipient in recipients] == [1, 1, 1]
+
+
 async def test_new_message_makes_read_entry_unread(rider, other_rider, tour):
     await send_message(other_rider, tour, "Meet at nine")
     await rider.post("/notifications/read-all")
