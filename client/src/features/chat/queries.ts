@@ -62,8 +62,10 @@ export function useMessageHistoryQuery(tourId: string): UseQueryResult<MessageHi
   useTourSocket(tourId, {
     onFrame: (frame) => {
       if (frame.type === "chat") cacheMessage(queryClient, frame.message);
-      if (frame.type === "ready")
+      // The end of a ride erases the positions of its signals.
+      if (frame.type === "ready" || frame.type === "tour_status") {
         runDetached("restartHistoryFetch", restartHistoryFetch(queryClient, tourId));
+      }
     },
   });
   // Frames are not received while no component observes the history.

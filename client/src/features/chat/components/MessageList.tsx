@@ -54,6 +54,8 @@ export function MessageList({
           {...actions}
         />
       )}
+      // On Android, clipping makes the text of a row unselectable.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{

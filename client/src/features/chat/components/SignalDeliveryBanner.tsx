@@ -6,7 +6,7 @@ import { Text } from "../../../components/Text";
 import { type Tone, TONES } from "../../../components/tones";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
-import { getMessageTime } from "../core/history";
+import { compareNewestFirst, getMessageTime } from "../core/history";
 import { EMERGENCY_NOTE, isSignal, SIGNALS } from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
 import { useTimeline } from "../hooks/useTimeline";
@@ -38,7 +38,11 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const entries = useTimeline(tourId, useMessageHistoryQuery(tourId).data);
 
-  const signal = entries.filter(isSignal).find((entry) => entry.isOwn);
+  // The timeline keeps a refused signal after newer ones that were sent.
+  const [signal] = entries
+    .filter(isSignal)
+    .filter((entry) => entry.isOwn)
+    .sort(compareNewestFirst);
   if (signal === undefined) return null;
   const isExpired = now - getMessageTime(signal) > CONFIRMATION_DURATION_MS;
   if (signal.deliveryStatus === "sent" && isExpired) return null;

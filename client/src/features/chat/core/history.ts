@@ -12,13 +12,18 @@ export interface MessageHistory extends ChatMessagePage {
   fetchedUntil: number | null;
 }
 
+type Timestamped = Pick<ChatMessageResponse, "createdAt">;
 type PageFetcher = (cursor?: string) => Promise<ChatMessagePage>;
 
 export const EMPTY_HISTORY: MessageHistory = { items: [], nextCursor: null, fetchedUntil: null };
 
 /** Epoch milliseconds, or 0 without a message. */
-export function getMessageTime(message: { createdAt: string } | undefined): number {
+export function getMessageTime(message: Timestamped | undefined): number {
   return message === undefined ? 0 : Date.parse(message.createdAt);
+}
+
+export function compareNewestFirst(a: Timestamped, b: Timestamped): number {
+  return getMessageTime(b) - getMessageTime(a);
 }
 
 export function addMessages(
@@ -26,7 +31,7 @@ export function addMessages(
   messages: readonly ChatMessageResponse[],
 ): MessageHistory {
   const messageById = new Map([...messages, ...history.items].map((item) => [item.id, item]));
-  const items = [...messageById.values()].sort((a, b) => getMessageTime(b) - getMessageTime(a));
+  const items = [...messageById.values()].sort(compareNewestFirst);
   return { ...history, items };
 }
 

@@ -1,13 +1,11 @@
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
-import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Stamp from "lucide-react-native/icons/stamp";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
-import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { Text } from "../../../components/Text";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
@@ -44,20 +42,11 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   }
   if (spot.stampedAt !== null)
     return <Banner tone="accent" icon={Check} message={describeStamp(spot.stampedAt)} />;
-  if (!hasPermission) {
-    return (
-      <PermissionPrompt
-        permission="location"
-        icon={MapPinOff}
-        message="Byway needs your location to point the way and to check you in."
-      />
-    );
-  }
 
   const radius = joinQuantity(formatDistance(spot.radiusM, unitSystem));
   const maxAccuracy = joinQuantity(formatDistance(MAX_ACCURACY_M, unitSystem));
   const hintByStatus = {
-    noFix: "Waiting for a GPS signal…",
+    noFix: hasPermission ? "Waiting for a GPS signal…" : "Location is off.",
     outOfRange: `Get within ${radius} to collect this stamp.`,
     inaccurate: `GPS must be accurate to ${maxAccuracy}. Move under open sky, and turn on precise location.`,
     eligible: "Park safely, then collect your stamp.",

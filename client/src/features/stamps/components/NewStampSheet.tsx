@@ -60,20 +60,21 @@ export function NewStampSheet({
         </View>
         <StampProgressBar stampCount={stampCount} spotCount={spots.length} />
         <OfflineBanner detail="your stamp syncs when you’re back" className="rounded-control" />
+      </ScrollView>
+      <View className="px-4 pt-5">
         {isComplete ? (
-          <Button label="Done" className="mt-2" onPress={onClose} />
+          <Button label="Done" onPress={onClose} />
         ) : (
           <Button
             label={`Next: ${nextSpot.name}`}
             icon={Navigation}
-            className="mt-2"
             onPress={() => {
               onClose();
               onSelectSpot(nextSpot.id);
             }}
           />
         )}
-      </ScrollView>
+      </View>
     </Sheet>
   );
 }

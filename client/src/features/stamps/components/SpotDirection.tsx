@@ -12,7 +12,7 @@ import { isStamped, type SpotProgress } from "../core/spotProgress";
 import { CompassDial } from "./CompassDial";
 import { EmptySeal, StampSeal } from "./StampSeal";
 
-const SEAL_SIZE = 64;
+const SEAL_SIZE = 48;
 
 interface SpotDirectionProps {
   spot: SpotProgress;
@@ -24,7 +24,7 @@ export function SpotDirection({ spot, fix }: SpotDirectionProps): ReactNode {
 
   if (fix === null) {
     return (
-      <View className="flex-row items-center gap-4 p-1">
+      <View className="flex-row items-center gap-3">
         {isStamped(spot) ? (
           <StampSeal order={spot.order} size={SEAL_SIZE} />
         ) : (

@@ -27,7 +27,8 @@ function SpotPin({ spot, isSelected, onPress }: SpotPinProps): ReactNode {
       coordinate={spot}
       appearanceKey={`${isStamped(spot)}/${isSelected}`}
       accessibilityLabel={`${spot.name} on the map`}
-      zIndex={isSelected ? 2 : 1}
+      // Near the spot, the rider's own dot would otherwise cover the selected pin.
+      zIndex={isSelected ? 11 : 1}
       onPress={onPress}
     >
       <View className="p-2">
@@ -67,7 +68,7 @@ export function SpotMap({
 }: SpotMapProps): ReactNode {
   const [camera] = useState(() => createFittingCamera(spots));
   return (
-    <View className="h-60">
+    <View className="h-56">
       <MapView camera={camera} padding={{ bottom: BOTTOM_PADDING }}>
         {spots.map((spot) => (
           <SpotPin

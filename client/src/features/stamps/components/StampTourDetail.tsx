@@ -1,9 +1,11 @@
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { StampTourResponse } from "../../../api/generated";
 import { Card } from "../../../components/Card";
 import { SectionTitle } from "../../../components/SectionTitle";
+import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { Text } from "../../../components/Text";
 import { useCurrentFix } from "../../../hooks/useCurrentFix";
 import { findNextSpot, isStamped, type SpotProgress } from "../core/spotProgress";
@@ -57,6 +59,12 @@ export function StampTourDetail({ stampTour, spots }: StampTourDetailProps): Rea
           }}
         />
       </Card>
+      <PermissionPrompt
+        permission="location"
+        icon={MapPinOff}
+        message="Byway needs your location to point the way and to check you in."
+        className="mx-4 mb-2"
+      />
       <View role="radiogroup" accessibilityLabel="Check-in spots">
         {spots.map((spot) => (
           <SpotRow

@@ -39,10 +39,9 @@ export class Outbox {
   constructor(private readonly options: OutboxOptions) {}
 
   async start(): Promise<void> {
-    const items: OutboxItem[] = JSON.parse(
-      (await this.options.storage.getItem(STORAGE_KEY)) ?? "[]",
-    );
-    this.store.setState({ items });
+    const json = await this.options.storage.getItem(STORAGE_KEY);
+    // Only saveItems writes this key, whose name has the format's version.
+    if (json !== null) this.store.setState({ items: JSON.parse(json) as OutboxItem[] });
     void this.flushItems();
   }
 
