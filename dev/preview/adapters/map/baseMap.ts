@@ -10,7 +10,7 @@ interface BaseMapProperties {
 
 export type BaseMapFeature = Feature<Geometry, BaseMapProperties>;
 
-const MIN_LABEL_ZOOM_BY_KIND: Record<string, number> = { city: 0, town: 10.5, village: 12 };
+const MIN_LABEL_ZOOM_BY_KIND: Record<string, number> = { city: 0, town: 9, village: 10.5 };
 
 let featuresPromise: Promise<BaseMapFeature[]> | undefined;
 
