@@ -1,5 +1,11 @@
 import { expect, test } from "../support/fixtures";
-import { addPlaces, buildLongestItinerary, holdMap, searchPlaces } from "../support/tourEditor";
+import {
+  addPlaces,
+  buildLongestItinerary,
+  createLoopCourse,
+  holdMap,
+  searchPlaces,
+} from "../support/tourEditor";
 import { createTour } from "../support/tours";
 
 test("tour editor: a new tour", async ({ createRider, openPhone }) => {
@@ -18,7 +24,7 @@ test("tour editor: a new tour", async ({ createRider, openPhone }) => {
   await phone.captureScreen("editor-waypoint-actions");
   await phone.getButton("Close").click();
 
-  await phone.getButton("Hide the stops").click();
+  await phone.getButton("Hide the waypoints").click();
   await phone.captureScreen("editor-collapsed");
 
   await phone.getButton("Next: details").click();
@@ -93,4 +99,17 @@ test("tour editor: limits", async ({ createRider, openPhone }) => {
   const otherPhone = await openPhone(marta, `/tours/${tour.id}/edit`);
   await expect(otherPhone.getText("This tour can’t be edited")).toBeVisible();
   await otherPhone.captureScreen("editor-not-editable");
+});
+
+test("tour editor: from a course", async ({ createRider, openPhone }) => {
+  const marta = await createRider("Marta");
+  const course = await createLoopCourse(marta);
+  const phone = await openPhone(marta, `/tours/new?courseId=${course.id}`);
+  await expect(phone.getText("No highways")).toBeVisible();
+  await phone.captureScreen("editor-from-course");
+
+  await phone.page.route("**/courses/*", () => {});
+  await phone.page.goto("/tours/new?courseId=pending");
+  await expect(phone.getText("Plan a tour")).toBeVisible();
+  await phone.captureScreen("editor-source-loading");
 });

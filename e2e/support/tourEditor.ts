@@ -1,4 +1,9 @@
+import { randomUUID } from "node:crypto";
+
+import { decodePolyline } from "../../client/src/core/geometry";
 import type { Phone } from "./Phone";
+import type { Rider } from "./Rider";
+import { BEGUES, GAVA, VALLIRANA } from "./tours";
 
 // Longer than the 500 ms after which the map reports a long press.
 const HOLD_DURATION_MS = 800;
@@ -31,4 +36,14 @@ export function buildLongestItinerary() {
     lat: 41.3 + index * 0.02,
     lon: 1.88 + (index % 2) * 0.03,
   }));
+}
+
+export async function createLoopCourse(owner: Rider) {
+  const loop = await owner.callApi("POST", "/route", { points: [GAVA, BEGUES, VALLIRANA, GAVA] });
+  return owner.callApi("POST", "/courses", {
+    id: randomUUID(),
+    name: "Garraf loop",
+    startedAt: new Date(0).toISOString(),
+    points: decodePolyline(loop.polyline).map((point, index) => ({ ...point, ts: index * 3000 })),
+  });
 }

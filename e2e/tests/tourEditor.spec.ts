@@ -1,10 +1,14 @@
-import { randomUUID } from "node:crypto";
-
 import type { TourResponse } from "../../client/src/api/generated";
 import { calculateDistanceMeters, decodePolyline } from "../../client/src/core/geometry";
 import { expect, test } from "../support/fixtures";
 import type { Phone } from "../support/Phone";
-import { addPlaces, buildLongestItinerary, getDragHandles, holdMap } from "../support/tourEditor";
+import {
+  addPlaces,
+  buildLongestItinerary,
+  createLoopCourse,
+  getDragHandles,
+  holdMap,
+} from "../support/tourEditor";
 import { BEGUES, createTour, GAVA, VALLIRANA } from "../support/tours";
 
 interface LineFeature {
@@ -91,13 +95,7 @@ test("a tour planned from a looping course follows it and counts as a use", asyn
   openPhone,
 }) => {
   const marta = await createRider("Marta");
-  const loop = await marta.callApi("POST", "/route", { points: [GAVA, BEGUES, VALLIRANA, GAVA] });
-  const course = await marta.callApi("POST", "/courses", {
-    id: randomUUID(),
-    name: "Garraf loop",
-    startedAt: new Date(0).toISOString(),
-    points: decodePolyline(loop.polyline).map((point, index) => ({ ...point, ts: index * 3000 })),
-  });
+  const course = await createLoopCourse(marta);
   const phone = await openPhone(marta, `/tours/new?courseId=${course.id}`);
 
   const tour = await saveTour(phone);

@@ -10,7 +10,6 @@ import {
 
 import {
   computeRoute,
-  type CourseResponse,
   type CoveredRegionResponse,
   createTour,
   getNearestPlace,
@@ -21,7 +20,6 @@ import {
   updateTour,
 } from "../../api/generated";
 import {
-  getCourseOptions,
   getCoveredRegionOptions,
   getTourOptions,
   searchPlacesOptions,
@@ -74,12 +72,6 @@ export function useNamedWaypoints(waypoints: readonly DraftWaypoint[]): NamedWay
         name: waypoint.name ?? buildPointName(waypoint, results[index]?.data ?? null),
       })),
   });
-}
-
-export function useSourceCourseQuery(courseId: string): UseQueryResult<CourseResponse> {
-  return useQuery(
-    getCourseOptions({ path: { course_id: courseId }, query: { includePoints: false } }),
-  );
 }
 
 /** Updates the tour `tourId`, or creates a tour when it is undefined. */

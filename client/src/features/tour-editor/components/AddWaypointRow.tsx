@@ -18,7 +18,7 @@ export function AddWaypointRow({ waypointCount, onPress }: AddWaypointRowProps):
   const viaCount = waypointCount - 2;
   const color = viaCount < MAX_VIA_COUNT ? "accent-text" : "muted";
   return (
-    <Touchable className="min-h-11 flex-row items-center gap-3 px-4" onPress={onPress}>
+    <Touchable className="min-h-[46px] flex-1 flex-row items-center gap-3 pl-4" onPress={onPress}>
       <View className="w-6 items-center">
         <Icon icon={Plus} color={color} />
       </View>

@@ -40,7 +40,7 @@ export function EditableWaypointRow({
       style={{ minHeight: WAYPOINT_ROW_HEIGHT }}
     >
       <Touchable
-        accessibilityHint="Change, move or remove this stop"
+        accessibilityHint="Change, move or remove this waypoint"
         className="flex-1 flex-row items-center gap-3 pl-4"
         onPress={onPress}
       >

@@ -1,8 +1,10 @@
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
 import type { DraftRoute } from "../hooks/useDraftRoute";
 import type { Itinerary } from "../hooks/useItinerary";
 import { AddWaypointRow } from "./AddWaypointRow";
@@ -43,7 +45,17 @@ export function ItineraryPanel({
       {isListVisible && (
         <>
           <EditableWaypointList itinerary={itinerary} status={status} onSelect={setSelectedIndex} />
-          <AddWaypointRow waypointCount={waypointCount} onPress={onAddPlace} />
+          <View className="flex-row gap-px pr-px">
+            <AddWaypointRow waypointCount={waypointCount} onPress={onAddPlace} />
+            {waypointCount > 1 && (
+              <IconButton
+                icon={ArrowUpDown}
+                variant="plain"
+                accessibilityLabel="Reverse the route"
+                onPress={itinerary.reverseWaypoints}
+              />
+            )}
+          </View>
         </>
       )}
       <Button

@@ -28,7 +28,7 @@ export function PanelHandle({
     <GestureDetector gesture={pullGesture}>
       <View collapsable={false}>
         <Touchable
-          accessibilityLabel={isExpanded ? "Hide the stops" : "Show the stops"}
+          accessibilityLabel={isExpanded ? "Hide the waypoints" : "Show the waypoints"}
           hitSlop={{ bottom: 24 }}
           className="h-5 items-center justify-center"
           onPress={togglePanel}

@@ -52,7 +52,7 @@ function StatusContent({ status, hasStart, onRetry }: RouteStatusHeaderProps): R
   switch (status.type) {
     case "incomplete":
       return hasStart ? (
-        <StatusText title="Where to next?" message="Add stops in the order you’ll ride them." />
+        <StatusText title="Where to next?" message="Add places in the order you’ll ride them." />
       ) : (
         <StatusText title="Where do you start?" message="Search for a place, or hold the map." />
       );
@@ -73,7 +73,13 @@ function StatusContent({ status, hasStart, onRetry }: RouteStatusHeaderProps): R
     case "offline":
       return <OfflineBanner detail="routes need a connection" className="flex-1 rounded-control" />;
     case "legFailed":
-      return <StatusText isError title="No route" message="Change or remove the stop in red." />;
+      return (
+        <StatusText
+          isError
+          title="No route"
+          message="Tap the red waypoint to change or remove it."
+        />
+      );
     case "requestFailed":
       return (
         <>
@@ -88,7 +94,7 @@ export function RouteStatusHeader(props: RouteStatusHeaderProps): ReactNode {
   return (
     <View
       aria-live="polite"
-      className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-2"
+      className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pb-2"
     >
       <StatusContent {...props} />
     </View>

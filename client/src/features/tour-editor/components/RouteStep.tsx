@@ -1,4 +1,3 @@
-import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Scan from "lucide-react-native/icons/scan";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { MapView } from "../../../components/map/MapView";
 import { OwnPositionDot } from "../../../components/map/OwnPositionDot";
 import type { Coordinate } from "../../../core/geometry";
 import { useCurrentFix } from "../../../hooks/useCurrentFix";
+import { navigateBack } from "../../../navigation/navigateBack";
 import type { ChosenPoint } from "../core/waypoints";
 import type { DraftRoute } from "../hooks/useDraftRoute";
 import { useEditorCamera } from "../hooks/useEditorCamera";
@@ -18,7 +18,7 @@ import { ItineraryPanel } from "./ItineraryPanel";
 import { PlaceSearch } from "./PlaceSearch";
 import { RouteStepTopBar, TOP_BAR_HEIGHT } from "./RouteStepTopBar";
 
-// Keeps the map's buttons above its attribution.
+// Keeps the map's button above its attribution.
 const MAP_BUTTON_OFFSET = 26;
 
 type SearchPurpose = { type: "add" } | { type: "replace"; waypointId: string };
@@ -27,7 +27,6 @@ interface RouteStepProps {
   itinerary: Itinerary;
   draftRoute: DraftRoute;
   trackSegments?: readonly Coordinate[][];
-  onClose: () => void;
   onContinue: () => void;
 }
 
@@ -35,7 +34,6 @@ export function RouteStep({
   itinerary,
   draftRoute,
   trackSegments,
-  onClose,
   onContinue,
 }: RouteStepProps): ReactNode {
   const { waypoints } = itinerary;
@@ -83,24 +81,14 @@ export function RouteStep({
           {position && waypoints.length === 0 && <OwnPositionDot coordinate={position} />}
         </MapView>
         <View style={{ marginTop: insets.top }}>
-          <RouteStepTopBar onClose={onClose} onSearch={openSearch} />
+          <RouteStepTopBar onClose={navigateBack} onSearch={openSearch} />
         </View>
-        {waypoints.length > 1 && (
-          <View
-            className="absolute right-4 gap-2"
-            style={{ bottom: panelHeight + MAP_BUTTON_OFFSET }}
-          >
-            {isCameraManual && (
-              <IconButton
-                icon={Scan}
-                accessibilityLabel="Show the whole route"
-                onPress={() => setIsCameraManual(false)}
-              />
-            )}
+        {isCameraManual && waypoints.length > 1 && (
+          <View className="absolute right-4" style={{ bottom: panelHeight + MAP_BUTTON_OFFSET }}>
             <IconButton
-              icon={ArrowUpDown}
-              accessibilityLabel="Reverse the route"
-              onPress={itinerary.reverseWaypoints}
+              icon={Scan}
+              accessibilityLabel="Show the whole route"
+              onPress={() => setIsCameraManual(false)}
             />
           </View>
         )}

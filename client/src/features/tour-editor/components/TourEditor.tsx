@@ -5,7 +5,6 @@ import { useForm } from "react-hook-form";
 
 import type { TourResponse } from "../../../api/generated";
 import type { Coordinate } from "../../../core/geometry";
-import { navigateBack } from "../../../navigation/navigateBack";
 import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
 import {
   createDefaultDetails,
@@ -52,17 +51,13 @@ export function TourEditor({
   const allowLeaving = useUnsavedChangesGuard({
     hasUnsavedChanges: itinerary.isChanged || hasChangedDetails,
     title: "Discard your changes?",
-    message: "The stops and details you haven’t saved will be lost.",
+    message: "Your unsaved route and details will be lost.",
   });
-
-  function closeEditor(): void {
-    navigateBack(tourId === undefined ? "/" : `/tours/${tourId}`);
-  }
 
   function showSavedTour(tour: TourResponse): void {
     allowLeaving();
     if (tourId === undefined) router.replace(`/tours/${tour.id}`);
-    else closeEditor();
+    else router.dismissTo(`/tours/${tour.id}`);
   }
 
   const submitForm = form.handleSubmit((details) => {
@@ -92,7 +87,6 @@ export function TourEditor({
       itinerary={itinerary}
       draftRoute={draftRoute}
       trackSegments={course?.trackSegments}
-      onClose={closeEditor}
       onContinue={() => setStep("details")}
     />
   );

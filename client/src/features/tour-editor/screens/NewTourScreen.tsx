@@ -2,11 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { decodePolyline } from "../../../core/geometry";
+import { useCourseQuery } from "../../courses/queries";
 import { useFullTourQuery } from "../../tours/queries";
 import { SourceStateScreen } from "../components/SourceStateScreen";
 import { TourEditor } from "../components/TourEditor";
 import { sampleWaypoints } from "../core/trackSampling";
-import { useSourceCourseQuery } from "../queries";
 
 function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
   const query = useFullTourQuery(tourId);
@@ -18,7 +18,7 @@ function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
 }
 
 function CourseTourEditor({ courseId }: { courseId: string }): ReactNode {
-  const query = useSourceCourseQuery(courseId);
+  const query = useCourseQuery(courseId);
   const course = query.data;
   if (!course) return <SourceStateScreen title="Plan a tour" subject="course" query={query} />;
 
