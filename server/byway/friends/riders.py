@@ -1,5 +1,6 @@
 """Other riders as the viewer sees them: search results and public profiles."""
 
+import re
 import sys
 from collections.abc import Sequence
 from uuid import UUID
@@ -22,8 +23,8 @@ from byway.users.nicknames import build_nickname_key
 from byway.users.schemas import UserSummary
 
 MAX_SEARCH_RESULT_COUNT = 20
-# The trigram index cannot serve a shorter substring.
-MIN_SUBSTRING_LENGTH = 3
+# Without three adjacent letters or digits, a substring search reads the whole trigram index.
+TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
 
 
 async def get_visible_rider(session: AsyncSession, viewer_id: UUID, rider_id: UUID) -> User:
@@ -73,7 +74,7 @@ async def find_users_by_nickname(session: AsyncSession, viewer_id: UUID, query: 
         )
     )
     remaining_count = MAX_SEARCH_RESULT_COUNT - len(users)
-    if remaining_count > 0 and len(key) >= MIN_SUBSTRING_LENGTH:
+    if remaining_count > 0 and TRIGRAM_PATTERN.search(key):
         has_substring = User.nickname_key.contains(key, autoescape=True)
         users += await session.scalars(
             riders.where(has_substring, ~has_prefix).limit(remaining_count)

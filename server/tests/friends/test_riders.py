@@ -33,7 +33,7 @@ async def test_search_ranks_exact_then_prefix_then_substring(rider, create_rider
     assert await search_nicknames(rider, "pau") == ["Pau", "Paula", "Anapau"]
 
 
-@pytest.mark.parametrize("query", ["%%%", "___", "\u200b", "rider1@example.com"])
+@pytest.mark.parametrize("query", ["art%", "art_", "\u200b", "rider1@example.com"])
 async def test_search_matches_only_literal_nickname_text(rider, query):
     assert await search_nicknames(rider, query) == []
 
