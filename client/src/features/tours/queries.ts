@@ -42,6 +42,8 @@ import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
 import { showErrorToast } from "../../components/overlays/toasts";
 
+const APPROVAL_POLL_INTERVAL_MS = 10_000;
+
 const REQUEST_BY_TOUR_ACTION = {
   join: joinTour,
   leave: leaveTour,
@@ -96,7 +98,12 @@ export function usePastToursQuery(): UseInfiniteQueryResult<TourCardResponse[]> 
 }
 
 export function useTourQuery(tourId: string): UseQueryResult<TourOrPreviewResponse> {
-  return useQuery(getTourOptions({ path: { tour_id: tourId } }));
+  return useQuery({
+    ...getTourOptions({ path: { tour_id: tourId } }),
+    // A rider who waits for approval has no socket yet, and may have denied notifications.
+    refetchInterval: ({ state }) =>
+      state.data?.viewerStatus === "requested" && APPROVAL_POLL_INTERVAL_MS,
+  });
 }
 
 /** The data is null when the rider may see only the tour's preview. */
@@ -184,7 +191,9 @@ export function useInviteFriendsMutation(
   });
 }
 
-export function useRefreshTours(): () => Promise<void> {
+/** Refetches one tour and its members. */
+export function useRefreshTour(tourId: string): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => invalidateTags(queryClient, "tours");
+  const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
+  return () => queryClient.invalidateQueries({ queryKey });
 }

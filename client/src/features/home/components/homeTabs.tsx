@@ -35,24 +35,24 @@ export const HOME_TABS = [
     label: "Popular Tours",
     List: PopularTourList,
     emptyIcon: Route,
-    emptyMessage: "Public tours that riders are joining show up here.",
+    emptyMessage: "Public tours appear here, with the ones most riders joined this week first.",
   },
   {
     label: "Popular Courses",
     List: PopularCourseList,
     emptyIcon: MapIcon,
-    emptyMessage: "Rides that people record and share show up here.",
+    emptyMessage: "Rides that other people record and share appear here, ready to plan from.",
   },
   {
     label: "Friends’ Tours",
     List: FriendsTourList,
     emptyIcon: Users,
-    emptyMessage: "Tours that your friends are planning show up here.",
+    emptyMessage: "Add your friends, and the tours they are planning appear here.",
   },
   {
     label: "Stamp Tours",
     List: StampTourList,
     emptyIcon: Stamp,
-    emptyMessage: "Places to ride to and collect stamps at show up here.",
+    emptyMessage: "Stamp tours appear here: ride to each spot and collect its stamp.",
   },
 ] as const satisfies HomeTab[];

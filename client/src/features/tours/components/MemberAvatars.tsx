@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import type { TourMemberResponse } from "../../../api/generated";
+import type { TourMemberSummary } from "../../../api/generated";
 import { AvatarStack } from "../../../components/AvatarStack";
 
 interface MemberAvatarsProps {
-  members: readonly TourMemberResponse[];
+  members: readonly TourMemberSummary[];
   size?: number;
 }
 

@@ -9,7 +9,7 @@ import { useUnitSystem } from "../../../services/useServices";
 export function TourFigures({ tour }: { tour: TourResponse }): ReactNode {
   const unitSystem = useUnitSystem();
   return (
-    <Card className="mx-4 flex-row justify-between px-[18px] py-2.5">
+    <Card className="mx-4 mb-1 flex-row justify-between px-[18px] py-2.5">
       <Figure {...formatDistance(tour.distanceM, unitSystem)} label="Distance" />
       <Figure {...formatRideTime(tour.durationS)} label="Ride time" />
       <Figure

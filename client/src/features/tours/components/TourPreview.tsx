@@ -12,14 +12,14 @@ import { StateMessage } from "../../../components/states/StateMessage";
 import { formatDistance } from "../../../core/quantities";
 import { useRefreshControl } from "../../../hooks/useRefreshControl";
 import { useUnitSystem } from "../../../services/useServices";
-import { useRefreshTours } from "../queries";
+import { useRefreshTour } from "../queries";
 import { TourActionBar } from "./TourActionBar";
 import { TourHeading } from "./TourHeading";
 
 /** What the link of an invite-only tour shows to a rider without access. */
 export function TourPreview({ tour }: { tour: TourOrPreviewResponse }): ReactNode {
   const unitSystem = useUnitSystem();
-  const refreshControl = useRefreshControl(useRefreshTours());
+  const refreshControl = useRefreshControl(useRefreshTour(tour.id));
   const { host } = tour;
   return (
     <>

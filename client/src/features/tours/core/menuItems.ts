@@ -15,7 +15,7 @@ export const CONFIRMATION_BY_ACTION = {
   },
   finish: {
     title: "End the ride for everyone?",
-    message: "Live positions and voice stop for the whole group. The chat stays open.",
+    message: "Live positions and voice stop for the whole group. A ride can’t be started again.",
     confirmLabel: "End ride",
     cancelLabel: "Keep riding",
   },

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { TourMemberResponse, TourOrPreviewResponse } from "../../../api/generated";
-import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { buildCurrentUser, buildErrorBody, buildRider } from "../../../testing/factories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import {
   buildMember,
@@ -99,8 +99,27 @@ it("offers a member to join the ride as soon as the host starts it", async () =>
   expect(await screen.findByRole("button", { name: "Join ride" })).toBeOnTheScreen();
 });
 
+it("shows a change that happened before the socket connected", async () => {
+  const app = await renderTour(buildTour({ host }));
+  app.served.tour = buildTour({ host, title: "Ordal pass" });
+
+  app.adapters.socketTransport.acceptConnection();
+
+  expect(await screen.findByRole("heading", { name: "Ordal pass" })).toBeOnTheScreen();
+});
+
+it("reveals the route once the rider’s request is approved", async () => {
+  const app = await renderTour(buildTourPreview({ viewerStatus: "requested" }));
+  app.served.tour = buildTour({ host, visibility: "invite_only" });
+
+  await advanceTime(10_000);
+
+  expect(await screen.findByText("Begues")).toBeOnTheScreen();
+});
+
 it("replaces a cached tour to which the rider has lost access", async () => {
   const app = await renderTour(buildTour({ host, visibility: "friends" }));
+  app.api.onGet("/users/me").reply(200, buildCurrentUser());
 
   app.api.onGet(PATH).reply(404, buildErrorBody("not_found"));
   app.adapters.socketTransport.dropConnection(4404);

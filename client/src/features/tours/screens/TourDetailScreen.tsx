@@ -2,11 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { getErrorCode } from "../../../api/errors";
+import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { QueryState } from "../../../components/states/QueryState";
 import { TourDetail } from "../components/TourDetail";
-import { TourDetailSkeleton } from "../components/TourDetailSkeleton";
 import { TourPreview } from "../components/TourPreview";
 import { useTourQuery } from "../queries";
 
@@ -21,7 +21,7 @@ export function TourDetailScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Tour" />
-      <QueryState query={query} skeleton={<TourDetailSkeleton />} subject="tour">
+      <QueryState query={query} skeleton={<MapDetailSkeleton />} subject="tour">
         {(tour) => <TourPreview tour={tour} />}
       </QueryState>
     </Screen>
