@@ -6,17 +6,17 @@ from uuid import UUID
 
 from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, joinedload
 
 from byway.tours.access import is_tour_visible, load_route, select_visible_tours
 from byway.tours.models import MemberStatus, Tour, TourMember
 from byway.tours.schemas import (
     TourCardResponse,
-    TourMemberResponse,
+    TourMemberSummary,
     TourOrPreviewResponse,
     TourPreviewResponse,
     TourResponse,
 )
+from byway.users.models import User
 from byway.users.visibility import is_user_visible_to
 
 FIRST_MEMBER_COUNT = 3
@@ -33,27 +33,27 @@ async def fetch_viewer_statuses(
 
 async def fetch_first_members(
     session: AsyncSession, tour_ids: Collection[UUID], viewer_id: UUID
-) -> defaultdict[UUID, list[TourMemberResponse]]:
-    first_member = aliased(
-        TourMember,
+) -> defaultdict[UUID, list[TourMemberSummary]]:
+    first_members = (
         select(TourMember)
         .join(TourMember.user)
         .where(TourMember.tour_id == Tour.id, TourMember.status == MemberStatus.JOINED)
         .where(is_user_visible_to(viewer_id))
         .order_by(TourMember.updated_at)
         .limit(FIRST_MEMBER_COUNT)
-        .lateral(),
+        .correlate(Tour)
+        .lateral()
     )
-    members = await session.scalars(
-        select(first_member)
-        .join_from(Tour, first_member, true())
+    rows = await session.execute(
+        select(Tour.id, User, first_members.c.join_order)
+        .join_from(Tour, first_members, true())
+        .join(User, User.id == first_members.c.user_id)
         .where(Tour.id.in_(tour_ids))
-        .order_by(first_member.updated_at)
-        .options(joinedload(first_member.user))
+        .order_by(first_members.c.updated_at)
     )
     members_by_tour_id = defaultdict(list)
-    for member in members:
-        members_by_tour_id[member.tour_id].append(TourMemberResponse.model_validate(member))
+    for tour_id, user, join_order in rows:
+        members_by_tour_id[tour_id].append(TourMemberSummary(user=user, join_order=join_order))
     return members_by_tour_id
 
 

@@ -52,13 +52,22 @@ class WaypointResponse(Coordinate):
     name: str
 
 
-class TourMemberResponse(ApiModel):
-    user_id: UUID
+class TourMemberSummary(ApiModel):
     user: UserSummary
+    join_order: int | None = Field(description="0 for the host; null until the rider has joined")
+
+    @property
+    def user_id(self) -> UUID:
+        return self.user.id
+
+
+class TourMemberResponse(ApiModel):
+    user: UserSummary
+    join_order: int | None = Field(description="0 for the host; null until the rider has joined")
+    user_id: UUID
     role: MemberRole
     status: MemberStatus
     joined_at: datetime | None
-    join_order: int | None = Field(description="0 for the host; null until the rider has joined")
 
 
 class TourMemberPage(Page[TourMemberResponse]):
@@ -89,7 +98,7 @@ class TourCardResponse(TourBasics):
     thumbnail_polyline: str
     start_name: str
     end_name: str
-    first_members: list[TourMemberResponse] = Field(default_factory=list)
+    first_members: list[TourMemberSummary] = Field(default_factory=list)
 
 
 class TourCardPage(Page[TourCardResponse]):
