@@ -32,3 +32,9 @@ export function buildMessageItem(text: string, overrides: Partial<MessageItem> =
     ...overrides,
   };
 }
+
+/** Replies to a posted message as the server does for the current user. */
+export function acceptMessage(request: { data?: string }): [number, ChatMessageResponse] {
+  const body = JSON.parse(String(request.data));
+  return [200, buildMessage(body.text, { ...body, sender: buildRider("Marta") })];
+}

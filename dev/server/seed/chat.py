@@ -74,5 +74,5 @@ async def seed_chat(riders: RidersByNickname, resources: Resources) -> None:
     for status, messages in MESSAGES_BY_TOUR_STATUS.items():
         tour = await fetch_first_tour(riders["Marta"], status)
         for message in messages:
-            sender = rider_by_id[tour.first_members[message.member_index].user_id]
+            sender = rider_by_id[tour.first_members[message.member_index].user.id]
             await seed_message(sender, resources, tour, message)

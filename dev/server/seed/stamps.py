@@ -37,9 +37,9 @@ DEMO_STAMP_TOURS = [
         stamp_count_by_nickname={"Marta": 3, "Neus": 1},
     ),
     DemoStampTour(
-        title="Passes and viewpoints",
-        description="The high points of the region, each at the end of a good climb.",
-        place_kinds=[PlaceKind.PASS, PlaceKind.VIEWPOINT],
+        title="Worth the climb",
+        description="The best views of the region, each at the top of a good road.",
+        place_kinds=[PlaceKind.VIEWPOINT],
         max_spot_count=8,
         stamp_count_by_nickname={"Jordi": 3},
     ),

@@ -2,6 +2,7 @@ import {
   type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  usePrefetchQuery,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -32,6 +33,11 @@ export function useStampToursQuery(): UseInfiniteQueryResult<StampTourSummary[]>
 
 export function useStampTourQuery(stampTourId: string): UseQueryResult<StampTourResponse> {
   return useQuery(getStampTourOptions({ path: { stamp_tour_id: stampTourId } }));
+}
+
+/** Spots often have no signal, so a stamp tour is cached as soon as it is listed. */
+export function usePrefetchStampTour(stampTourId: string): void {
+  usePrefetchQuery(getStampTourOptions({ path: { stamp_tour_id: stampTourId } }));
 }
 
 export function useCollectedStampsQuery(): UseInfiniteQueryResult<CollectedStamp[]> {

@@ -44,14 +44,14 @@ const DialScale = memo(function DialScale(): ReactNode {
 
 interface CompassDialProps {
   fix: LocationFix;
-  bearingDegrees: number;
+  spotBearingDegrees: number;
 }
 
-export function CompassDial({ fix, bearingDegrees }: CompassDialProps): ReactNode {
+export function CompassDial({ fix, spotBearingDegrees }: CompassDialProps): ReactNode {
   const colors = useThemeColors();
   // Without a heading, north is up, as on the map above the dial.
   const headingDegrees = selectHeadingDegrees(fix, useCompassHeading()) ?? 0;
-  const arrowDegrees = bearingDegrees - headingDegrees;
+  const arrowDegrees = spotBearingDegrees - headingDegrees;
 
   return (
     <View

@@ -39,17 +39,19 @@ export function SpotDirection({ spot, fix }: SpotDirectionProps): ReactNode {
   }
 
   const distanceM = calculateDistanceMeters(fix, spot);
-  const bearingDegrees = calculateBearingDegrees(fix, spot);
+  const spotBearingDegrees = calculateBearingDegrees(fix, spot);
   return (
     <View className="flex-row items-center gap-5 pl-1">
-      <CompassDial fix={fix} bearingDegrees={bearingDegrees} />
+      <CompassDial fix={fix} spotBearingDegrees={spotBearingDegrees} />
       <View className="flex-1">
         <Figure {...formatDistance(distanceM, unitSystem)} size="display" />
         <Text variant="cardTitle" numberOfLines={3}>
           {spot.name}
         </Text>
         <Text color="muted">
-          {distanceM <= spot.radiusM ? "You’re here" : `To the ${getDirectionName(bearingDegrees)}`}
+          {distanceM <= spot.radiusM
+            ? "You’re here"
+            : `To the ${getDirectionName(spotBearingDegrees)}`}
         </Text>
       </View>
     </View>

@@ -19,7 +19,7 @@ type Stamp = Pick<CollectedStamp, "spot" | "createdAt">;
 function StampTile({ spot, createdAt }: Stamp): ReactNode {
   return (
     <Touchable
-      className="w-[88px] items-center pt-1"
+      className="w-[88px] items-center px-1 pt-1"
       onPress={() => router.push(`/stamp-tours/${spot.stampTourId}`)}
     >
       <StampSeal order={spot.order} size={72} />

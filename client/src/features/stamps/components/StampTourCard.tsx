@@ -9,11 +9,13 @@ import { Card } from "../../../components/Card";
 import { Text } from "../../../components/Text";
 import { formatProgress } from "../core/labels";
 import { useQueuedCheckIns } from "../hooks/useQueuedCheckIns";
+import { usePrefetchStampTour } from "../queries";
 import { SpotsThumbnail } from "./SpotsThumbnail";
 import { StampProgressBar } from "./StampProgressBar";
 
 export function StampTourCard({ stampTour }: { stampTour: StampTourSummary }): ReactNode {
   const { id, title, description, spotCount, spotsPolyline } = stampTour;
+  usePrefetchStampTour(id);
   const queuedOrders = useQueuedCheckIns()
     .filter(({ spot }) => spot.stampTourId === id)
     .map(({ spot }) => spot.order);

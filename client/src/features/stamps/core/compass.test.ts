@@ -17,8 +17,8 @@ it.each([
   [23, "north-east"],
   [270, "west"],
   [359, "north"],
-])("names a bearing of %i° %s", (bearingDegrees, expectedName) => {
-  expect(getDirectionName(bearingDegrees)).toBe(expectedName);
+])("names a bearing of %i° %s", (spotBearingDegrees, expectedName) => {
+  expect(getDirectionName(spotBearingDegrees)).toBe(expectedName);
 });
 
 it.each([

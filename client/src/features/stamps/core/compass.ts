@@ -23,8 +23,8 @@ export function selectHeadingDegrees(
   return isRiding ? (courseDegrees ?? compassDegrees) : compassDegrees;
 }
 
-export function getDirectionName(bearingDegrees: number): string {
-  return DIRECTION_NAMES[Math.round(normalizeDegrees(bearingDegrees) / 45)] ?? "north";
+export function getDirectionName(spotBearingDegrees: number): string {
+  return DIRECTION_NAMES[Math.round(normalizeDegrees(spotBearingDegrees) / 45)] ?? "north";
 }
 
 /** 12 is straight ahead, and 3 is to the right. */

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import type { StampTourResponse } from "../../../api/generated";
+import type { StampTourResponse, StampTourSummary } from "../../../api/generated";
 import { offsetCoordinate } from "../../../core/geometry";
 import { buildErrorBody, buildFix } from "../../../testing/factories";
 import { buildStampTour, GELIDA_SPOT } from "../../../testing/stampFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { pressButton } from "../../../testing/userActions";
 
 const PATH = "/stamp-tours/hill-towns";
 const CHECK_IN_PATH = "/stamp-spots/gelida/check-ins";
@@ -30,11 +31,6 @@ async function renderSouthOfGelida({ distanceM = 50, accuracyM = 5, app = create
   const fix = buildFix({ ...offsetCoordinate(GELIDA_SPOT, distanceM, 180), accuracyM });
   act(() => app.adapters.location.emitFixes([fix]));
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(100);
 }
 
 it("selects the nearest spot without a stamp", async () => {
@@ -116,4 +112,26 @@ it("shows why the server refused a check-in", async () => {
   await pressButton("Check in");
 
   expect(screen.getByText("You were too far from the spot to check in.")).toBeVisible();
+});
+
+it("opens offline after it was only listed on Home", async () => {
+  const app = createApp();
+  const summary: StampTourSummary = {
+    id: "hill-towns",
+    title: "Hill towns",
+    description: "",
+    spotCount: 2,
+    spotsPolyline: "",
+    stampedSpotOrders: [],
+  };
+  app.api.onGet("/stamp-tours").reply(200, { items: [summary], nextCursor: null });
+  await app.render("/");
+  fireEvent.press(screen.getByRole("tab", { name: "Stamp Tours" }));
+  await screen.findByText("Hill towns");
+  await advanceTime(100);
+  act(() => app.adapters.network.setAvailable(false));
+
+  await pressButton("Hill towns, 0 of 2 stamps");
+
+  expect(screen.getByRole("radio", { name: "Gelida" })).toBeVisible();
 });
