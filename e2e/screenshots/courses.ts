@@ -101,3 +101,16 @@ test("failed upload and import", async ({ createRider, openPhone }) => {
   await phone.getText("not a GPX file").waitFor();
   await phone.captureScreen("my-records-failures");
 });
+
+test("course that does not load", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), `/courses/${crypto.randomUUID()}`);
+  await phone.getText("This course isn’t available").waitFor();
+  await phone.captureScreen("course-unavailable");
+
+  await phone.page.route(/includePoints/, () => {});
+  await phone.page.reload();
+  await phone.page.getByRole("heading", { name: "Course" }).waitFor();
+  await phone.captureScreen("course-loading");
+  await phone.getButton("Retry").waitFor();
+  await phone.captureScreen("course-error");
+});
