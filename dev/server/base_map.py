@@ -10,7 +10,8 @@ import osmium
 import shapely
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
-from shapely.geometry import mapping, shape
+from osmium.osm.types import Area, Node, NodeRefList, OSMEntity, Way
+from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
 from byway.common.dependencies import ResourcesDependency
@@ -51,6 +52,7 @@ AREA_TOLERANCE_DEGREES = 0.0002
 MIN_AREA_SQUARE_DEGREES = 2e-6
 # How far the sea extends beyond the coastline, as a multiple of the distance between its ends.
 SEA_EXTENT_RATIO = 3
+WKB_FACTORY = osmium.geom.WKBFactory()
 
 type GeoJson = dict[str, object]
 
@@ -66,6 +68,25 @@ async def get_base_map(resources: ResourcesDependency) -> FileResponse:
     return FileResponse(get_base_map_file(resources.settings))
 
 
+def list_coordinates(nodes: NodeRefList) -> list[tuple[float, float]]:
+    # An extract can omit the nodes of a way that lie outside its boundary.
+    return [(node.lon, node.lat) for node in nodes if node.location.valid()]
+
+
+def build_geometry(osm_object: OSMEntity) -> BaseGeometry | None:
+    match osm_object:
+        case Node():
+            return shapely.Point(osm_object.lon, osm_object.lat)
+        case Way():
+            coordinates = list_coordinates(osm_object.nodes)
+            return shapely.LineString(coordinates) if len(coordinates) > 1 else None
+        # An area has no rings when the extract has cut them open.
+        case Area() if osm_object.num_rings() != (0, 0):
+            return shapely.from_wkb(WKB_FACTORY.create_multipolygon(osm_object))
+        case _:
+            return None
+
+
 def read_geometries(osm_file: Path) -> Iterator[tuple[str, BaseGeometry, str | None]]:
     """Yield the kind, geometry and name of each OSM object that the map shows."""
     tags = [tag for kind_by_tag in KIND_BY_TAG_BY_GEOMETRY_TYPE.values() for tag in kind_by_tag]
@@ -73,14 +94,14 @@ def read_geometries(osm_file: Path) -> Iterator[tuple[str, BaseGeometry, str | N
         osmium.FileProcessor(osm_file)
         .with_areas(osmium.filter.TagFilter(*tags))
         .with_filter(osmium.filter.TagFilter(*tags))
-        .with_filter(osmium.filter.GeoInterfaceFilter())
     )
     for osm_object in osm_objects:
-        feature = osm_object.__geo_interface__  # type: ignore[union-attr]  # Added by the filter.
-        geometry, properties = shape(feature["geometry"]), feature["properties"]
+        geometry = build_geometry(osm_object)
+        if geometry is None:
+            continue
         for (key, value), kind in KIND_BY_TAG_BY_GEOMETRY_TYPE[geometry.geom_type].items():
-            if properties.get(key) == value:
-                yield kind, geometry, properties.get("name")
+            if osm_object.tags.get(key) == value:
+                yield kind, geometry, osm_object.tags.get("name")
 
 
 def merge_lines(lines: list[BaseGeometry]) -> list[shapely.LineString]:

@@ -57,15 +57,15 @@ def build_region(tmp_path_factory):
 
 
 @pytest.fixture
-async def response(region, case, build_region, resources, rider):
+async def route_response(region, case, build_region, resources, rider):
     await build_region(region).activate(resources)
     return await rider.post("/route", json={"points": [case["start"], case["end"]]})
 
 
 @pytest.mark.parametrize(("region", "case"), list_cases(200))
-async def test_route_matches_reference_without_forbidden_ways(region, case, response):
-    assert response.status_code == 200
-    route = response.json()
+async def test_route_matches_reference_without_forbidden_ways(region, case, route_response):
+    assert route_response.status_code == 200
+    route = route_response.json()
     assert route["distanceM"] == pytest.approx(case["reference_distance_m"], rel=0.15)
     forbidden_distance_m = calculate_forbidden_distance_m(
         region, decode_polyline(route["polyline"])
@@ -74,9 +74,9 @@ async def test_route_matches_reference_without_forbidden_ways(region, case, resp
 
 
 @pytest.mark.parametrize(("region", "case"), list_cases(422))
-async def test_impossible_route_names_its_leg(response):
-    assert response.status_code == 422
-    assert response.json()["legIndex"] == 0
+async def test_impossible_route_names_its_leg(route_response):
+    assert route_response.status_code == 422
+    assert route_response.json()["legIndex"] == 0
 
 
 def test_forbidden_distance_detects_path_along_forbidden_way():

@@ -24,7 +24,7 @@ from dev.server.sample_region.shapes import (
     build_irregular_area,
     build_street_grid,
     build_winding_line,
-    project,
+    project_position,
 )
 
 RANDOM_SEED = 3
@@ -49,7 +49,7 @@ def build_places(main_roads: list[Feature]) -> Iterator[Feature]:
         tags = {"tourism": "viewpoint", "name": f"Mirador {name}"}
         yield Feature(find_roadside_point(name, -0.6), tags)
     tags = {"highway": "services", "name": geography.SERVICE_AREA_NAME}
-    yield Feature(project(geography.SERVICE_AREA_POSITION), tags)
+    yield Feature(project_position(geography.SERVICE_AREA_POSITION), tags)
 
 
 def build_urban_areas(rng: Generator) -> list[Polygon]:
@@ -84,13 +84,15 @@ def build_woods(rng: Generator, land: Polygon, open_ground: shapely.Geometry) ->
 
 def build_rivers(rng: Generator) -> Iterator[Feature]:
     for name, positions in geography.RIVERS.items():
-        line = build_winding_line(rng, list(map(project, positions)), curviness=0.7)
+        line = build_winding_line(rng, list(map(project_position, positions)), curviness=0.7)
         yield Feature(line, {"waterway": "river", "name": name})
 
 
 def write_sample_region(output_file: Path) -> None:
     rng = np.random.default_rng(RANDOM_SEED)
-    coastline = build_winding_line(rng, list(map(project, geography.COASTLINE)), curviness=0.5)
+    coastline = build_winding_line(
+        rng, list(map(project_position, geography.COASTLINE)), curviness=0.5
+    )
     urban_areas = build_urban_areas(rng)
     main_roads = list(build_main_roads(rng))
     lanes = build_lanes(rng, main_roads, build_inland_area(coastline, margin_km=2))

@@ -11,9 +11,11 @@ from shapely.ops import nearest_points
 
 from dev.server.sample_region import geography
 from dev.server.sample_region.osm_writer import Feature
-from dev.server.sample_region.shapes import build_street_grid, build_winding_line, project
+from dev.server.sample_region.shapes import build_street_grid, build_winding_line, project_position
 
-POINT_BY_NAME = {name: project(position) for name, position in geography.POSITION_BY_NAME.items()}
+POINT_BY_NAME = {
+    name: project_position(position) for name, position in geography.POSITION_BY_NAME.items()
+}
 PLACE_TREE = shapely.STRtree(list(POINT_BY_NAME.values()))
 # Together these keep every point of the region within the router's snap distance of 1 km.
 MAX_ROAD_DISTANCE_KM = 0.75
@@ -95,7 +97,7 @@ def build_motorways(rng: Generator, open_roads: list[Feature]) -> Iterator[Featu
 
 def build_service_area_roads(rng: Generator, motorways: list[Feature]) -> list[Feature]:
     """Enough junctions that the router accepts a waypoint here and then finds no way out."""
-    center = project(geography.SERVICE_AREA_POSITION)
+    center = project_position(geography.SERVICE_AREA_POSITION)
     aisles = build_street_grid(rng, center.buffer(0.15), block_km=0.02)
     roads = split_at_junctions([Feature(aisle, {"highway": "service"}) for aisle in aisles])
     return [*roads, build_motorway_link(find_nearest_vertex(motorways, center), roads, center)]

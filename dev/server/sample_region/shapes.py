@@ -22,7 +22,7 @@ TURN_BY_WAVELENGTH_KM = {4.5: 0.3, 1.9: 0.45, 0.8: 0.55, 0.35: 0.45}
 BLOCK_KM = 0.14
 
 
-def project(position: LatLon) -> Point:
+def project_position(position: LatLon) -> Point:
     lat, lon = position
     return Point(lon * KM_PER_DEGREE_LON, lat * KM_PER_DEGREE_LAT)
 

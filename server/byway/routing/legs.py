@@ -4,10 +4,9 @@ import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-import numpy as np
 from valhalla import Actor, ValhallaError
 
-from byway.common.geometry import FloatArray, decode_polyline, encode_polyline
+from byway.common.geometry import decode_polyline, encode_polyline
 from byway.routing.maneuvers import parse_maneuver
 from byway.routing.schemas import RouteLegResponse, RouteManeuver, RouteResponse
 
@@ -31,10 +30,13 @@ type LatLon = tuple[float, float]
 
 @dataclass(frozen=True)
 class Leg:
-    path: FloatArray
+    polyline: str
+    point_count: int
+    start: LatLon
+    end: LatLon
     distance_m: int
     duration_s: int
-    # Their point indexes refer to `path`.
+    # Their point indexes refer to `polyline`.
     maneuvers: list[RouteManeuver]
 
 
@@ -78,32 +80,51 @@ def find_leg(actor: Actor, start: LatLon, end: LatLon) -> Leg | None:
             return None
         raise
     [leg] = json.loads(str(response))["trip"]["legs"]
+    path = decode_polyline(leg["shape"])
     return Leg(
-        path=decode_polyline(leg["shape"]),
+        polyline=leg["shape"],
+        point_count=len(path),
+        start=tuple(path[0]),
+        end=tuple(path[-1]),
         distance_m=round(leg["summary"]["length"] * 1000),
         duration_s=round(leg["summary"]["time"]),
         maneuvers=[parse_maneuver(maneuver) for maneuver in leg["maneuvers"]],
     )
 
 
+def remove_first_point(polyline: str, first_point: LatLon) -> str:
+    return polyline.removeprefix(encode_polyline([first_point]))
+
+
+def build_leg_response(leg: Leg, start_index: int) -> RouteLegResponse:
+    maneuvers = [
+        maneuver.model_copy(update={"point_index": start_index + maneuver.point_index})
+        for maneuver in leg.maneuvers
+    ]
+    return RouteLegResponse(
+        distance_m=leg.distance_m, duration_s=leg.duration_s, maneuvers=maneuvers
+    )
+
+
 def join_legs(legs: Sequence[Leg]) -> RouteResponse:
-    """Each leg starts at the last point of the previous one. The route has that point once."""
+    """Concatenate the legs' polylines, since encoding them again takes longer than routing a leg.
+
+    A polyline encodes each point after its first as an offset from the point before it.
+    """
+    last_point = legs[0].start
+    last_index = 0
+    polyline = encode_polyline([last_point])
     leg_responses = []
-    start_index = 0
     for leg in legs:
-        maneuvers = [
-            maneuver.model_copy(update={"point_index": start_index + maneuver.point_index})
-            for maneuver in leg.maneuvers
-        ]
-        leg_responses.append(
-            RouteLegResponse(
-                distance_m=leg.distance_m, duration_s=leg.duration_s, maneuvers=maneuvers
-            )
-        )
-        start_index += len(leg.path) - 1
-    path = np.concatenate([legs[0].path, *(leg.path[1:] for leg in legs[1:])])
+        if leg.start != last_point:
+            polyline += remove_first_point(encode_polyline([last_point, leg.start]), last_point)
+            last_index += 1
+        leg_responses.append(build_leg_response(leg, start_index=last_index))
+        polyline += remove_first_point(leg.polyline, leg.start)
+        last_point = leg.end
+        last_index += leg.point_count - 1
     return RouteResponse(
-        polyline=encode_polyline(path),
+        polyline=polyline,
         distance_m=sum(leg.distance_m for leg in legs),
         duration_s=sum(leg.duration_s for leg in legs),
         legs=leg_responses,

@@ -50,8 +50,7 @@ async def plan_route(
     road_data = await get_road_data(session)
     tile_directory = get_tile_directory(resources.settings, road_data.id)
     road_points = await snap_waypoints(engine, tile_directory, waypoints)
-    legs = await compute_legs(engine, tile_directory, road_points)
-    return await asyncio.to_thread(join_legs, legs)
+    return join_legs(await compute_legs(engine, tile_directory, road_points))
 
 
 def check_route_limits(waypoints: list[LatLon]) -> None:

@@ -20,7 +20,7 @@ async def test_repeated_leg_comes_from_cache(engine, sample_region):
 
     second_leg = await engine.compute_leg(sample_region.tile_directory, GAVA, BEGUES)
 
-    assert second_leg.path is first_leg.path
+    assert second_leg.maneuvers is first_leg.maneuvers
 
 
 async def test_reversed_leg_is_computed_separately(engine, sample_region):
@@ -28,4 +28,4 @@ async def test_reversed_leg_is_computed_separately(engine, sample_region):
 
     leg = await engine.compute_leg(sample_region.tile_directory, BEGUES, GAVA)
 
-    assert tuple(leg.path[0]) == pytest.approx(BEGUES, abs=1e-4)
+    assert leg.start == pytest.approx(BEGUES, abs=1e-4)

@@ -7,10 +7,10 @@ from byway.routing.commands import import_with_progress
 from dev.server.road_data import prepare_road_data
 from dev.server.sample_region.osm_writer import Feature, write_osm_file
 from dev.server.sample_region.roads import split_at_junctions
-from dev.server.sample_region.shapes import build_street_grid, project
+from dev.server.sample_region.shapes import build_street_grid, project_position
 from tests.routing.waypoints import BEGUES, GAVA
 
-VIC = Feature(project((41.93, 2.254)), {"place": "town", "name": "Vic"})
+VIC = Feature(project_position((41.93, 2.254)), {"place": "town", "name": "Vic"})
 ROUTE_IN_VIC = {"points": [{"lat": 41.927, "lon": 2.25}, {"lat": 41.933, "lon": 2.258}]}
 ROUTE_IN_SAMPLE_REGION = {"points": [GAVA, BEGUES]}
 
