@@ -5,7 +5,7 @@ from io import BytesIO
 from typing import BinaryIO
 
 import pillow_heif
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from byway.media.errors import PhotoPixelLimitExceededError, PhotoUnreadableError
 
@@ -16,7 +16,16 @@ DISPLAY_MAX_SIZE = (2048, 2048)
 THUMBNAIL_MAX_SIZE = (640, 640)
 JPEG_QUALITY = 82
 # Pillow's plugins have no common exception type for a malformed file.
-DECODING_ERROR_TYPES = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
+DECODING_ERROR_TYPES = (OSError, SyntaxError, ValueError, IndexError, EOFError, RuntimeError)
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 pillow_heif.register_heif_opener()
 # Pillow warns above this value and raises DecompressionBombError above twice this value.
@@ -29,6 +38,13 @@ class PhotoRenditions:
     thumbnail_jpeg: bytes
 
 
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the other tags, and raises if one of them is malformed.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
+
+
 def decode_at_display_size(file: BinaryIO) -> Image.Image:
     image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
     # Only the header has been read so far.
@@ -36,13 +52,14 @@ def decode_at_display_size(file: BinaryIO) -> Image.Image:
         raise Image.DecompressionBombError
     # Lets the JPEG decoder skip the detail that resizing would discard.
     image.draft(None, DISPLAY_MAX_SIZE)
+    image.load()
     if image.mode == "I;16":
         # convert() clips 16-bit grey values instead of scaling them.
         image = image.point(lambda value: value / 256)
     if image.mode not in {"RGB", "RGBA"}:
         image = image.convert("RGBA")
     image.thumbnail(DISPLAY_MAX_SIZE)
-    return ImageOps.exif_transpose(image)
+    return apply_orientation(image)
 
 
 def remove_transparency(image: Image.Image) -> Image.Image:

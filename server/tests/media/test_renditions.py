@@ -43,6 +43,15 @@ def test_rotated_photo_becomes_upright(image_format):
     assert image.getpixel((56, 8)) == pytest.approx((255, 0, 0), abs=8)
 
 
+def test_photo_with_malformed_gps_tag_becomes_upright():
+    # Changes the type of GPSLatitude from three rationals to three characters.
+    content = encode_camera_photo("JPEG").replace(
+        bytes.fromhex("0002 0005 00000003"), bytes.fromhex("0002 0002 00000003")
+    )
+
+    assert render_display_image(content).size == (64, 128)
+
+
 @pytest.mark.parametrize("rendition_name", ["display_jpeg", "thumbnail_jpeg"])
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
 def test_rendition_has_no_metadata_segment(image_format, rendition_name):
@@ -109,7 +118,7 @@ def test_malformed_colour_profile_is_ignored():
         pytest.param(b"", id="empty"),
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(encode_image(image_format="TIFF"), id="tiff"),
-        pytest.param(encode_image(Image.effect_noise((200, 200), 50))[:2000], id="truncated"),
+        pytest.param(encode_image(Image.new("RGB", (800, 600)))[:2000], id="truncated"),
     ],
 )
 def test_content_that_is_not_an_intact_photo_is_rejected(content):
