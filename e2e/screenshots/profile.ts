@@ -26,8 +26,11 @@ test("profile and settings with demo content", async ({ server, createRider, ope
 
 test("profile of a new rider", async ({ server, createRider, openPhone }) => {
   await createRider("Jordi");
-  const response = await server.post("/dev/sessions", {
-    data: { email: "new.rider@example.com", nickname: null },
+  const email = "montserrat@example.com";
+  await server.post("/auth/codes", { data: { email } });
+  const [{ subject }] = await (await server.get(`/dev/emails?to=${email}`)).json();
+  const response = await server.post("/auth/sessions", {
+    data: { email, code: subject.slice(0, 6) },
   });
   const phone = await openPhone(new Rider(server, await response.json()));
   await expect(phone.getButton("Start riding")).toBeVisible();

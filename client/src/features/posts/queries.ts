@@ -9,16 +9,9 @@ import {
 } from "@tanstack/react-query";
 import { useState } from "react";
 
-import {
-  type CourseSummary,
-  editPost,
-  type PostResponse,
-  publishPost,
-  removePost,
-} from "../../api/generated";
+import { editPost, type PostResponse, publishPost, removePost } from "../../api/generated";
 import {
   getPostOptions,
-  listOwnCoursesInfiniteOptions,
   listPostsInfiniteOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
 import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
@@ -39,14 +32,6 @@ export function usePostsQuery(authorId?: string): UseInfiniteQueryResult<PostRes
   });
 }
 
-export function useOwnCoursesQuery(): UseInfiniteQueryResult<CourseSummary[]> {
-  return useInfiniteQuery({
-    ...listOwnCoursesInfiniteOptions(),
-    ...CURSOR_PAGINATION,
-    select: flattenPages,
-  });
-}
-
 /** Not cached, because the editor copies the post into its form only once. */
 export function useEditablePostQuery(postId: string): UseQueryResult<PostResponse> {
   return useQuery({
@@ -60,7 +45,7 @@ export function useEditablePostQuery(postId: string): UseQueryResult<PostRespons
 export function useSavePostMutation(
   editedPost: PostResponse | null,
   uploads: PhotoUploads,
-): UseMutationResult<unknown, Error, PostDraft> {
+): UseMutationResult<PostResponse, Error, PostDraft> {
   const queryClient = useQueryClient();
   const { createUuid } = useAdapters();
   // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
@@ -72,9 +57,10 @@ export function useSavePostMutation(
       // In sequence, so that on a weak signal each attempt completes at least some photos.
       for (const photo of draft.photos) photoUrls.push(await uploads.resolvePhotoUrl(photo));
       const body = buildPostRequest(draft, photoUrls);
-      return editedPost
-        ? editPost({ path: { post_id: editedPost.id }, body })
-        : publishPost({ body: { ...body, id: newPostId } });
+      const response = editedPost
+        ? await editPost({ path: { post_id: editedPost.id }, body })
+        : await publishPost({ body: { ...body, id: newPostId } });
+      return response.data;
     },
     onSuccess: () => invalidateTags(queryClient, "posts", "courses"),
     onError: uploads.discardExpiredUploads,

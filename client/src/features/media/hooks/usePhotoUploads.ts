@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { getErrorCode } from "../../../api/errors";
 import { uploadPhoto } from "../../../api/generated";
@@ -19,6 +19,10 @@ export interface PhotoUploads {
 
 export function usePhotoUploads(): PhotoUploads {
   const [stateByKey, setStateByKey] = useState<Record<string, UploadState>>({});
+  const abortControllerRef = useRef<AbortController>(null);
+
+  // Without this, a draft that the rider discards during its upload would still be saved.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function getUploadState(photo: DraftPhoto): UploadState | undefined {
     return stateByKey[getPhotoKey(photo)];
@@ -34,9 +38,11 @@ export function usePhotoUploads(): PhotoUploads {
     if (state?.status === "uploaded") return state.url;
 
     setUploadState(photo, { status: "uploading", progress: 0 });
+    abortControllerRef.current = new AbortController();
     try {
       const { data } = await uploadPhoto({
         ...buildUploadOptions(photo.file),
+        signal: abortControllerRef.current.signal,
         timeout: UPLOAD_TIMEOUT_MS,
         onUploadProgress: ({ progress = 0 }) =>
           setStateByKey((states) =>

@@ -8,7 +8,7 @@ import { QueryList, type QueryListProps } from "../../../components/states/Query
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { Touchable } from "../../../components/Touchable";
-import { useOwnCoursesQuery } from "../queries";
+import { useOwnCoursesQuery } from "../../courses/queries";
 import { usePastToursQuery, useUpcomingToursQuery } from "../../tours/queries";
 import { buildCourseLink, buildTourLink, type PostLink } from "../core/postLinks";
 import { PostLinkSummary } from "./PostLinkSummary";

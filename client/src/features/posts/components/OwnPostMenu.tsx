@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import type { PostResponse } from "../../../api/generated";
 import { ActionSheet } from "../../../components/overlays/ActionSheet";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
+import { useIsOnline } from "../../../services/useServices";
 import { useRemovePostMutation } from "../queries";
 
 interface OwnPostMenuProps {
@@ -16,6 +17,7 @@ interface OwnPostMenuProps {
 export function OwnPostMenu({ post, onClose }: OwnPostMenuProps): ReactNode {
   const requestConfirmation = useConfirmation();
   const removal = useRemovePostMutation();
+  const disabledReason = useIsOnline() ? undefined : "Needs a connection";
 
   function confirmRemoval(): void {
     const lostContent = post.photoUrls.length > 0 ? "The post and its photos" : "The post";
@@ -32,8 +34,19 @@ export function OwnPostMenu({ post, onClose }: OwnPostMenuProps): ReactNode {
       title="Your post"
       onClose={onClose}
       actions={[
-        { title: "Edit post", icon: Pencil, onPress: () => router.push(`/posts/${post.id}/edit`) },
-        { title: "Delete post", icon: Trash, isDestructive: true, onPress: confirmRemoval },
+        {
+          title: "Edit post",
+          icon: Pencil,
+          disabledReason,
+          onPress: () => router.push(`/posts/${post.id}/edit`),
+        },
+        {
+          title: "Delete post",
+          icon: Trash,
+          isDestructive: true,
+          disabledReason,
+          onPress: confirmRemoval,
+        },
       ]}
     />
   );

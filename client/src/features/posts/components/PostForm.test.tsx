@@ -100,6 +100,21 @@ describe("a new post", () => {
     expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
   });
 
+  it("is not published when it is discarded during its upload", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/media").withDelayInMs(5000).reply(201, { url: "/media/1.jpg" });
+    await app.render("/feed");
+    await pressButton("New post");
+    await pressButton("Choose photo");
+    await pressButton("Post");
+
+    await pressButton("Back");
+    await pressButton("Discard");
+
+    await advanceTime(5000);
+    expect(listPublishedBodies(app)).toEqual([]);
+  });
+
   it("is not discarded without a question", async () => {
     await createEditorApp().render("/feed");
     await pressButton("New post");

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 
@@ -31,10 +32,11 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
       : "Your text and the photos you added will be lost.",
   });
 
-  function handleSaved(): void {
+  function handleSaved(savedPost: PostResponse): void {
     markSaved();
     showToast("success", post ? "Post updated." : "Posted.");
-    navigateBack("/feed");
+    if (post) navigateBack("/feed");
+    else router.dismissTo({ pathname: "/feed", params: { newPostId: savedPost.id } });
   }
 
   const submitForm = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: handleSaved }));

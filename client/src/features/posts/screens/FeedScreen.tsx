@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactNode } from "react";
@@ -19,11 +19,14 @@ function openPostEditor(): void {
 }
 
 export function FeedScreen(): ReactNode {
+  const { newPostId } = useLocalSearchParams<{ newPostId?: string }>();
   return (
     <Screen isTab>
       <TabHeader title="Feed" trailing={<BellButton />} />
       <OfflineBanner />
       <PostList
+        // A new key returns the list to its top, where the post that was just published is.
+        key={newPostId}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         emptyState={
           <StateMessage

@@ -37,7 +37,7 @@ export function ProfileSetupScreen(): ReactNode {
             <Text role="heading" variant="title">
               Set up your profile
             </Text>
-            <Text color="muted">This is what other riders see. Your email stays private.</Text>
+            <Text color="muted">Other riders see this, but never your email.</Text>
           </View>
         }
       />
