@@ -15,6 +15,7 @@ from dev.server.fakes import RecordingEmailSender, RecordingPushSender
 from dev.server.riders import ApiClient, create_signed_in_rider
 from dev.server.settings import DevSettings, build_server_settings
 from tests.support.clock import FakeClock
+from tests.support.redis_server import RedisServer
 
 pytest_plugins = [
     "tests.courses.fixtures",
@@ -52,6 +53,14 @@ async def settings(dev_settings, clear_tables, tmp_path):
     await clear_tables()
     await clear_redis_namespace(dev_settings.redis_url, settings.redis_namespace)
     return settings
+
+
+@pytest.fixture
+async def redis_server(tmp_path):
+    server = RedisServer(tmp_path)
+    await server.start()
+    yield server
+    await server.stop()
 
 
 @pytest.fixture

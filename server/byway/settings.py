@@ -30,6 +30,8 @@ Port = Annotated[int, Field(ge=1, le=65535)]
 
 class Settings(BaseSettings):
     database_url: PostgresDsn
+    # After this, the API answers 503. The worker and the operator's commands have no such limit.
+    api_query_timeout_s: Annotated[float, Field(gt=0)] = 4
     redis_url: RedisDsn
     # Prefixes every key, channel and job queue, so that deployments can share one Redis server.
     redis_namespace: str = "byway"
