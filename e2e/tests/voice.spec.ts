@@ -57,7 +57,7 @@ test("a rider who denied the microphone listens", async ({ createRider, openPhon
   const listener = await joinRideWithVoice(
     await openPhone(jordi, ridePath, { permissions: { microphone: "denied" } }),
   );
-  await expect(listener.getText("no mic access")).toBeVisible();
+  await expect(listener.getText("No microphone access")).toBeVisible();
 
   await speaker.getButton("Unmute").click();
 

@@ -12,7 +12,7 @@ export class VoiceForegroundService {
 
   /** Restarts the service if its types differ. An empty list stops it. */
   setTypes(types: ServiceType[]): Promise<void> {
-    const applyChange = () => this.applyTypes(types);
+    const applyChange = (): Promise<void> => this.applyTypes(types);
     // Android crashes an app that stops a service while it is starting, so changes are serialized.
     const change = this.latestChange.then(applyChange, applyChange);
     this.latestChange = change;

@@ -63,7 +63,7 @@ class Sfu:
         self._subscription_ended = asyncio.Event()
         self._subscriber = ChannelSubscriber(resources.redis, self._subscription_ended.set)
 
-    async def run(self) -> None:
+    async def serve_rooms(self) -> None:
         try:
             async with asyncio.TaskGroup() as task_group:
                 for operation, interval_s in (
@@ -167,4 +167,4 @@ class Sfu:
 
 async def run_sfu(resources: Resources) -> None:
     """Forward voice until cancelled."""
-    await Sfu(resources).run()
+    await Sfu(resources).serve_rooms()

@@ -114,6 +114,20 @@ async def test_three_of_four_speakers_are_forwarded_each_on_its_own_stream(join_
     assert listener.slot_indexes == [0, 1, 2, 0]
 
 
+async def test_speaker_gets_the_receiver_reports_that_drive_error_correction(join_room):
+    marta = await join_room(MARTA)
+
+    await marta.send_audio(b"speech")
+
+    reports = []
+    async with asyncio.timeout(10):
+        while not reports:
+            await asyncio.sleep(POLL_INTERVAL_S)
+            all_stats = (await marta.connection.getStats()).values()
+            reports = [stats for stats in all_stats if stats.type == "remote-inbound-rtp"]
+    assert reports[0].packetsLost == 0
+
+
 async def test_no_decoder_thread_runs(join_room):
     await join_room(MARTA)
 

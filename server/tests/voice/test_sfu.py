@@ -15,7 +15,7 @@ from tests.voice.phone import Phone
 class RunningSfu(Sfu):
     def __init__(self, resources):
         super().__init__(resources)
-        self._task = asyncio.create_task(self.run())
+        self._task = asyncio.create_task(self.serve_rooms())
 
     async def stop(self):
         self._task.cancel()

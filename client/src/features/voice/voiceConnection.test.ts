@@ -122,6 +122,19 @@ describe("reconnecting", () => {
     expect(server.listOffers()[1]?.isMuted).toBe(false);
   });
 
+  it("retries after the phone fails to create a peer connection", async () => {
+    const { server, webRtc } = await connectVoiceRide();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    jest.spyOn(webRtc, "createPeerConnection").mockImplementationOnce(() => {
+      throw new Error("Failed to initialize PeerConnection");
+    });
+
+    server.closePeer("interrupted");
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(server.listOffers()).toHaveLength(2);
+  });
+
   it("retries on a location fix while timers are paused", async () => {
     const { account, location, server, webRtc } = await connectVoiceRide();
     account.device.location.subscribe("background", () => {});

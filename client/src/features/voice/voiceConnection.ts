@@ -38,10 +38,14 @@ export class VoiceConnection {
     if (this.socket.status !== "open") return;
 
     const { createUuid, webRtc } = this.adapters;
-    const peer = new VoicePeer(createUuid(), webRtc, (state) => this.handlePeerState(state));
-    this.peer = peer;
     this.retryAfterTimeout(ANSWER_TIMEOUT_MS);
-    this.retryOnFailure(peer, this.sendOffer(peer));
+    try {
+      this.peer = new VoicePeer(createUuid(), webRtc, (state) => this.handlePeerState(state));
+      this.retryOnFailure(this.peer, this.sendOffer(this.peer));
+    } catch (error) {
+      // A native failure must not end the ride. The timeout above retries.
+      logError("createPeerConnection", error);
+    }
   }
 
   /** Null mutes. The track carries over to each new peer connection. */

@@ -16,7 +16,7 @@ import { useVoiceChat, useVoiceState } from "../hooks/useVoice";
 
 const APPEARANCES = {
   transmitting: { className: "bg-accent", color: "on-accent" },
-  neutral: TONES.neutral,
+  available: { className: "border-2 border-accent bg-raised", color: "foreground" },
   restricted: TONES.warning,
 } as const;
 
@@ -42,22 +42,22 @@ function useVoiceAction(): VoiceAction {
   const isMicrophoneDenied = usePermissionStatus("microphone") === "denied";
 
   if (!isActive) {
-    const onPress = () => voiceChat.turnOn();
-    return { label: "Join voice", icon: Headphones, appearance: "neutral", onPress };
+    const onPress = (): void => voiceChat.turnOn();
+    return { label: "Join voice", icon: Headphones, appearance: "available", onPress };
   }
   if (isMutedByHost) {
     return { label: "Muted", icon: MicOff, appearance: "restricted", onPress: null };
   }
   if (!isMuted) {
-    const onPress = () => voiceChat.muteMicrophone();
+    const onPress = (): void => voiceChat.muteMicrophone();
     return { label: "Mute", icon: Mic, appearance: "transmitting", onPress };
   }
   if (isMicrophoneDenied) {
-    const onPress = () => runDetached("openSystemSettings", permissions.openSystemSettings());
+    const onPress = (): void => runDetached("openSystemSettings", permissions.openSystemSettings());
     return { label: "Allow mic", icon: MicOff, appearance: "restricted", onPress };
   }
-  const onPress = () => void voiceChat.unmuteMicrophone().catch(reportMicrophoneFailure);
-  return { label: "Unmute", icon: MicOff, appearance: "neutral", onPress };
+  const onPress = (): void => void voiceChat.unmuteMicrophone().catch(reportMicrophoneFailure);
+  return { label: "Unmute", icon: MicOff, appearance: "available", onPress };
 }
 
 /** The one voice control that is used with gloves on. It fills the width of its parent. */

@@ -18,10 +18,13 @@ const APPEARANCES = {
   unmuted: { icon: Mic, color: "foreground", description: "has their mic on" },
 } as const;
 
-function selectAppearance(participant: VoiceParticipant, isSpeaking: boolean) {
-  if (participant.isMutedByHost) return APPEARANCES.mutedByHost;
-  if (isSpeaking) return APPEARANCES.speaking;
-  return participant.isMuted ? APPEARANCES.muted : APPEARANCES.unmuted;
+function getMicrophoneState(
+  participant: VoiceParticipant,
+  isSpeaking: boolean,
+): keyof typeof APPEARANCES {
+  if (participant.isMutedByHost) return "mutedByHost";
+  if (isSpeaking) return "speaking";
+  return participant.isMuted ? "muted" : "unmuted";
 }
 
 interface RiderVoiceStateProps {
@@ -38,7 +41,7 @@ export function RiderVoiceState({ rider, isViewerHost }: RiderVoiceStateProps): 
   if (participant === undefined) return null;
 
   const { isMutedByHost } = participant;
-  const { icon, color, description } = selectAppearance(participant, isSpeaking);
+  const { icon, color, description } = APPEARANCES[getMicrophoneState(participant, isSpeaking)];
   const stateLabel = `${rider.nickname} ${description}`;
   const className = "h-12 w-12 items-center justify-center rounded-full";
 

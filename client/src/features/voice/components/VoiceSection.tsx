@@ -16,7 +16,7 @@ export function VoiceSection(): ReactNode {
   const isMutedByHost = useVoiceState((state) => state.isMutedByHost);
 
   return (
-    <View className="gap-2">
+    <View>
       <SwitchRow
         icon={Headphones}
         title="Voice chat"
@@ -29,7 +29,7 @@ export function VoiceSection(): ReactNode {
           tone="warning"
           icon={MicOff}
           message="The host muted you. You can still listen, chat and send signals."
-          className="mx-4 rounded-control"
+          className="mx-4 my-2 rounded-control"
         />
       )}
       {isActive && (
@@ -37,7 +37,7 @@ export function VoiceSection(): ReactNode {
           permission="microphone"
           icon={MicOff}
           message="You can hear the group. To speak, give Byway access to your microphone."
-          className="mx-4"
+          className="mx-4 my-2"
         />
       )}
     </View>

@@ -14,7 +14,7 @@ it.each([
   [{ isSpeaking: true }, "You’re speaking"],
   [{ isMuted: true }, "You’re muted"],
   [{ isMuted: true, isMutedByHost: true }, "The host muted you"],
-  [{ isMuted: true, isMicrophoneDenied: true }, "Listening only: no mic access"],
+  [{ isMuted: true, isMicrophoneDenied: true }, "No microphone access"],
   [{ otherSpeakerNames: ["Jordi"] }, "Jordi is speaking"],
   [{ otherSpeakerNames: ["Jordi", "Pau"] }, "Jordi and Pau are speaking"],
   [{ otherSpeakerNames: ["Jordi", "Pau", "Núria"] }, "Jordi and 2 others are speaking"],

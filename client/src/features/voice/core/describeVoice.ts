@@ -39,7 +39,7 @@ export function describeVoice(situation: VoiceSituation): VoiceSummary {
   }
   if (situation.isMutedByHost) return { kind: "restricted", text: "The host muted you" };
   if (situation.isMicrophoneDenied) {
-    return { kind: "restricted", text: "Listening only: no mic access" };
+    return { kind: "restricted", text: "No microphone access" };
   }
   if (situation.isMuted) return { kind: "muted", text: "You’re muted" };
   if (situation.isSpeaking) return { kind: "speaking", text: "You’re speaking" };
