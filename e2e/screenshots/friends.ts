@@ -59,9 +59,13 @@ test("reporting and blocking", async ({ createRider, openPhone }) => {
 
   await phone.getText("Report rider").click();
   await phone.getText("Spam or a scam").click();
+  await phone.page.getByLabel("Details (optional)").fill("Keeps advertising tyres.");
   await phone.captureScreen("report");
 
   await phone.getButton("Close").click();
+  await phone.captureScreen("report-discard");
+
+  await phone.getButton("Discard").click();
   await phone.getButton("Report or block").click();
   await phone.getText(`Block ${LONG_NICKNAME}`).click();
   await phone.captureScreen("block");

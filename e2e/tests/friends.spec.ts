@@ -16,7 +16,8 @@ test("two riders become friends through search and a notification", async ({
   const jordiPhone = await openPhone(jordi);
   await jordiPhone.getButton("Notifications, 1 unread").click();
   await jordiPhone.getButton("Accept Marta’s friend request").click();
-  await expect(jordiPhone.getText("You’re all caught up")).toBeVisible();
+  await jordiPhone.getButton("Find friends").click();
+  await expect(jordiPhone.getButton("Marta")).toBeVisible();
 
   await martaPhone.selectTab("Home");
   await martaPhone.getButton(/^Notifications/).click();
