@@ -30,7 +30,7 @@ from dev.server.seed.riders import BIKE_MODEL_BY_NICKNAME, build_demo_email
 
 POSITION_INTERVAL_S = 3
 # Where each demo rider is along the route, relative to the real one.
-RIDER_OFFSETS_M = (260, -180, 520, -420, 780, -640)
+RIDER_OFFSETS_M = (320, -260, 680, -620, 1040, -980)
 
 
 class SimulatedRideRequest(ApiModel):
@@ -97,9 +97,11 @@ def create_simulated_ride_router() -> APIRouter:
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
-        for task in task_by_tour_id.values():
-            task.cancel()
+        try:
+            yield
+        finally:
+            for task in task_by_tour_id.values():
+                task.cancel()
 
     router = APIRouter(prefix="/dev/tours/{tour_id}/simulated-ride", lifespan=lifespan)
 

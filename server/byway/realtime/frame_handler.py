@@ -4,7 +4,6 @@ from byway.chat.schemas import ClientChatFrame
 from byway.chat.service import send_message
 from byway.common.errors import InvalidInputError
 from byway.realtime.connection import CloseCode, Connection
-from byway.realtime.errors import RideNotLiveError
 from byway.realtime.frames import ClientFrame
 from byway.realtime.positions import remove_position, store_position
 from byway.realtime.room import TourRoom
@@ -17,6 +16,7 @@ from byway.realtime.schemas import (
     PositionReportFrame,
 )
 from byway.resources import Resources
+from byway.tours.errors import TourNotLiveError
 from byway.tours.models import TourStatus
 from byway.users.models import User
 from byway.voice.signaling import VoiceSignaling
@@ -80,7 +80,7 @@ class FrameHandler:
 
     def _require_live_tour(self) -> None:
         if self._room.status is not TourStatus.LIVE:
-            raise RideNotLiveError(f"frame requires a live tour, but status={self._room.status}")
+            raise TourNotLiveError(f"frame requires a live tour, but status={self._room.status}")
 
     async def _store_position(self, frame: PositionReportFrame) -> None:
         position = LivePosition(

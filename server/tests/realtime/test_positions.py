@@ -80,7 +80,7 @@ async def test_position_requires_live_tour(open_socket, insert_tour, send_positi
 
     await send_position(tour_socket)
 
-    assert (await tour_socket.receive_next_frame())["code"] == "ride_not_live"
+    assert (await tour_socket.receive_next_frame())["code"] == "tour_not_live"
 
 
 async def test_open_socket_accepts_positions_once_ride_starts(
