@@ -2,8 +2,28 @@ import asyncio
 from contextlib import suppress
 from uuid import uuid4
 
+from dev.server.voice_client import VoiceClient
+from tests.support.waiting import wait_until
+
 ANSWER_TIMEOUT_S = 1
 JOIN_TIMEOUT_S = 60
+
+
+class RecordingVoiceClient(VoiceClient):
+    def __init__(self):
+        super().__init__(self._record_packet)
+        self.payloads = []
+        self.slot_indexes = []
+
+    async def wait_for_payload(self, payload):
+        await wait_until(lambda: payload in self.payloads)
+
+    async def wait_until_closed(self):
+        await wait_until(lambda: self.connection.connectionState == "closed")
+
+    def _record_packet(self, slot_index, packet):
+        self.slot_indexes.append(slot_index)
+        self.payloads.append(packet.payload)
 
 
 class Phone:

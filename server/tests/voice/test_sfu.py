@@ -60,7 +60,7 @@ async def test_offer_is_refused_before_the_ride(insert_tour, open_socket, rider,
 
     await Phone(rider, socket, voice=None).send_offer(offer_sdp)
 
-    assert (await socket.receive_frame("error"))["code"] == "ride_not_live"
+    assert (await socket.receive_frame("error"))["code"] == "tour_not_live"
 
 
 async def test_only_the_host_mutes_other_riders(member, rider):
