@@ -61,7 +61,7 @@ export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
       />
       <View
         className="absolute inset-x-3 top-0 gap-2"
-        style={{ paddingTop: insets.top + 4 }}
+        style={{ paddingTop: Math.max(insets.top + 4, 12) }}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
         <RideGuidance ride={ride} />

@@ -1,16 +1,11 @@
-import Hand from "lucide-react-native/icons/hand";
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { TourMemberResponse } from "../../../api/generated";
-import { Icon } from "../../../components/Icon";
-import { MapMarker } from "../../../components/map/MapMarker";
 import { MapView } from "../../../components/map/MapView";
 import { RouteLine } from "../../../components/map/RouteLine";
 import { WaypointPins } from "../../../components/map/WaypointPins";
-import type { Coordinate } from "../../../core/geometry";
 import type { MapPadding } from "../../../ports/Map";
 import { useAccount } from "../../../services/useAccount";
 import type { ActiveRide } from "../activeRide";
@@ -19,6 +14,7 @@ import { selectLabeledUserIds, selectMarkerUserIds } from "../core/markerSelecti
 import { useRideCamera } from "../hooks/useRideCamera";
 import { MemberMarker } from "./MemberMarker";
 import { OwnMarker } from "./OwnMarker";
+import { SignalPin } from "./SignalPin";
 
 // One object, since a drag reports many times and each new one would render the screen.
 const FREE_FOCUS: MapFocus = { kind: "free" };
@@ -79,21 +75,6 @@ function MemberMarkers({
         onFocusChange={onFocusChange}
       />
     ));
-}
-
-function SignalPin({ coordinate }: { coordinate: Coordinate }): ReactNode {
-  return (
-    <MapMarker
-      coordinate={coordinate}
-      appearanceKey="signal"
-      accessibilityLabel="Where the signal was sent"
-      zIndex={6}
-    >
-      <View className="h-9 w-9 items-center justify-center rounded-xl border-[3px] border-on-dark bg-warning">
-        <Icon icon={Hand} color="on-accent" size={18} strokeWidth={2.5} />
-      </View>
-    </MapMarker>
-  );
 }
 
 export function RideMap(props: RideMapProps): ReactNode {

@@ -94,7 +94,9 @@ export const RosterRow = memo(function RosterRow({
             {label}
           </Text>
         </View>
-        <Text weight="semibold">{userId === ownUserId ? "You" : gap}</Text>
+        <Text weight="semibold" className="shrink-0">
+          {userId === ownUserId ? "You" : gap}
+        </Text>
       </Touchable>
       <RiderVoiceState rider={user} isViewerHost={ride.tour.hostId === ownUserId} />
     </View>

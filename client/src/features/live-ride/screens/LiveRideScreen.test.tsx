@@ -56,6 +56,15 @@ describe("before joining", () => {
     expect(adapters.location.mode).toBe("off");
   });
 
+  it("shows where a linked signal was sent", async () => {
+    await openLiveRide({ query: "?lat=41.31&lon=2.01" });
+
+    expect(screen.getByLabelText("Where the signal was sent")).toHaveProp("coordinate", {
+      lat: 41.31,
+      lon: 2.01,
+    });
+  });
+
   it("explains that a finished ride has ended", async () => {
     await openLiveRide({ tour: buildLiveTour({ status: "finished" }) });
 
@@ -222,6 +231,16 @@ describe("the roster", () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
     },
   );
+
+  it("silences speech with its switch", async () => {
+    const { adapters, emitFix } = await joinLiveRide();
+    await pressButton("Show the riders");
+
+    fireEvent(screen.getByLabelText("Spoken guidance"), "valueChange", false);
+    emitFix(buildRidingFix(4600));
+
+    expect(adapters.speech.speakText).not.toHaveBeenCalled();
+  });
 
   it("shows a tapped rider on the map", async () => {
     const { emitFrame } = await joinLiveRide();

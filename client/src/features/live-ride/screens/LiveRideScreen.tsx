@@ -7,9 +7,9 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { QueryState } from "../../../components/states/QueryState";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { useTourSocket } from "../../realtime/useTourSocket";
-import { TourMap } from "../../tours/components/TourMap";
 import { useTourQuery } from "../../tours/queries";
 import { ActiveRideView } from "../components/ActiveRideView";
+import { InactiveRideMap } from "../components/InactiveRideMap";
 import { InactiveRideMessage } from "../components/InactiveRideMessage";
 import { useActiveRide } from "../hooks/useRide";
 
@@ -36,11 +36,7 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
       <QueryState query={tourQuery} skeleton={<MessageSkeleton />} subject="tour">
         {(tour) => (
           <>
-            {tour.access === "full" && (
-              <View className="mx-4 grow-[8] overflow-hidden rounded-card border border-border">
-                <TourMap tour={tour} padding={{ top: 0, bottom: 0 }} />
-              </View>
-            )}
+            {tour.access === "full" && <InactiveRideMap tour={tour} />}
             <InactiveRideMessage tour={tour} />
           </>
         )}

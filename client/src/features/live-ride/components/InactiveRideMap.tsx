@@ -1,0 +1,30 @@
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import type { TourResponse } from "../../../api/generated";
+import { createFittingCamera } from "../../../components/map/camera";
+import { MapView } from "../../../components/map/MapView";
+import { RouteLine } from "../../../components/map/RouteLine";
+import { WaypointPins } from "../../../components/map/WaypointPins";
+import { decodePolyline } from "../../../core/geometry";
+import { useLinkedCoordinate } from "../hooks/useLinkedCoordinate";
+import { SignalPin } from "./SignalPin";
+
+/** Shows the route, or where a signal was sent, to a rider who is not sharing. */
+export function InactiveRideMap({ tour }: { tour: TourResponse }): ReactNode {
+  const signalCoordinate = useLinkedCoordinate();
+  const path = useMemo(() => decodePolyline(tour.routePolyline), [tour.routePolyline]);
+  const camera = useMemo(
+    () => createFittingCamera(signalCoordinate ? [signalCoordinate] : path),
+    [signalCoordinate, path],
+  );
+  return (
+    <View className="mx-4 grow-[8] overflow-hidden rounded-card border border-border">
+      <MapView camera={camera}>
+        <RouteLine path={path} />
+        <WaypointPins waypoints={tour.waypoints} />
+        {signalCoordinate && <SignalPin coordinate={signalCoordinate} />}
+      </MapView>
+    </View>
+  );
+}
