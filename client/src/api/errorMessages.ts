@@ -29,7 +29,6 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorResponse["code"], string> = {
   invitee_not_friend: "You can only invite your friends.",
   join_request_not_pending: "That request has been answered or withdrawn.",
   removed_from_tour: "The host removed you from this tour.",
-  ride_not_live: "This ride isn’t live.",
   start_too_early: "You can start the ride from 2 hours before its start time.",
   tour_ended: "This tour is over.",
   tour_not_live: "This ride isn’t live.",

@@ -1,19 +1,16 @@
-import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { createStore, useStore } from "zustand";
 
 import { COLORS_BY_THEME, type ThemeColors, type ThemeName } from "./colors";
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-function getThemeName(): ThemeName {
-  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
-}
+// One system subscription serves all components, so that they change theme in the same render.
+const appearanceStore = createStore(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => appearanceStore.setState({ colorScheme }));
 
 export function useThemeName(): ThemeName {
-  return useSyncExternalStore(subscribeToAppearance, getThemeName);
+  return useStore(appearanceStore, ({ colorScheme }) =>
+    colorScheme === "dark" ? "dark" : "light",
+  );
 }
 
 /** For props that take a color value. Views use the classes of the same names. */

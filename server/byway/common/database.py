@@ -7,8 +7,9 @@ import structlog
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
+# A request can wait for both, and their sum stays below the app's 10 s request timeout.
 CONNECT_TIMEOUT_S = 3
-POOL_TIMEOUT_S = 5
+POOL_TIMEOUT_S = 4
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 logger = structlog.get_logger()
@@ -27,7 +28,7 @@ def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[obj
 
 
 class Database:
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, *, query_timeout_s: float | None = None) -> None:
         self.engine = create_async_engine(
             build_asyncpg_url(database_url),
             pool_size=10,
@@ -36,8 +37,13 @@ class Database:
             pool_pre_ping=True,
             # Keeps riders' text and coordinates out of logged exceptions.
             hide_parameters=True,
-            # JIT compilation takes longer than any of this server's queries.
-            connect_args={"timeout": CONNECT_TIMEOUT_S, "server_settings": {"jit": "off"}},
+            connect_args={
+                "timeout": CONNECT_TIMEOUT_S,
+                # Unlike statement_timeout, this also ends the wait for a server that hangs.
+                "command_timeout": query_timeout_s,
+                # JIT compilation takes longer than any of this server's queries.
+                "server_settings": {"jit": "off"},
+            },
         )
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 

@@ -1,6 +1,5 @@
 """Converts every exception that leaves a route into the API's error body."""
 
-import socket
 from http import HTTPStatus
 
 import asyncpg
@@ -11,6 +10,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from byway.common.errors import (
     ApiError,
@@ -20,11 +20,10 @@ from byway.common.errors import (
     ServiceUnavailableError,
 )
 
-# asyncpg's failures to connect reach the caller without a SQLAlchemy wrapper.
+# asyncpg's failures to connect reach the caller without a SQLAlchemy wrapper. Some are a plain
+# OSError: an unreachable host, or a name such as localhost whose several addresses all refuse.
 CONNECTION_ERROR_TYPES: tuple[type[Exception], ...] = (
-    ConnectionError,
-    TimeoutError,
-    socket.gaierror,
+    OSError,
     asyncpg.CannotConnectNowError,
     asyncpg.PostgresConnectionError,
     asyncpg.TooManyConnectionsError,
@@ -61,6 +60,11 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
     return JSONResponse(error_class(error.detail).build_body(), error.status_code, error.headers)
 
 
+async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+    # Nobody receives this response. It keeps a phone that lost its signal out of the error log.
+    return build_error_response(InvalidInputError("connection closed during the request body"))
+
+
 async def handle_connection_error(_request: Request, error: Exception) -> JSONResponse:
     logger.error("backing_service_unreachable", error=repr(error))
     return build_error_response(ServiceUnavailableError("PostgreSQL or Redis is unreachable"))
@@ -75,6 +79,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     for error_type in CONNECTION_ERROR_TYPES:
         app.exception_handler(error_type)(handle_connection_error)
     app.exception_handler(Exception)(handle_unexpected_error)

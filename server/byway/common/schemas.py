@@ -10,6 +10,8 @@ from pydantic.alias_generators import to_camel
 # Control characters other than tab and line breaks, lone surrogates and the two noncharacters
 # that XML forbids. PostgreSQL cannot store NUL, and UTF-8 cannot encode a surrogate.
 FORBIDDEN_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+LINE_BREAK_PATTERN = re.compile(r"\r\n?|\x85")
+BYTE_ORDER_MARK = "\ufeff"
 
 
 class ApiModel(BaseModel):
@@ -24,12 +26,13 @@ class ApiModel(BaseModel):
 
 
 def normalize_text(value: object) -> object:
-    """Trim and compose text, so that its length in code points matches the app's count."""
+    """Trim and compose text as the app does. Both pass test-vectors/text.json."""
     if not isinstance(value, str):
         return value
     if match := FORBIDDEN_CHARACTER_PATTERN.search(value):
         raise ValueError(f"text contains the forbidden character U+{ord(match.group()):04X}")
-    return unicodedata.normalize("NFC", value).replace("\r\n", "\n").strip()
+    text = LINE_BREAK_PATTERN.sub("\n", value.replace(BYTE_ORDER_MARK, ""))
+    return unicodedata.normalize("NFC", text).strip()
 
 
 def normalize_line(value: object) -> object:
