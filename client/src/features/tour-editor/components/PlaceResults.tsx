@@ -1,4 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
 import type { PlaceResponse } from "../../../api/generated";
@@ -59,6 +60,16 @@ export function PlaceResults({ text, origin, onChoose }: PlaceResultsProps): Rea
     );
   }
 
+  if (query.isPaused) {
+    return (
+      <StateMessage
+        icon={WifiOff}
+        tone="warning"
+        title="No connection"
+        message="The search runs as soon as you’re back online."
+      />
+    );
+  }
   return (
     <QueryState query={query} skeleton={<RowListSkeleton />}>
       {renderPlaces}

@@ -8,7 +8,6 @@ import { KeyboardAvoidingArea } from "../../../components/form/KeyboardAvoidingA
 import { TextField } from "../../../components/form/TextField";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
-import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import type { Coordinate } from "../../../core/geometry";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
@@ -68,7 +67,6 @@ export function PlaceSearch({
             }
           />
         </View>
-        <OfflineBanner detail="search needs a connection" />
         <KeyboardAvoidingArea>
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -58,6 +58,17 @@ describe("adding waypoints", () => {
     expect(screen.getByText("No places found")).toBeVisible();
   });
 
+  it("replaces earlier results with an explanation when a search is offline", async () => {
+    const app = await renderEditor();
+    await pressButton("Add start");
+    await searchFor("Atlantis");
+    act(() => app.adapters.network.setAvailable(false));
+
+    await searchFor("Gel");
+
+    expect(screen.getByText("No connection")).toBeVisible();
+  });
+
   it("adds the rider's position", async () => {
     const app = await renderEditor();
     act(() => app.adapters.location.emitFixes([buildFix({ lat: GAVA.lat, lon: GAVA.lon })]));
