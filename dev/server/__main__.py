@@ -2,10 +2,7 @@
 
 import asyncio
 import signal
-from contextlib import AsyncExitStack
 from datetime import UTC, datetime
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -74,23 +71,22 @@ async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> No
             task.cancel()
 
 
-async def run_with_storage(*, is_temporary: bool) -> None:
-    dev_settings = DevSettings()
-    async with AsyncExitStack() as stack:
-        if is_temporary:
-            dev_settings.data_directory = Path(stack.enter_context(TemporaryDirectory()))
-            dev_settings = await stack.enter_async_context(open_temporary_database(dev_settings))
-        await run_dev_server(dev_settings, is_temporary=is_temporary)
+async def run_with_storage(test_run_id: str | None) -> None:
+    if test_run_id is None:
+        await run_dev_server(DevSettings(), is_temporary=False)
+        return
+    async with open_temporary_database(DevSettings(), test_run_id) as dev_settings:
+        await run_dev_server(dev_settings, is_temporary=True)
 
 
 def main(
-    temporary: Annotated[
-        bool, typer.Option(help="Use a new database and data directory, deleted on exit.")
-    ] = False,
+    test_run_id: Annotated[
+        str | None, typer.Option(help="Use a database of this test run, dropped on exit.")
+    ] = None,
 ) -> None:
     # uvicorn raises the signal again after its shutdown. The default handler would skip cleanup.
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
-    uvloop.run(run_with_storage(is_temporary=temporary))
+    uvloop.run(run_with_storage(test_run_id))
 
 
 if __name__ == "__main__":

@@ -1,4 +1,4 @@
-"""Routes with which end-to-end tests empty and seed a `--temporary` dev server."""
+"""Routes with which end-to-end tests empty and seed a dev server that has a `--test-run-id`."""
 
 from http import HTTPStatus
 

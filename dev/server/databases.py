@@ -78,9 +78,11 @@ async def clear_redis_namespace(redis_url: str, namespace: str) -> None:
 
 
 @asynccontextmanager
-async def open_temporary_database(dev_settings: DevSettings) -> AsyncIterator[DevSettings]:
-    """Yield `dev_settings` with a new migrated database and Redis namespace, dropped on exit."""
-    name = f"byway_test_{uuid4().hex[:12]}"
+async def open_temporary_database(
+    dev_settings: DevSettings, run_id: str | None = None
+) -> AsyncIterator[DevSettings]:
+    """Yield `dev_settings` with the run's own database and Redis namespace, dropped on exit."""
+    name = f"byway_test_{run_id or uuid4().hex[:12]}"
     url = make_url(dev_settings.database_url).set(database=name)
     database_url = url.render_as_string(hide_password=False)
     await check_redis(dev_settings.redis_url)

@@ -25,6 +25,8 @@ class DevSettings(BaseSettings):
 def build_server_settings(dev_settings: DevSettings) -> Settings:
     return Settings(
         database_url=PostgresDsn(dev_settings.database_url),
+        # Imports and benchmarks run their bulk statements on the API's connections.
+        api_query_timeout_s=3600,
         redis_url=RedisDsn(dev_settings.redis_url),
         redis_namespace=str(make_url(dev_settings.database_url).database),
         data_directory=dev_settings.data_directory.resolve(),

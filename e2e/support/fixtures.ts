@@ -6,7 +6,7 @@ import {
 } from "@playwright/test";
 
 import type { SimulatedDevice } from "../../dev/preview/simulation/simulator";
-import { startDevServer } from "./devServer";
+import { type DevServer, startDevServer } from "./devServer";
 import { Phone } from "./Phone";
 import { Rider } from "./Rider";
 
@@ -35,16 +35,18 @@ function buildLocalStorage(apiUrl: string, rider: Rider | null, device: Partial<
   return Object.entries(items).map(([name, value]) => ({ name, value }));
 }
 
-export const test = base.extend<TestFixtures, { apiUrl: string }>({
-  apiUrl: [
+export const test = base.extend<TestFixtures, { devServer: DevServer; apiUrl: string }>({
+  devServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const devServer = await startDevServer();
-      await provide(devServer.url);
+      await provide(devServer);
       await devServer.stop();
     },
     { scope: "worker", timeout: 300_000 },
   ],
+
+  apiUrl: [({ devServer }, provide) => provide(devServer.url), { scope: "worker" }],
 
   server: async ({ playwright, apiUrl }, provide) => {
     const server = await playwright.request.newContext({ baseURL: apiUrl, timeout: 120_000 });
