@@ -38,6 +38,8 @@ def build_code_email(email: str, code: str) -> Email:
 
 async def send_code(session: AsyncSession, resources: Resources, email: str) -> None:
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    # Sent first: a failure keeps the previous code, and slow SMTP holds no pooled connection.
+    await resources.adapters.email_sender.send(build_code_email(email, code))
     values = {
         "code_hash": hash_code(resources.settings, email, code),
         "failed_attempt_count": 0,
@@ -48,8 +50,6 @@ async def send_code(session: AsyncSession, resources: Resources, email: str) -> 
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
     )
-    # Sent before the commit, so that a failure reaches the rider and keeps the previous code.
-    await resources.adapters.email_sender.send(build_code_email(email, code))
 
 
 async def redeem_code(session: AsyncSession, resources: Resources, email: str, code: str) -> bool:

@@ -35,15 +35,19 @@ def email_sender(smtp_settings):
 def smtp_server(smtp_settings):
     handler = RecordingSmtpHandler()
     controller = Controller(
-        handler, hostname="127.0.0.1", port=smtp_settings.smtp_port, server_hostname="localhost"
+        handler,
+        hostname="127.0.0.1",
+        port=smtp_settings.smtp_port,
+        server_hostname="localhost",
+        enable_SMTPUTF8=False,
     )
     controller.start()
     yield handler
     controller.stop()
 
 
-def request_code(guest):
-    return guest.post("/auth/codes", json={"email": "marta@example.com"})
+def request_code(guest, email="marta@example.com"):
+    return guest.post("/auth/codes", json={"email": email})
 
 
 async def test_code_delivered_over_smtp_signs_in(guest, smtp_server):
@@ -65,6 +69,18 @@ async def test_refused_recipient_is_reported(guest, smtp_server, recipient_reply
     smtp_server.recipient_reply = recipient_reply
 
     assert (await request_code(guest)).json()["code"] == expected_code
+
+
+async def test_international_domain_is_sent_as_punycode(guest, smtp_server):
+    await request_code(guest, "marta@münchen.example.com")
+
+    assert smtp_server.messages[0]["To"] == "marta@xn--mnchen-3ya.example.com"
+
+
+@pytest.mark.usefixtures("smtp_server")
+@pytest.mark.parametrize("email", ["núria@example.com", "=?utf-8?q?jordi?=@example.com"])
+async def test_address_that_smtp_cannot_carry_is_rejected(guest, email):
+    assert (await request_code(guest, email)).json()["code"] == "email_rejected"
 
 
 async def test_code_is_not_sent_in_plaintext_when_starttls_is_missing(
