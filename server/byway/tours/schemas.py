@@ -56,14 +56,8 @@ class TourMemberSummary(ApiModel):
     user: UserSummary
     join_order: int | None = Field(description="0 for the host; null until the rider has joined")
 
-    @property
-    def user_id(self) -> UUID:
-        return self.user.id
 
-
-class TourMemberResponse(ApiModel):
-    user: UserSummary
-    join_order: int | None = Field(description="0 for the host; null until the rider has joined")
+class TourMemberResponse(TourMemberSummary):
     user_id: UUID
     role: MemberRole
     status: MemberStatus
