@@ -42,7 +42,7 @@ export function MyToursScreen(): ReactNode {
             <StateMessage
               icon={CalendarClock}
               title="No rides planned"
-              message="Tours you host, join or are invited to show up here."
+              message="The tours you host, join or are invited to appear here, soonest first."
               action={createAction}
             />
           }
