@@ -45,11 +45,10 @@ def publish_frame_after_commit(
     tour_id: UUID,
     frame: ApiModel,
     excluded_user_ids: Collection[UUID] = (),
-    recipient_id: UUID | None = None,
 ) -> None:
     run_after_commit(
         session,
-        partial(publish_frame, resources, tour_id, frame, recipient_id, excluded_user_ids),
+        partial(publish_frame, resources, tour_id, frame, excluded_user_ids=excluded_user_ids),
     )
 
 

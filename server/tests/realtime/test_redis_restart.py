@@ -1,15 +1,5 @@
 import pytest
 
-from tests.support.redis_server import RedisServer
-
-
-@pytest.fixture
-async def redis_server(tmp_path):
-    server = RedisServer(tmp_path)
-    await server.start()
-    yield server
-    await server.stop()
-
 
 @pytest.fixture
 async def app(redis_server, start_app):
