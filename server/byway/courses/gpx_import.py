@@ -40,7 +40,7 @@ def build_draft_from_gpx(content: bytes, file_name: str, current_time: datetime)
     track = create_track(rows)
     # The times of route points and waypoints say when they were planned, not ridden.
     if document.track_segments and has_usable_timestamps(track):
-        started_at = datetime.fromtimestamp(np.nanmin(track["ts"]) / 1000, UTC)
+        started_at = find_start_time(track)
     else:
         started_at = None
         track["ts"] = np.nan
@@ -66,7 +66,13 @@ def has_usable_timestamps(track: Track) -> bool:
     timed_point_ratio = np.isfinite(track["ts"]).mean()
     max_distance_m = calculate_step_durations_s(track).sum() * MAX_AVERAGE_SPEED_MPS
     distance_m = calculate_ridden_steps_m(track).sum()
-    return bool(timed_point_ratio >= MIN_TIMED_POINT_RATIO and distance_m <= max_distance_m)
+    return bool(timed_point_ratio >= MIN_TIMED_POINT_RATIO and distance_m < max_distance_m)
+
+
+def find_start_time(track: Track) -> datetime:
+    """Ignore a time that the next point contradicts, as loggers write before their first fix."""
+    step_start_times_ms = track["ts"][:-1][calculate_step_durations_s(track) > 0]
+    return datetime.fromtimestamp(step_start_times_ms.min() / 1000, UTC)
 
 
 def choose_course_name(document: GpxDocument, file_name: str) -> str:

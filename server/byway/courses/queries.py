@@ -1,6 +1,7 @@
 """Who sees which course, and what they see of it."""
 
 from collections.abc import Collection
+from datetime import UTC, datetime, time
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -11,6 +12,9 @@ from byway.common.errors import NotFoundError
 from byway.courses.models import Course
 from byway.courses.schemas import CourseSummary
 from byway.users.visibility import is_user_visible_to
+
+# Falls on the same date in nearly every time zone.
+NOON_UTC = time(12, tzinfo=UTC)
 
 
 def select_visible_courses(viewer_id: UUID) -> Select[Course]:
@@ -33,6 +37,8 @@ def build_course_summary(course: Course, viewer_id: UUID) -> CourseSummary:
     summary = CourseSummary.model_validate(course)
     if course.owner_id != viewer_id:
         summary.started_at = None
+        # The app uploads a ride as it ends, so the time of the upload is a timestamp of the ride.
+        summary.created_at = datetime.combine(course.created_at.astimezone(UTC), NOON_UTC)
         summary.thumbnail_polylines = course.shared_thumbnail_polylines
     return summary
 

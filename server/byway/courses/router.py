@@ -1,6 +1,7 @@
 """Work that is proportional to the number of points runs in a worker process.
 
 A thread would hold the GIL, and with it the event loop, for seconds at 200,000 points.
+The GET routes release their database connection before they wait for that process.
 """
 
 from http import HTTPStatus
@@ -9,16 +10,15 @@ from uuid import UUID
 
 from anyio import to_process
 from fastapi import APIRouter, Query, Request, Response
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from byway.auth.dependencies import CurrentUser
+from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
+from byway.common.uploads import describe_file_body
 from byway.courses import service, uploads
 from byway.courses.drafts import build_draft_from_json
 from byway.courses.exports import write_course_gpx, write_course_json, write_tour_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
-from byway.courses.models import Course
 from byway.courses.popularity import list_top_courses
 from byway.courses.queries import get_visible_course
 from byway.courses.schemas import CoursePage, CourseResponse, CourseSummary, CourseUpdateRequest
@@ -36,20 +36,11 @@ IncludePoints = Annotated[
 router = APIRouter(tags=["courses"])
 
 
-async def render_course(
-    session: AsyncSession,
-    course: Course,
-    viewer_id: UUID,
-    *,
-    include_points: bool,
-    status: HTTPStatus = HTTPStatus.OK,
-) -> Response:
-    response = await service.build_course_response(session, course, viewer_id)
-    if include_points:
-        packed_track = await service.load_packed_track(session, course, viewer_id)
-        body = await to_process.run_sync(write_course_json, response, packed_track)
+async def render_course(view: service.CourseView, status: HTTPStatus = HTTPStatus.OK) -> Response:
+    if view.packed_track is None:
+        body = view.response.model_dump_json().encode()
     else:
-        body = response.model_dump_json().encode()
+        body = await to_process.run_sync(write_course_json, view.response, view.packed_track)
     return Response(body, status, media_type="application/json")
 
 
@@ -68,16 +59,15 @@ async def upload_course(
     """Repeating an upload returns the stored course unchanged."""
     draft = await to_process.run_sync(build_draft_from_json, await request.body())
     course = await service.store_course(session, user.id, draft)
-    return await render_course(
-        session, course, user.id, include_points=include_points, status=HTTPStatus.CREATED
-    )
+    view = await service.load_view(session, course, user.id, include_points=include_points)
+    return await render_course(view, HTTPStatus.CREATED)
 
 
 @router.post(
     "/courses/import",
     status_code=HTTPStatus.CREATED,
     response_model=CourseResponse,
-    openapi_extra=uploads.describe_file_body(),
+    openapi_extra=describe_file_body(),
 )
 async def import_course(
     request: Request,
@@ -91,9 +81,8 @@ async def import_course(
         build_draft_from_gpx, content, file_name, resources.get_current_time()
     )
     course = await service.store_course(session, user.id, draft)
-    return await render_course(
-        session, course, user.id, include_points=include_points, status=HTTPStatus.CREATED
-    )
+    view = await service.load_view(session, course, user.id, include_points=include_points)
+    return await render_course(view, HTTPStatus.CREATED)
 
 
 @router.get("/courses/mine")
@@ -113,12 +102,14 @@ async def list_popular_courses(
 @router.get("/courses/{course_id}", response_model=CourseResponse)
 async def get_course(
     course_id: UUID,
-    user: CurrentUser,
-    session: SessionDependency,
+    user: DetachedCurrentUser,
+    resources: ResourcesDependency,
     include_points: IncludePoints = True,
 ) -> Response:
-    course = await get_visible_course(session, user.id, course_id)
-    return await render_course(session, course, user.id, include_points=include_points)
+    async with resources.database.open_transaction() as session:
+        course = await get_visible_course(session, user.id, course_id)
+        view = await service.load_view(session, course, user.id, include_points=include_points)
+    return await render_course(view)
 
 
 @router.patch("/courses/{course_id}", response_model=CourseResponse)
@@ -131,7 +122,8 @@ async def update_course(
 ) -> Response:
     course = await service.lock_own_course(session, user.id, course_id)
     service.apply_update(course, body)
-    return await render_course(session, course, user.id, include_points=include_points)
+    view = await service.load_view(session, course, user.id, include_points=include_points)
+    return await render_course(view)
 
 
 @router.delete("/courses/{course_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -141,18 +133,22 @@ async def delete_course(course_id: UUID, user: CurrentUser, session: SessionDepe
 
 @router.get("/courses/{course_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
 async def export_course_gpx(
-    course_id: UUID, user: CurrentUser, session: SessionDependency
+    course_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
 ) -> Response:
-    course = await get_visible_course(session, user.id, course_id)
-    packed_track = await service.load_packed_track(session, course, user.id)
+    async with resources.database.open_transaction() as session:
+        course = await get_visible_course(session, user.id, course_id)
+        packed_track = await service.load_packed_track(session, course, user.id)
     content = await to_process.run_sync(write_course_gpx, course.name, packed_track)
     return Response(content, media_type=GPX_MEDIA_TYPE)
 
 
 @router.get("/tours/{tour_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
-async def export_tour_gpx(tour_id: UUID, user: CurrentUser, session: SessionDependency) -> Response:
-    tour = await get_visible_tour(session, tour_id, user.id)
-    await load_route(session, tour)
+async def export_tour_gpx(
+    tour_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
+) -> Response:
+    async with resources.database.open_transaction() as session:
+        tour = await get_visible_tour(session, tour_id, user.id)
+        await load_route(session, tour)
     waypoints = [GpxPoint(point.lat, point.lon, name=point.name) for point in tour.waypoints]
     content = await to_process.run_sync(write_tour_gpx, tour.title, waypoints, tour.route_polyline)
     return Response(content, media_type=GPX_MEDIA_TYPE)

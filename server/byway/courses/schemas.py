@@ -51,7 +51,7 @@ class CourseSummary(ApiModel):
     owner: UserSummary
     name: str
     is_public: bool
-    created_at: datetime
+    created_at: datetime = Field(description="Noon UTC of that day for riders other than the owner")
     started_at: datetime | None = Field(description="Null for riders other than the owner")
     distance_m: int
     duration_s: int | None

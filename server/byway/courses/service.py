@@ -1,4 +1,4 @@
-from dataclasses import asdict
+from dataclasses import asdict, dataclass
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -13,6 +13,14 @@ from byway.courses.models import Course, CourseTrack
 from byway.courses.queries import build_course_summary, get_visible_course, select_visible_courses
 from byway.courses.schemas import CoursePage, CourseResponse, CourseUpdateRequest
 from byway.courses.track import PackedTrack
+
+
+@dataclass(frozen=True)
+class CourseView:
+    """What one viewer gets of a course. `packed_track` is None unless points were requested."""
+
+    response: CourseResponse
+    packed_track: PackedTrack | None
 
 
 async def store_course(session: AsyncSession, owner_id: UUID, draft: CourseDraft) -> Course:
@@ -109,3 +117,11 @@ async def build_course_response(
 async def load_packed_track(session: AsyncSession, course: Course, viewer_id: UUID) -> PackedTrack:
     packed_points = await fetch_from_track(session, select(CourseTrack.packed_points), course.id)
     return PackedTrack(packed_points, is_viewer_owner=course.owner_id == viewer_id)
+
+
+async def load_view(
+    session: AsyncSession, course: Course, viewer_id: UUID, *, include_points: bool
+) -> CourseView:
+    response = await build_course_response(session, course, viewer_id)
+    packed_track = await load_packed_track(session, course, viewer_id) if include_points else None
+    return CourseView(response, packed_track)

@@ -1,17 +1,19 @@
 """A course's points as one structured array, and the operations on their geometry."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import NDArray
 
-from byway.common.geometry import FloatArray, calculate_step_distances_m
+from byway.common.geometry import FloatArray, calculate_distance_m, calculate_step_distances_m
 
 # `ts` (epoch milliseconds) and `alt` are NaN where unknown.
 POINT_DTYPE = np.dtype(
     [("lat", "<f8"), ("lon", "<f8"), ("ts", "<f8"), ("alt", "<f8"), ("segment_index", "<i4")]
 )
 TRIM_DISTANCE_M = 500
+MIN_TRIM_RADIUS_M = 200
 MAX_TRIM_RATIO = 1 / 4
 
 type Track = NDArray[np.void]
@@ -60,8 +62,8 @@ def calculate_offsets_m(track: Track) -> FloatArray:
 def trim_track(track: Track) -> Track:
     """Return what other riders may see: no timestamps, and neither end of the ride."""
     offsets_m = calculate_offsets_m(track)
-    start_m = min(TRIM_DISTANCE_M, offsets_m[-1] * MAX_TRIM_RATIO)
-    end_m = offsets_m[-1] - start_m
+    start_m = calculate_trim_distance_m(track)
+    end_m = offsets_m[-1] - calculate_trim_distance_m(track[::-1])
     trimmed_track = np.concatenate(
         [
             interpolate_point(track, offsets_m, start_m),
@@ -71,6 +73,22 @@ def trim_track(track: Track) -> Track:
     )
     trimmed_track["ts"] = np.nan
     return trimmed_track
+
+
+def calculate_trim_distance_m(track: Track) -> float:
+    """Return the distance to hide at the start of `track`.
+
+    A logger that lies at home adds kilometres of GPS noise, so trimming repeats for as long as
+    the track would start within MIN_TRIM_RADIUS_M of its first point.
+    """
+    offsets_m = calculate_offsets_m(track)
+    max_distance_m = float(offsets_m[-1]) * MAX_TRIM_RATIO
+    (start,) = get_path(track[:1])
+    for distance_m in range(TRIM_DISTANCE_M, math.ceil(max_distance_m), TRIM_DISTANCE_M):
+        (trimmed_start,) = get_path(interpolate_point(track, offsets_m, distance_m))
+        if calculate_distance_m(start, trimmed_start) >= MIN_TRIM_RADIUS_M:
+            return distance_m
+    return max_distance_m
 
 
 def interpolate_point(track: Track, offsets_m: FloatArray, offset_m: float) -> Track:

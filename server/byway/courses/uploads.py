@@ -1,19 +1,15 @@
-"""Reads the two large request bodies.
-
-FastAPI reads and parses a declared body on the event loop, before it authenticates the request.
-The upload routes therefore declare none, and describe theirs to OpenAPI separately.
-"""
+"""The upload routes read their own bodies; see byway.common.uploads."""
 
 from typing import Annotated
 from urllib.parse import unquote
 
 from fastapi import Depends, Request
 from pydantic.json_schema import JsonSchemaValue
-from starlette.datastructures import UploadFile
 
 from byway.auth.dependencies import DetachedCurrentUser
+from byway.common.body_limits import MAX_COURSE_BYTES
 from byway.common.dependencies import ResourcesDependency
-from byway.common.errors import InvalidInputError
+from byway.common.uploads import describe_body, open_uploaded_file
 from byway.courses.schemas import CourseUploadRequest, RecordedPoint
 from byway.users.models import User
 
@@ -30,16 +26,9 @@ UploadingUser = Annotated[User, Depends(authorize_upload)]
 
 async def read_uploaded_file(request: Request) -> tuple[bytes, str]:
     """Return the content and the name of the multipart field `file`."""
-    async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidInputError("file: expected a multipart file", field="file")
+    async with open_uploaded_file(request, max_bytes=MAX_COURSE_BYTES) as file:
         # React Native percent-encodes the name.
         return await file.read(), unquote(file.filename or "")
-
-
-def describe_body(media_type: str, schema: JsonSchemaValue) -> JsonSchemaValue:
-    return {"requestBody": {"required": True, "content": {media_type: {"schema": schema}}}}
 
 
 def describe_course_body() -> JsonSchemaValue:
@@ -47,9 +36,3 @@ def describe_course_body() -> JsonSchemaValue:
     # Inlined, because a `$defs` reference does not resolve inside the OpenAPI document.
     schema["properties"]["points"]["items"] = schema.pop("$defs")[RecordedPoint.__name__]
     return describe_body("application/json", schema)
-
-
-def describe_file_body() -> JsonSchemaValue:
-    file_schema = {"type": "string", "contentMediaType": "application/octet-stream"}
-    schema = {"type": "object", "properties": {"file": file_schema}, "required": ["file"]}
-    return describe_body("multipart/form-data", schema)

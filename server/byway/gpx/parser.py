@@ -31,7 +31,8 @@ def parse_gpx(content: bytes) -> GpxDocument:
 def parse_root(content: bytes) -> etree.Element:
     parser = etree.XMLParser(resolve_entities=False, no_network=True, remove_comments=True)
     try:
-        root = etree.fromstring(content, parser)
+        # Some websites put a blank line before the XML declaration.
+        root = etree.fromstring(content.lstrip(), parser)
     except etree.XMLSyntaxError as error:
         raise GpxMalformedError(f"file is not well-formed XML: {error.msg}") from error
     root_name = get_local_name(root)

@@ -5,6 +5,7 @@ from tests.gpx.documents import build_gpx, build_points, build_track
 TRACK_OF_1112_M = build_track(build_points("trkpt", 41, 41.01))
 ROUTE_OF_2224_M = f"<rte>{build_points('rtept', 41, 41.02)}</rte>"
 WAYPOINTS_OF_3336_M = build_points("wpt", 41, 41.03)
+POINT_OF_YEAR_2000 = '<trkpt lat="41" lon="2"><time>2000-01-01T00:00:00Z</time></trkpt>'
 
 
 def build_timed_points(tag, start_time, end_time):
@@ -40,6 +41,14 @@ async def test_timestamps_give_start_and_duration(import_gpx):
     course = await import_gpx(build_gpx(build_track(points)))
 
     assert (course["startedAt"], course["durationS"]) == ("2024-05-28T08:00:00Z", 90)
+
+
+async def test_first_point_from_unset_clock_does_not_date_course(import_gpx):
+    points = build_timed_points("trkpt", "2024-05-28T08:00:00Z", "2024-05-28T08:01:30Z")
+
+    course = await import_gpx(build_gpx(build_track(POINT_OF_YEAR_2000 + points)))
+
+    assert course["startedAt"] == "2024-05-28T08:00:00Z"
 
 
 @pytest.mark.parametrize(
@@ -102,6 +111,9 @@ async def test_name_comes_from_document_else_file_name(
         pytest.param(build_gpx(""), "gpx_empty", id="no points"),
         pytest.param(build_gpx(build_points("wpt", 91)), "gpx_coordinate_invalid", id="lat 91"),
         pytest.param(build_gpx(build_points("wpt", 41)), "course_too_short", id="one point"),
+        pytest.param(
+            build_gpx(build_track(POINT_OF_YEAR_2000)), "course_too_short", id="one timed point"
+        ),
         pytest.param(
             build_gpx(build_points("wpt", 41) * 200_001),
             "course_point_limit_exceeded",

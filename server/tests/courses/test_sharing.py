@@ -1,9 +1,13 @@
+from datetime import UTC, datetime
+
 import pytest
+from sqlalchemy import update
 
 from byway.common.geometry import decode_polyline
+from byway.courses.models import Course
 from byway.gpx.parser import parse_gpx
 from byway.moderation.models import Block
-from tests.courses.uploads import calculate_north_m
+from tests.courses.uploads import build_point, calculate_north_m
 
 
 def decode_ends_m(polylines):
@@ -50,6 +54,26 @@ async def test_others_get_no_timestamps(other_rider, public_course_url):
     assert {point["ts"] for point in course["points"]} == {None}
 
 
+async def test_others_get_day_but_not_time_of_upload(other_rider, public_course_url, resources):
+    upload_time = datetime(2026, 5, 28, 20, 33, 21, 500, tzinfo=UTC)
+    async with resources.database.open_transaction() as session:
+        await session.execute(update(Course).values(created_at=upload_time))
+
+    course = (await other_rider.get(public_course_url)).json()
+
+    assert course["createdAt"] == "2026-05-28T12:00:00Z"
+
+
+async def test_gps_noise_while_parked_does_not_reveal_ends(rider, create_course):
+    noise_m = [0, 10] * 45 + [0]
+    north_distances_m = [*noise_m, *(8000 - distance_m for distance_m in noise_m)]
+    points = [build_point(north_m, index * 60) for index, north_m in enumerate(north_distances_m)]
+
+    course = await create_course(rider, points=points)
+
+    assert decode_ends_m(course["sharedPolylines"]) == (600, 7400)
+
+
 @pytest.mark.parametrize("field", ["polylines", "sharedPolylines", "thumbnailPolylines"])
 async def test_others_get_trimmed_polylines(other_rider, public_course_url, field):
     course = (await other_rider.get(public_course_url)).json()
@@ -89,6 +113,12 @@ async def test_owner_sees_whole_and_trimmed_track_before_sharing(rider, create_c
 
     assert decode_ends_m(course["polylines"]) == (0, 4000)
     assert decode_ends_m(course["sharedPolylines"]) == (500, 3500)
+
+
+async def test_short_course_loses_quarter_at_each_end(rider, create_course):
+    course = await create_course(rider, points=[build_point(0, 0), build_point(400, 40)])
+
+    assert decode_ends_m(course["sharedPolylines"]) == (100, 300)
 
 
 async def test_rename_leaves_course_public(rider, public_course_url):

@@ -29,6 +29,10 @@ def test_any_namespace_is_accepted(attribute):
     assert [waypoint.lat for waypoint in parse_gpx(content).waypoints] == [41]
 
 
+def test_blank_line_before_xml_declaration_is_accepted():
+    assert parse_gpx(b"\r\n" + build_gpx("<name>Ordal</name>")).name == "Ordal"
+
+
 def test_entity_is_not_expanded():
     content = b'<!DOCTYPE gpx [<!ENTITY town "Begues">]><gpx><name>To &town;</name></gpx>'
 
