@@ -20,7 +20,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     # Encloses the lifespans of the routers, which read app.state.resources.
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with open_resources(settings, adapters) as resources:
+        async with open_resources(
+            settings, adapters, query_timeout_s=settings.api_query_timeout_s
+        ) as resources:
             app.state.resources = resources
             yield
 

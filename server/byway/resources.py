@@ -31,9 +31,11 @@ class Resources:
 
 
 @asynccontextmanager
-async def open_resources(settings: Settings, adapters: Adapters) -> AsyncIterator[Resources]:
+async def open_resources(
+    settings: Settings, adapters: Adapters, *, query_timeout_s: float | None = None
+) -> AsyncIterator[Resources]:
     """Both pools connect on first use, so a process starts while a server is unreachable."""
-    database = Database(str(settings.database_url))
+    database = Database(str(settings.database_url), query_timeout_s=query_timeout_s)
     redis = create_redis_client(str(settings.redis_url))
     rate_limiter = RateLimiter(redis, settings.redis_namespace)
     try:
