@@ -4,8 +4,19 @@ export interface AudioTrack {
   readonly id: string;
 }
 
+export interface SendParameters {
+  encodings: { active?: boolean }[];
+}
+
 export interface AudioSender {
+  getParameters(): SendParameters;
+  setParameters(parameters: SendParameters): Promise<void>;
   replaceTrack(track: AudioTrack | null): Promise<void>;
+}
+
+export interface TransceiverOptions {
+  direction: "sendonly" | "recvonly";
+  sendEncodings?: SendParameters["encodings"];
 }
 
 export interface PeerConfiguration {
@@ -19,10 +30,7 @@ export type PeerConnectionState =
 export interface PeerConnection {
   readonly connectionState: PeerConnectionState;
   addEventListener(type: "connectionstatechange", listener: () => void): void;
-  addTransceiver(
-    kind: "audio",
-    init: { direction: "sendonly" | "recvonly" },
-  ): { sender: AudioSender };
+  addTransceiver(kind: "audio", options: TransceiverOptions): { sender: AudioSender };
   createOffer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: { type: "offer"; sdp: string }): Promise<void>;
   setRemoteDescription(description: { type: "answer"; sdp: string }): Promise<void>;

@@ -1,15 +1,37 @@
 import type { AudioSession } from "../ports/AudioSession";
 import type {
+  AudioSender,
   AudioTrack,
   PeerConfiguration,
   PeerConnection,
   PeerConnectionState,
+  SendParameters,
+  TransceiverOptions,
   WebRtc,
 } from "../ports/WebRtc";
 
+class FakeAudioSender implements AudioSender {
+  track: AudioTrack | null = null;
+
+  setParameters = jest.fn(async ({ encodings }: SendParameters) => {
+    this.isTransmitting = encodings.some((encoding) => encoding.active);
+  });
+
+  /** As on a phone, `isTransmitting` follows the encoding's `active` flag and ignores `track`. */
+  constructor(public isTransmitting: boolean) {}
+
+  getParameters() {
+    return { encodings: [{ active: this.isTransmitting }] };
+  }
+
+  async replaceTrack(track: AudioTrack | null) {
+    this.track = track;
+  }
+}
+
 class FakePeerConnection implements PeerConnection {
   connectionState: PeerConnectionState = "new";
-  sentTrack: AudioTrack | null = null;
+  microphoneSender = new FakeAudioSender(false);
   readonly directions: string[] = [];
   private stateListener?: () => void;
 
@@ -23,12 +45,11 @@ class FakePeerConnection implements PeerConnection {
     this.stateListener = listener;
   }
 
-  addTransceiver(_kind: "audio", { direction }: { direction: string }) {
+  addTransceiver(_kind: "audio", { direction, sendEncodings }: TransceiverOptions) {
     this.directions.push(direction);
-    const replaceTrack = async (track: AudioTrack | null) => {
-      this.sentTrack = track;
-    };
-    return { sender: { replaceTrack } };
+    const sender = new FakeAudioSender(sendEncodings?.[0]?.active ?? true);
+    if (direction === "sendonly") this.microphoneSender = sender;
+    return { sender };
   }
 
   setState(state: PeerConnectionState) {
@@ -57,6 +78,10 @@ export class FakeWebRtc implements WebRtc {
     const connection = this.connections.at(-1);
     if (connection === undefined) throw new Error("No peer connection has been created");
     return connection;
+  }
+
+  listConnectionStates() {
+    return this.connections.map((connection) => connection.connectionState);
   }
 
   createPeerConnection(configuration: PeerConfiguration) {

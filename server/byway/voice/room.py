@@ -40,7 +40,6 @@ class Participant:
     socket_id: UUID
     peer_id: UUID
     peer: Peer
-    # Only reported to the other riders: a muted client sends no packets.
     is_muted: bool
 
 
@@ -149,12 +148,13 @@ class Room:
             await self.remove_participant(previous, VoiceCloseReason.REPLACED)
 
     async def _forward_audio(self, speaker_id: UUID, packet: AudioPacket) -> None:
-        if speaker_id not in self._connected_by_user_id or speaker_id in self.host_muted_user_ids:
+        speaker = self._connected_by_user_id.get(speaker_id)
+        # A muted client sends nothing, but a rider's privacy must not rest on that alone.
+        if speaker is None or speaker.is_muted or speaker_id in self.host_muted_user_ids:
             return
         assignment = self._selector.select_slot(speaker_id, packet.level_db, packet.arrival_time_s)
         if assignment is None:
             return
-        speaker = self._connected_by_user_id[speaker_id]
         for listener in list(self._connected_by_user_id.values()):
             if listener is not speaker:
                 await listener.peer.send_audio(packet, assignment)

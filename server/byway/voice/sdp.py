@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from aiortc.sdp import MediaDescription, SessionDescription
 
-from byway.voice.rtp_rewriting import PACKET_DURATION_MS
+from byway.voice.rtp_rewriting import OPUS_CLOCK_RATE_HZ, PACKET_DURATION_MS
 from byway.voice.speaker_selection import SLOT_COUNT
 
 OPUS_MIME_TYPE = "audio/opus"
@@ -56,13 +56,16 @@ def validate_sections(description: SessionDescription) -> None:
         raise InvalidOfferError(f"bundles={bundles} are not one group of media_ids={media_ids}")
 
     for section in description.media:
+        if section.port == 0 and not section.bundle_only:
+            raise InvalidOfferError(f"section mid={section.rtp.muxId} is disabled by port=0")
         if section.dtls is None or not section.dtls.fingerprints:
             raise InvalidOfferError(f"section mid={section.rtp.muxId} has no DTLS parameters")
 
 
 def get_opus_payload_type(section: MediaDescription) -> int:
     for codec in section.rtp.codecs:
-        if codec.mimeType.lower() == OPUS_MIME_TYPE and codec.payloadType is not None:
+        is_opus = codec.mimeType.lower() == OPUS_MIME_TYPE and codec.clockRate == OPUS_CLOCK_RATE_HZ
+        if is_opus and codec.payloadType is not None:
             return codec.payloadType
     raise InvalidOfferError(f"section mid={section.rtp.muxId} does not offer {OPUS_MIME_TYPE}")
 

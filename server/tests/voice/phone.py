@@ -53,7 +53,7 @@ class Phone:
 
     async def send_offer(self, sdp):
         peer_id = str(uuid4())
-        await self.socket.send_frame(type="voice_offer", peerId=peer_id, sdp=sdp, isMuted=True)
+        await self.socket.send_frame(type="voice_offer", peerId=peer_id, sdp=sdp, isMuted=False)
         return peer_id
 
     async def receive_participants(self):

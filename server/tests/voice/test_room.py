@@ -156,6 +156,19 @@ async def test_unchanged_state_is_not_published_again(join_room, room, latest_fr
     assert latest_frames == {}
 
 
+async def test_own_mute_stops_a_client_that_keeps_sending(join_room, room):
+    socket_id = uuid4()
+    jordi = await join_room(JORDI, socket_id)
+    marta, nuria = await join_room(MARTA), await join_room(NURIA)
+    room.set_mute(socket_id, is_muted=True)
+
+    await jordi.send_audio(b"private")
+    await nuria.send_audio(b"speech")
+
+    await marta.wait_for_payload(b"speech")
+    assert marta.payloads == [b"speech"]
+
+
 async def test_host_mute_stops_a_client_that_keeps_sending(join_room, room):
     marta, jordi, nuria = [await join_room(user_id) for user_id in (MARTA, JORDI, NURIA)]
     room.set_host_mute(JORDI, is_muted=True)
@@ -265,8 +278,17 @@ async def test_answer_names_only_the_advertised_address(send_offer, offer_sdp, l
     assert host == "127.0.0.2"
 
 
-@pytest.mark.parametrize("removed_attribute", ["a=sendonly", "a=ice-pwd", "a=rtcp-mux"])
-async def test_invalid_offer_is_refused(send_offer, offer_sdp, latest_frames, removed_attribute):
-    await send_offer(MARTA, re.sub(f"{removed_attribute}.*\n", "", offer_sdp))
+@pytest.mark.parametrize(
+    ("pattern", "replacement"),
+    [
+        pytest.param("a=sendonly.*\n", "", id="no microphone"),
+        pytest.param("a=ice-pwd.*\n", "", id="no ICE password"),
+        pytest.param("a=rtcp-mux.*\n", "", id="no RTCP multiplexing"),
+        pytest.param("opus/48000", "opus/8000", id="other clock rate"),
+        pytest.param(r"m=audio \d+", "m=audio 0", id="disabled sections"),
+    ],
+)
+async def test_invalid_offer_is_refused(send_offer, offer_sdp, latest_frames, pattern, replacement):
+    await send_offer(MARTA, re.sub(pattern, replacement, offer_sdp))
 
     assert latest_frames["voice_closed"].reason == "invalid_offer"

@@ -45,13 +45,13 @@ async def test_speaker_is_announced(host, member, other_rider):
     assert (await host.socket.receive_frame("speaking"))["userIds"] == [other_rider.id]
 
 
-async def test_unmuting_is_announced(host, member, rider, other_rider):
-    await member.socket.send_frame(type="voice_mute", isMuted=False)
+async def test_muting_is_announced(host, member, rider, other_rider):
+    await member.socket.send_frame(type="voice_mute", isMuted=True)
 
     await host.receive_participants()
     assert host.participants == [
-        {"userId": rider.id, "isMuted": True, "isMutedByHost": False},
-        {"userId": other_rider.id, "isMuted": False, "isMutedByHost": False},
+        {"userId": rider.id, "isMuted": False, "isMutedByHost": False},
+        {"userId": other_rider.id, "isMuted": True, "isMutedByHost": False},
     ]
 
 
@@ -79,7 +79,7 @@ async def test_host_mute_survives_a_move_to_another_sfu(
     await running_sfu.stop()
 
     assert (await join_voice(other_rider)).participants == [
-        {"userId": other_rider.id, "isMuted": True, "isMutedByHost": True}
+        {"userId": other_rider.id, "isMuted": False, "isMutedByHost": True}
     ]
 
 

@@ -15,13 +15,38 @@ it("joins without opening the microphone", async () => {
   expect(webRtc.openMicrophone).not.toHaveBeenCalled();
 });
 
+it("transmits nothing before the first unmute", async () => {
+  const { webRtc } = await connectVoiceRide();
+
+  expect(webRtc.latestConnection.microphoneSender.isTransmitting).toBe(false);
+});
+
 describe("muting", () => {
+  it("stops the transmission", async () => {
+    const { voiceChat, webRtc } = await connectUnmuted();
+
+    voiceChat.muteMicrophone();
+
+    expect(webRtc.latestConnection.microphoneSender.isTransmitting).toBe(false);
+  });
+
+  it("closes a connection whose transmission cannot be stopped", async () => {
+    const { voiceChat, webRtc } = await connectUnmuted();
+    webRtc.latestConnection.microphoneSender.setParameters.mockRejectedValue(new Error("Failed"));
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+
+    voiceChat.muteMicrophone();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(webRtc.latestConnection.connectionState).toBe("closed");
+  });
+
   it("detaches and releases the microphone", async () => {
     const { voiceChat, webRtc } = await connectUnmuted();
 
     voiceChat.muteMicrophone();
 
-    expect(webRtc.latestConnection.sentTrack).toBeNull();
+    expect(webRtc.latestConnection.microphoneSender.track).toBeNull();
     expect(webRtc.openMicrophoneCount).toBe(0);
   });
 
@@ -44,9 +69,36 @@ describe("muting", () => {
 
     expect(getState()).toMatchObject({ isMuted: true, isMutedByHost: false });
   });
+
+  it("remembers the host's mute while the SFU does not list the rider", async () => {
+    const { getState, server } = await connectVoiceRide();
+    server.emitParticipants(buildParticipant("marta", { isMutedByHost: true }));
+
+    server.emitParticipants(buildParticipant("jordi"));
+
+    expect(getState().isMutedByHost).toBe(true);
+  });
 });
 
 describe("unmuting", () => {
+  it("transmits the microphone's track", async () => {
+    const { webRtc } = await connectUnmuted();
+
+    expect(webRtc.latestConnection.microphoneSender).toMatchObject({
+      isTransmitting: true,
+      track: { id: "microphone" },
+    });
+  });
+
+  it("reports a reconnection when the SFU cannot be told", async () => {
+    const { getState, socketTransport, voiceChat } = await connectVoiceRide();
+    socketTransport.dropConnection();
+
+    await voiceChat.unmuteMicrophone();
+
+    expect(getState().status).toBe("reconnecting");
+  });
+
   it("extends the audio session to the microphone", async () => {
     const { audioSession } = await connectUnmuted();
 
@@ -114,6 +166,16 @@ it.each([
   expect(ride.webRtc.latestConnection.connectionState).toBe("closed");
   expect(ride.webRtc.openMicrophoneCount).toBe(0);
   expect(ride.audioSession.stop).toHaveBeenCalledTimes(1);
+});
+
+it("closes every peer connection when the rider leaves during a reconnection", async () => {
+  const { server, voiceChat, webRtc } = await connectVoiceRide();
+  server.closePeer("interrupted");
+  await jest.advanceTimersByTimeAsync(1000);
+
+  voiceChat.leaveRide();
+
+  expect(webRtc.listConnectionStates()).toEqual(["closed", "closed"]);
 });
 
 it("tells the SFU when voice is turned off", async () => {

@@ -123,7 +123,8 @@ export class VoiceChat {
 
   private setParticipants(participants: readonly VoiceParticipant[]): void {
     const participantByUserId = new Map(participants.map((each) => [each.userId, each]));
-    const isMutedByHost = participantByUserId.get(this.account.userId)?.isMutedByHost ?? false;
+    // A rider who is reconnecting is not listed, but the host's mute still applies.
+    const { isMutedByHost } = participantByUserId.get(this.account.userId) ?? this.store.getState();
     this.store.setState({ participantByUserId, isMutedByHost });
     if (isMutedByHost && this.microphone !== null) {
       // The rider stays muted afterwards, so the host cannot turn a microphone on.

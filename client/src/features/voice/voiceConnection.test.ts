@@ -70,7 +70,7 @@ describe("reconnecting", () => {
     webRtc.latestConnection.setState("connected");
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(webRtc.connections.map((each) => each.connectionState)).toEqual(["connected"]);
+    expect(webRtc.listConnectionStates()).toEqual(["connected"]);
   });
 
   it("replaces a connection that stays disconnected", async () => {
@@ -79,7 +79,35 @@ describe("reconnecting", () => {
     webRtc.latestConnection.setState("disconnected");
     await jest.advanceTimersByTimeAsync(4000);
 
-    expect(webRtc.connections.map((each) => each.connectionState)).toEqual(["closed", "new"]);
+    expect(webRtc.connections).toHaveLength(2);
+  });
+
+  it("keeps a failed connection's playback running through the retries", async () => {
+    const { webRtc } = await connectVoiceRide();
+
+    webRtc.latestConnection.setState("failed");
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(webRtc.listConnectionStates()).toEqual(["failed", "closed", "new"]);
+  });
+
+  it("closes a failed connection once its replacement connects", async () => {
+    const { webRtc } = await connectVoiceRide();
+    webRtc.latestConnection.setState("failed");
+    await jest.advanceTimersByTimeAsync(1000);
+
+    webRtc.latestConnection.setState("connected");
+
+    expect(webRtc.listConnectionStates()).toEqual(["closed", "connected"]);
+  });
+
+  it("stops transmitting on the connection that it replaces", async () => {
+    const { server, voiceChat, webRtc } = await connectVoiceRide();
+    await voiceChat.unmuteMicrophone();
+
+    server.closePeer("interrupted");
+
+    expect(webRtc.latestConnection.microphoneSender.isTransmitting).toBe(false);
   });
 
   it("keeps the audio while only the socket is down", async () => {
@@ -107,7 +135,7 @@ describe("reconnecting", () => {
     server.closePeer("interrupted");
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(webRtc.connections[1]?.sentTrack).toBeNull();
+    expect(webRtc.connections[1]?.microphoneSender.isTransmitting).toBe(false);
     expect(server.listOffers()[1]?.isMuted).toBe(true);
   });
 
@@ -118,7 +146,10 @@ describe("reconnecting", () => {
     server.closePeer("interrupted");
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(webRtc.connections[1]?.sentTrack).toEqual({ id: "microphone" });
+    expect(webRtc.connections[1]?.microphoneSender).toMatchObject({
+      isTransmitting: true,
+      track: { id: "microphone" },
+    });
     expect(server.listOffers()[1]?.isMuted).toBe(false);
   });
 

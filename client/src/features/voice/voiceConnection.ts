@@ -19,9 +19,13 @@ export class VoiceConnection {
   private readonly timer = new DeadlineTimer();
   private readonly unsubscribe: () => void;
   private peer: VoicePeer | null = null;
+  /**
+   * Stays open until another peer connects, even after it has failed. Closing it would stop audio
+   * playback, without which iOS may suspend the app of a locked phone in the middle of a tunnel.
+   */
+  private lastConnectedPeer: VoicePeer | null = null;
   private track: AudioTrack | null = null;
   private retryCount = 0;
-  private hasConnected = false;
 
   constructor(
     private readonly socket: TourSocket,
@@ -33,7 +37,7 @@ export class VoiceConnection {
 
   /** While the socket is not open this does nothing, and its next `ready` frame connects. */
   connect(): void {
-    this.closePeer();
+    this.abandonPeer();
     this.reportAttempt();
     if (this.socket.status !== "open") return;
 
@@ -53,7 +57,9 @@ export class VoiceConnection {
     this.track = track;
     if (this.peer === null) return;
     this.retryOnFailure(this.peer, this.peer.setTrack(track));
-    this.socket.send({ type: "voice_mute", isMuted: track === null });
+    const isSent = this.socket.send({ type: "voice_mute", isMuted: track === null });
+    // The SFU drops the audio of a rider whom it lists as muted, until the next offer corrects that.
+    if (!isSent && track !== null) this.reportAttempt();
   }
 
   runOverdueTimer(): void {
@@ -62,7 +68,8 @@ export class VoiceConnection {
 
   close(): void {
     this.unsubscribe();
-    this.closePeer();
+    this.abandonPeer();
+    this.lastConnectedPeer?.close();
     this.socket.send({ type: "voice_leave" });
   }
 
@@ -96,7 +103,8 @@ export class VoiceConnection {
     if (state === "connected") {
       this.timer.cancelAction();
       this.retryCount = 0;
-      this.hasConnected = true;
+      if (this.lastConnectedPeer !== this.peer) this.lastConnectedPeer?.close();
+      this.lastConnectedPeer = this.peer;
       this.onStatusChange("connected");
     } else if (state === "disconnected") {
       this.retryAfterTimeout(RECOVERY_TIMEOUT_MS);
@@ -119,19 +127,20 @@ export class VoiceConnection {
   }
 
   private scheduleRetry(): void {
-    this.closePeer();
+    this.abandonPeer();
     this.reportAttempt();
     this.timer.scheduleAction(calculateBackoffDelayMs(this.retryCount), () => this.connect());
     this.retryCount += 1;
   }
 
   private reportAttempt(): void {
-    this.onStatusChange(this.hasConnected ? "reconnecting" : "connecting");
+    this.onStatusChange(this.lastConnectedPeer === null ? "connecting" : "reconnecting");
   }
 
-  private closePeer(): void {
+  private abandonPeer(): void {
     this.timer.cancelAction();
-    this.peer?.close();
+    if (this.peer === this.lastConnectedPeer) this.peer?.retire();
+    else this.peer?.close();
     this.peer = null;
   }
 }

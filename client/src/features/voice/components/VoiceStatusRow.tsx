@@ -53,6 +53,8 @@ export function VoiceStatusRow({ members }: VoiceStatusRowProps): ReactNode {
         weight="semibold"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
         className="flex-1"
       >
         {text}
