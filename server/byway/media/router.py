@@ -7,13 +7,14 @@ from typing import Annotated
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, Depends, FastAPI, Request, UploadFile
+from fastapi import APIRouter, Depends, FastAPI, Request
 from fastapi.responses import FileResponse
 
 from byway.auth.dependencies import BearerCredentials, get_auth_session
 from byway.common.body_limits import MAX_PHOTO_BYTES
 from byway.common.dependencies import ResourcesDependency, SessionDependency
-from byway.common.errors import NotFoundError, PayloadTooLargeError
+from byway.common.errors import NotFoundError
+from byway.common.uploads import describe_file_body, open_uploaded_file
 from byway.media.renditions import render_photo
 from byway.media.schemas import PhotoResponse
 from byway.media.service import store_photo
@@ -43,9 +44,8 @@ async def authenticate_uploader(
         return (await get_auth_session(session, resources, credentials)).user_id
 
 
-@router.post("", status_code=HTTPStatus.CREATED)
+@router.post("", status_code=HTTPStatus.CREATED, openapi_extra=describe_file_body())
 async def upload_photo(
-    file: UploadFile,
     request: Request,
     user_id: Annotated[UUID, Depends(authenticate_uploader)],
     session: SessionDependency,
@@ -54,14 +54,10 @@ async def upload_photo(
     await resources.rate_limiter.record_request(
         resources.settings.rate_limit_uploads, action="photo_uploads", subject=user_id
     )
-    # The limit on the request body leaves room for the multipart headers, so it is not exact.
-    if file.size is not None and file.size > MAX_PHOTO_BYTES:
-        raise PayloadTooLargeError(
-            f"{file.size=} exceeds {MAX_PHOTO_BYTES=}", max_bytes=MAX_PHOTO_BYTES
+    async with open_uploaded_file(request, max_bytes=MAX_PHOTO_BYTES) as file:
+        renditions = await asyncio.get_running_loop().run_in_executor(
+            request.app.state.photo_executor, render_photo, file.file
         )
-    renditions = await asyncio.get_running_loop().run_in_executor(
-        request.app.state.photo_executor, render_photo, file.file
-    )
     photo = await store_photo(session, resources, user_id, renditions)
     return PhotoResponse.model_validate(photo)
 
