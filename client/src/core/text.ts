@@ -1,8 +1,20 @@
 import { z } from "zod";
 
-/** Mirrors the server's normalization, so that both sides count the same characters. */
+// Pasted text can contain these: the byte order mark, and what the server refuses, namely control
+// characters other than tab and line breaks, lone surrogates and two noncharacters.
+// eslint-disable-next-line no-control-regex -- Control characters are what the pattern removes.
+const DISCARDED_CHARACTER_PATTERN = /^[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufeff\ufffe\uffff]$/;
+const LINE_BREAK_PATTERN = /\r\n?|\x85/g;
+
+/** Trims and composes text as the server does. Both pass test-vectors/text.json. */
 export function normalizeText(text: string): string {
-  return text.normalize("NFC").replaceAll("\r\n", "\n").trim();
+  // Babel's rewrite of a pattern with the u flag also matches the character before a surrogate.
+  return Array.from(text)
+    .filter((character) => !DISCARDED_CHARACTER_PATTERN.test(character))
+    .join("")
+    .replace(LINE_BREAK_PATTERN, "\n")
+    .normalize("NFC")
+    .trim();
 }
 
 /** Counts code points, as the server does. `String.length` counts an emoji twice. */
