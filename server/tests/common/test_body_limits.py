@@ -1,18 +1,47 @@
-async def test_declared_length_over_limit_is_413(guest):
-    response = await guest.post("/auth/codes", content=b" " * 65_537)
+import pytest
 
-    assert (response.status_code, response.json()["maxBytes"]) == (413, 65_536)
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+
+
+class CountingBody:
+    """A streamed body of 1,000 chunks of 1 KB."""
+
+    def __init__(self):
+        self.sent_chunk_count = 0
+
+    async def __aiter__(self):
+        for _ in range(1000):
+            self.sent_chunk_count += 1
+            yield b" " * 1024
+
+
+@pytest.mark.parametrize(
+    ("path", "max_bytes"),
+    [
+        ("/auth/codes", 65_536),
+        ("/media", 10_486_784),
+        ("/courses", 26_214_400),
+        ("/courses/import", 26_215_424),
+    ],
+)
+async def test_declared_length_over_limit_is_413(rider, path, max_bytes):
+    response = await rider.post(path, headers={"Content-Length": str(max_bytes + 1)})
+
+    assert (response.status_code, response.json()["maxBytes"]) == (413, max_bytes)
 
 
 async def test_streamed_body_is_not_read_past_limit(guest):
-    sent_chunk_count = 0
+    body = CountingBody()
 
-    async def generate_chunks():
-        nonlocal sent_chunk_count
-        for _ in range(1000):
-            sent_chunk_count += 1
-            yield b" " * 1024
+    response = await guest.post("/auth/codes", content=body)
 
-    response = await guest.post("/auth/codes", content=generate_chunks())
+    assert (response.status_code, body.sent_chunk_count) == (413, 65)
 
-    assert (response.status_code, sent_chunk_count) == (413, 65)
+
+@pytest.mark.parametrize("path", ["/media", "/courses/import"])
+async def test_file_of_guest_is_not_read(guest, path):
+    body = CountingBody()
+
+    response = await guest.post(path, content=body, headers=MULTIPART_HEADERS)
+
+    assert (response.status_code, body.sent_chunk_count) == (401, 0)

@@ -1,9 +1,14 @@
+import asyncio
+
 import pytest
 from pydantic import PostgresDsn, RedisDsn
+from structlog.testing import capture_logs
 
 from byway.common.errors import ApiError
 from dev.server.riders import ApiClient
+from tests.realtime.fixtures import serve_app
 from tests.support.network import find_free_port
+from tests.support.waiting import wait_until
 
 
 def test_error_codes_are_unique():
@@ -39,12 +44,28 @@ async def test_unreadable_json_is_invalid_input(guest, body):
     assert response.json()["code"] == "invalid_input"
 
 
+async def test_interrupted_upload_is_not_logged_as_server_error(app, rider):
+    request_head = (
+        "POST /courses HTTP/1.1\r\nHost: 127.0.0.1\r\nContent-Length: 100\r\n"
+        f"Authorization: Bearer {rider.token}\r\n\r\n"
+    )
+
+    async with serve_app(app) as port:
+        with capture_logs() as logs:
+            _, writer = await asyncio.open_connection("127.0.0.1", port)
+            writer.write(request_head.encode())
+            writer.close()
+            await wait_until(lambda: logs)
+
+    assert [log["status"] for log in logs] == [422]
+
+
 async def test_health_is_ok(guest):
     assert (await guest.get("/health")).json() == {"status": "ok"}
 
 
 async def test_unreachable_postgresql_is_503(start_app):
-    app = await start_app(database_url=PostgresDsn(f"postgresql://127.0.0.1:{find_free_port()}/x"))
+    app = await start_app(database_url=PostgresDsn(f"postgresql://localhost:{find_free_port()}/x"))
 
     response = await ApiClient(app).get("/health")
 
