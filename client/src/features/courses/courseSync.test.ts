@@ -10,6 +10,7 @@ const FIVE_MINUTES_MS = 300_000;
 let device: ReturnType<typeof createTestDevice>;
 
 beforeEach(() => {
+  jest.spyOn(console, "warn").mockImplementation();
   device = createTestDevice();
   device.api.onGet("/courses/mine").reply(200, { items: [buildCourse()], nextCursor: null });
 });
@@ -85,7 +86,6 @@ it("deletes the local points after the upload", async () => {
 });
 
 it("keeps a synced course listed while the server's list cannot be fetched", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   device.api.onPost("/courses").reply(201, buildCourse());
   device.api.onGet("/courses/mine").reply(503);
 

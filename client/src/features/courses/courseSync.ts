@@ -1,6 +1,6 @@
 import { isConnectionError } from "../../api/errors";
-import { type CourseResponse, deleteCourse, uploadCourse } from "../../api/generated";
-import { runDetached } from "../../core/logging";
+import { type CourseResponse, uploadCourse } from "../../api/generated";
+import { logError, runDetached } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
 import { DeadlineTimer } from "../realtime/DeadlineTimer";
 import type { LocalCourse } from "./core/course";
@@ -11,7 +11,7 @@ import {
   type LocalCourses,
   type SyncProgress,
 } from "./localCourses";
-import { cacheCourse, refreshOwnCourses, WITHOUT_POINTS } from "./queries";
+import { cacheCourse, deleteServerCourse, refreshOwnCourses, WITHOUT_POINTS } from "./queries";
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 15_000;
@@ -60,6 +60,7 @@ export class CourseSync {
     try {
       this.handleSuccess(await this.sendCourse(course));
     } catch (error) {
+      logError("uploadCourse", error);
       await this.handleFailure(course, error);
     }
   }
@@ -78,7 +79,7 @@ export class CourseSync {
     if (this.isStopped) return;
     if (!this.localCourses.hasCourse(course.id)) {
       // The rider deleted the course during its upload.
-      runDetached("deleteCourse", deleteCourse({ path: { course_id: course.id } }));
+      runDetached("deleteServerCourse", deleteServerCourse(this.account.queryClient, course.id));
       return;
     }
     cacheCourse(this.account.queryClient, course);

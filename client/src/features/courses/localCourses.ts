@@ -30,7 +30,9 @@ export class LocalCourses {
     return this.courses.some(({ id }) => id === courseId);
   }
 
+  /** Precedes a write too: after a failed read at launch, writing would erase the stored list. */
   async restoreCourses(): Promise<void> {
+    if (this.isRestored) return;
     const courses = JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? "[]") as LocalCourse[];
     this.store.setState({
       courses: courses.map((course) =>
@@ -42,8 +44,7 @@ export class LocalCourses {
 
   /** Rejects, and adds nothing, if the list cannot be stored. */
   async addCourse(recording: Pick<LocalCourse, "id" | "name" | "startedAt">): Promise<void> {
-    // If the read at launch failed, writing now would erase the stored list.
-    if (!this.isRestored) await this.restoreCourses();
+    await this.restoreCourses();
     const points = await this.tracks.readPoints(recording.id);
     const course: LocalCourse = {
       ...recording,
@@ -69,6 +70,7 @@ export class LocalCourses {
   }
 
   async removeCourse(courseId: string): Promise<void> {
+    await this.restoreCourses();
     await this.setCourses(this.courses.filter(({ id }) => id !== courseId));
     await this.tracks.deleteTrack(courseId);
   }

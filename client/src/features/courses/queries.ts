@@ -28,6 +28,7 @@ import { invalidateTags } from "../../api/queryClient";
 import { buildUploadOptions } from "../../api/uploads";
 import { showErrorToast } from "../../components/overlays/toasts";
 import { encodePolyline } from "../../core/geometry";
+import { runDetached } from "../../core/logging";
 import type { PickedDocument } from "../../ports/DocumentPicker";
 import { useAccount } from "../../services/useAccount";
 import type { OwnCourse } from "./core/course";
@@ -133,12 +134,17 @@ export function useImportCourseMutation(): UseMutationResult<
   });
 }
 
-async function deleteCourseIfExists(courseId: string): Promise<void> {
+/** Succeeds also if the server does not have the course. */
+export async function deleteServerCourse(
+  queryClient: QueryClient,
+  courseId: string,
+): Promise<void> {
   try {
     await deleteCourse({ path: { course_id: courseId } });
   } catch (error) {
     if (getErrorCode(error) !== "not_found") throw error;
   }
+  void invalidateTags(queryClient, ...AFFECTED_TAGS);
 }
 
 /** `onDeleted` runs even if the deletion has already unmounted the caller. */
@@ -146,15 +152,17 @@ export function useDeleteCourseMutation(
   onDeleted?: () => void,
 ): UseMutationResult<void, Error, OwnCourse> {
   const account = useAccount();
+  const { queryClient, device } = account;
   return useMutation({
     mutationFn: async ({ id, syncState }) => {
-      if (syncState === "synced") await deleteCourseIfExists(id);
+      if (syncState === "synced") await deleteServerCourse(queryClient, id);
       await getLocalCourses(account).removeCourse(id);
+      // An upload can finish while the rider confirms, or succeed and lose its response.
+      if (syncState !== "synced" && device.connectivity.isOnline) {
+        runDetached("deleteServerCourse", deleteServerCourse(queryClient, id));
+      }
     },
-    onSuccess: () => {
-      onDeleted?.();
-      void invalidateTags(account.queryClient, ...AFFECTED_TAGS);
-    },
+    onSuccess: onDeleted,
     onError: (error) => showErrorToast(error),
   });
 }

@@ -1,3 +1,4 @@
+import { logError } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
 import { getCourseSync } from "../courses/courseSync";
 import { getLocalCourses, getTrackStorage } from "../courses/localCourses";
@@ -17,8 +18,7 @@ export const getRecorder = defineAccountService(
 
 export async function startRecorderAndSync(account: Account): Promise<void> {
   const recorder = getRecorder(account);
-  await getLocalCourses(account).restoreCourses();
-  await recorder.restoreRecording();
+  await recorder.restoreRecording().catch((error: unknown) => logError("restoreRecording", error));
   account.onClose(async (reason) => {
     if (reason === "deleted") {
       recorder.discardRecording();

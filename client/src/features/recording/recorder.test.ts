@@ -35,7 +35,7 @@ async function emitFixes(fixes: LocationFix[]) {
 
 async function recordFixes(fixes: LocationFix[]) {
   const app = await launchApp();
-  app.recorder.startRecording();
+  await app.recorder.startRecording();
   await emitFixes(fixes);
   return app;
 }
@@ -101,6 +101,14 @@ describe("after the app is killed", () => {
     expect(getRecording()?.totals.distanceM).toBeCloseTo(2000, 0);
   });
 
+  it("restores a running recording with the same points", async () => {
+    const { header, totals } = (await recordFixes(buildRideFixes(1000))).getRecording()!;
+
+    const { getRecording } = await launchApp();
+
+    expect(getRecording()).toMatchObject({ header, totals });
+  });
+
   it("restores a paused recording with the same points", async () => {
     const app = await recordFixes(buildRideFixes(1000));
     app.recorder.pauseRecording();
@@ -138,6 +146,39 @@ describe("after the app is killed", () => {
     await recorder.saveRecording("Ordal pass");
 
     expect((await launchApp()).getRecording()).toBeNull();
+  });
+});
+
+describe("after a launch that could not read the storage", () => {
+  async function launchAppWithUnreadableKey(keySuffix: string) {
+    jest.spyOn(console, "warn").mockImplementation();
+    const { deviceStorage } = device.adapters;
+    const getItem = jest.spyOn(deviceStorage, "getItem").mockImplementation(async (key) => {
+      if (key.endsWith(keySuffix)) throw new Error("disk I/O error");
+      return deviceStorage.items.get(key) ?? null;
+    });
+    const app = await launchApp();
+    getItem.mockRestore();
+    return app;
+  }
+
+  it("continues the interrupted recording on Start", async () => {
+    await recordFixes(buildRideFixes(1000));
+    const { recorder, getRecording } = await launchAppWithUnreadableKey("recording/v1");
+
+    await recorder.startRecording();
+
+    expect(getRecording()?.totals.distanceM).toBeCloseTo(1000, 0);
+  });
+
+  it("keeps an unsynced course when another course is deleted", async () => {
+    const { recorder } = await recordFixes(buildRideFixes(1000));
+    await recorder.saveRecording("Ordal pass");
+    const { account } = await launchAppWithUnreadableKey("localCourses/v1");
+
+    await getLocalCourses(account).removeCourse("garraf");
+
+    expect((await launchApp()).getCourses()).toMatchObject([{ name: "Ordal pass" }]);
   });
 });
 

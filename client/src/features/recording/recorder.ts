@@ -22,7 +22,7 @@ export interface RecorderState {
 
 interface RecorderOptions {
   storage: RecordingStorage;
-  localCourses: Pick<LocalCourses, "addCourse" | "hasCourse">;
+  localCourses: Pick<LocalCourses, "addCourse" | "hasCourse" | "restoreCourses">;
   location: Pick<LocationService, "subscribe">;
   createUuid: () => string;
   onCourseSaved: () => void;
@@ -31,6 +31,7 @@ interface RecorderOptions {
 /** Records one ride at a time, whether or not a screen is open. */
 export class Recorder {
   readonly store = createStore<RecorderState>(() => ({ recording: null, hasStorageError: false }));
+  private isRestored = false;
   private sampler = new PointSampler();
   private unsubscribeFromFixes: (() => void) | null = null;
 
@@ -39,7 +40,9 @@ export class Recorder {
   /** Continues the recording that was in progress when the process or the session ended. */
   async restoreRecording(): Promise<void> {
     const { storage, localCourses } = this.options;
+    await localCourses.restoreCourses();
     const stored = await storage.readRecording();
+    this.isRestored = true;
     if (stored === null) return;
     const { header, points } = stored;
     // The process ended between the two writes of `saveRecording`.
@@ -50,7 +53,9 @@ export class Recorder {
     this.setRecording(addPointsToRecording(createRecording(header), points, null));
   }
 
-  startRecording(): void {
+  async startRecording(): Promise<void> {
+    // If the read at launch failed, a new recording would overwrite the interrupted one.
+    if (!this.isRestored) await this.restoreRecording();
     if (this.recording !== null) return;
     this.sampler = new PointSampler();
     const id = this.options.createUuid();

@@ -25,12 +25,14 @@ export class RecordingStorage {
   writeChanges(header: RecordingHeader, newPoints: readonly TrackPoint[]): Promise<void> {
     return this.enqueueWrite(async () => {
       this.unstoredPoints = [...this.unstoredPoints, ...newPoints];
-      if (header !== this.storedHeader)
+      if (header !== this.storedHeader) {
         await this.storage.setItem(HEADER_KEY, JSON.stringify(header));
-      this.storedHeader = header;
-      if (this.unstoredPoints.length > 0)
+        this.storedHeader = header;
+      }
+      if (this.unstoredPoints.length > 0) {
         await this.tracks.appendPoints(header.id, this.unstoredPoints);
-      this.unstoredPoints = [];
+        this.unstoredPoints = [];
+      }
     });
   }
 

@@ -44,12 +44,12 @@ export function CourseCard({
           {course.elevationGainM !== null && (
             <View className="flex-row items-center gap-1">
               <Icon icon={Mountain} color="muted" size={13} />
-              <Text variant="secondary" color="muted">
+              <Text variant="secondary" color="muted" className="shrink">
                 {joinQuantity(formatElevation(course.elevationGainM, unitSystem))} of climbing
               </Text>
             </View>
           )}
-          <View className="mt-auto flex-row gap-5 pt-1">
+          <View className="mt-auto flex-row flex-wrap gap-x-5 pt-1">
             <Figure
               {...formatDistance(course.distanceM, unitSystem)}
               label="Distance"

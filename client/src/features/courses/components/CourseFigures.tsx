@@ -21,7 +21,7 @@ export function CourseFigures({
     : UNKNOWN_FIGURE;
 
   return (
-    <Card className="flex-row justify-between gap-2 px-4 py-3">
+    <Card className="flex-row flex-wrap justify-between gap-2 px-4 py-3">
       <Figure {...formatDistance(distanceM, unitSystem)} label="Distance" />
       <Figure {...rideTime} label="Ride time" />
       <Figure {...averageSpeed} label="Average speed" />

@@ -8,13 +8,15 @@ import { useIsOnline, useUnitSystem } from "../../../services/useServices";
 import type { OwnCourse } from "../core/course";
 import { useUpdateCourseMutation } from "../queries";
 
-// What the server removes from each end for other riders.
+// The least that the server removes from each end for other riders.
 const TRIM_DISTANCE_M = 500;
+const MAX_TRIM_RATIO = 1 / 4;
 
 export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
   const isOnline = useIsOnline();
   const update = useUpdateCourseMutation(course.id);
-  const trimDistance = joinQuantity(formatDistance(TRIM_DISTANCE_M, useUnitSystem()));
+  const trimDistanceM = Math.min(TRIM_DISTANCE_M, course.distanceM * MAX_TRIM_RATIO);
+  const trimDistance = joinQuantity(formatDistance(trimDistanceM, useUnitSystem()));
   const isSynced = course.syncState === "synced";
 
   return (
@@ -23,7 +25,7 @@ export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
         title="Share with all riders"
         subtitle={
           isSynced
-            ? `They get the blue track: no timestamps, and up to ${trimDistance} hidden at each end.`
+            ? `They get the blue track: no timestamps, and ${trimDistance} hidden at each end.`
             : "You can share it once it’s uploaded."
         }
         value={update.isPending ? Boolean(update.variables.isPublic) : course.isPublic}

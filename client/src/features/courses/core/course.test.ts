@@ -13,8 +13,17 @@ it("sorts a local course between the server's by date", () => {
   expect(courses.map(({ id }) => id)).toEqual(["imported", "local", "oldest"]);
 });
 
-it("lists a course once, as synced, when only the response to its upload was lost", () => {
+it("lists a course once, as Course Detail shows it, when the response to its upload was lost", () => {
   const courses = mergeOwnCourses([{ ...buildCourse(), syncState: "failed" }], [buildCourse()]);
 
-  expect(courses.map(({ syncState }) => syncState)).toEqual(["synced"]);
+  expect(courses.map(({ syncState }) => syncState)).toEqual(["failed"]);
+});
+
+it("prefers the server's copy of a synced course", () => {
+  const courses = mergeOwnCourses(
+    [{ ...buildCourse(), syncState: "synced" }],
+    [buildCourse({ name: "Renamed" })],
+  );
+
+  expect(courses.map(({ name }) => name)).toEqual(["Renamed"]);
 });

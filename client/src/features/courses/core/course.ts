@@ -36,13 +36,18 @@ function getSortTime(course: CourseOverview): number {
   return Date.parse(course.startedAt ?? course.createdAt);
 }
 
-/** Newest first. The server's copy of a course replaces the local one. */
+/** Newest first. The server's copy replaces a local course once its upload is confirmed. */
 export function mergeOwnCourses(
   localCourses: readonly OwnCourse[],
   serverCourses: readonly CourseOverview[],
 ): OwnCourse[] {
-  const courseById = new Map(localCourses.map((course) => [course.id, course]));
-  for (const course of serverCourses) courseById.set(course.id, { ...course, syncState: "synced" });
+  const courseById = new Map<string, OwnCourse>(
+    serverCourses.map((course) => [course.id, { ...course, syncState: "synced" }]),
+  );
+  for (const course of localCourses) {
+    const isReplaced = course.syncState === "synced" && courseById.has(course.id);
+    if (!isReplaced) courseById.set(course.id, course);
+  }
   return [...courseById.values()].sort((a, b) => getSortTime(b) - getSortTime(a));
 }
 

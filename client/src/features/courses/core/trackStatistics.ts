@@ -66,7 +66,9 @@ function listAltitudeSamples(points: readonly TrackPoint[]): AltitudeSample[] {
 }
 
 function calculateElevationGainM(points: readonly TrackPoint[]): number | null {
-  const samples = listAltitudeSamples(points);
+  const samples = points.flatMap(({ alt, segmentIndex }) =>
+    alt === null ? [] : { alt, segmentIndex },
+  );
   let reference = samples[0];
   if (reference === undefined || samples.length < 2) return null;
   let gainM = 0;

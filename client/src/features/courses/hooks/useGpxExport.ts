@@ -5,8 +5,9 @@ import { showErrorToast, showToast } from "../../../components/overlays/toasts";
 import { useAdapters } from "../../../services/useServices";
 import { buildGpxFileName } from "../core/transfers";
 
-// As text, because React Native's Blob cannot be written to a file.
-const REQUEST_OPTIONS = { responseType: "text", timeout: 180_000 } as const;
+// The generated functions ask for a Blob, which React Native cannot write to a file. Without a
+// response type, axios returns the GPX as text and still parses the JSON of an error.
+const REQUEST_OPTIONS = { responseType: undefined, timeout: 180_000 };
 
 const REQUEST_BY_SUBJECT = {
   course: (id: string) => exportCourseGpx({ ...REQUEST_OPTIONS, path: { course_id: id } }),

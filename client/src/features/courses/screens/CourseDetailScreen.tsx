@@ -18,12 +18,14 @@ export function CourseDetailScreen(): ReactNode {
   const serverQuery = useCourseQuery(courseId, { isEnabled: localCourse === undefined });
   const localQuery = useLocalTrackQuery(courseId, { isEnabled: localCourse !== undefined });
 
-  if (localCourse && localQuery.data) {
+  if (localCourse) {
+    // Reading the points of a long ride takes seconds, so the thumbnail is drawn until then.
+    const rendering = localQuery.data ?? {
+      polylines: localCourse.thumbnailPolylines,
+      elevationProfileM: [],
+    };
     return (
-      <CourseDetail
-        course={{ ...localCourse, ...localQuery.data }}
-        onRefresh={localQuery.refetch}
-      />
+      <CourseDetail course={{ ...localCourse, ...rendering }} onRefresh={localQuery.refetch} />
     );
   }
   // The cache still holds a course after its owner has deleted it or made it private.
@@ -33,11 +35,7 @@ export function CourseDetailScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Course" />
-      <QueryState
-        query={localCourse ? localQuery : serverQuery}
-        skeleton={<MapDetailSkeleton />}
-        subject="course"
-      >
+      <QueryState query={serverQuery} skeleton={<MapDetailSkeleton />} subject="course">
         {() => null}
       </QueryState>
     </Screen>

@@ -66,6 +66,13 @@ export function MyRecordsScreen(): ReactNode {
       {errorMessage !== null && (
         <Banner tone="danger" message={errorMessage} className="mx-4 mb-3 rounded-control" />
       )}
+      {isOnline && query.isLoadingError && hasData && (
+        <Banner
+          tone="warning"
+          message="Your synced courses didn’t load. Pull down to try again."
+          className="mx-4 mb-3 rounded-control"
+        />
+      )}
       <QueryList
         query={{ ...query, data: courses }}
         skeleton={<CardListSkeleton />}

@@ -1,13 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import type { SignedInState } from "../../../services/session";
 import { buildCourse } from "../../../testing/courseFactories";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(100);
-}
+import { pressButton } from "../../../testing/userActions";
+import { getLocalCourses } from "../localCourses";
 
 describe("Course Detail", () => {
   async function renderCourse(course = buildCourse()) {
@@ -47,6 +45,12 @@ describe("Course Detail", () => {
     expect(screen.getByLabelText("Share with all riders")).not.toBeChecked();
   });
 
+  it("says that sharing hides a quarter of a short course", async () => {
+    await renderCourse(buildCourse({ distanceM: 800 }));
+
+    expect(screen.getByText(/200 m hidden at each end/)).toBeOnTheScreen();
+  });
+
   it("renames the course", async () => {
     const app = await renderCourse();
     await pressButton("More actions");
@@ -71,6 +75,16 @@ describe("Course Detail", () => {
     });
   });
 
+  it("names the cause of a refused export", async () => {
+    const app = await renderCourse();
+    const errorJson = JSON.stringify(buildErrorBody("rate_limit_exceeded"));
+    app.api.onGet("/courses/ordal/gpx").reply(429, errorJson);
+
+    await pressButton("Export GPX");
+
+    expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
+  });
+
   it("explains a course that is private or deleted", async () => {
     const app = createTestApp();
     app.api.onGet("/courses/ordal").reply(404, buildErrorBody("not_found"));
@@ -79,6 +93,18 @@ describe("Course Detail", () => {
 
     expect(await screen.findByText("This course isn’t available")).toBeOnTheScreen();
   });
+});
+
+it("says that My Records is incomplete when only the local courses load", async () => {
+  const app = createTestApp();
+  app.api.onGet("/courses/mine").reply(503);
+  const { session } = await app.render("/my-records");
+  const { account } = session.store.getState() as SignedInState;
+
+  const recording = { id: "ordal", name: "Ordal pass", startedAt: "2027-01-02T09:00:00Z" };
+  await act(() => getLocalCourses(account).addCourse(recording));
+
+  expect(await screen.findByText(/synced courses didn’t load/)).toBeOnTheScreen();
 });
 
 describe("GPX import in My Records", () => {

@@ -1,25 +1,37 @@
 import { router, usePathname } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import CirclePause from "lucide-react-native/icons/circle-pause";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactNode } from "react";
 
 import { ActivityBar } from "../../../components/ActivityBar";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
-import { useUnitSystem } from "../../../services/useServices";
+import { usePermissionStatus, useUnitSystem } from "../../../services/useServices";
 import { useRecorderState } from "../hooks/useRecorder";
+
+function useRecordingStatus(): { icon: LucideIcon; title: string } {
+  const hasStorageError = useRecorderState((state) => state.hasStorageError);
+  const isPaused = useRecorderState((state) => state.recording?.header.isPaused);
+  const isLocationGranted = usePermissionStatus("location") === "granted";
+  if (hasStorageError) return { icon: CircleAlert, title: "Recording can’t be saved" };
+  if (isPaused) return { icon: CirclePause, title: "Recording paused" };
+  if (!isLocationGranted) return { icon: MapPinOff, title: "Recording needs location" };
+  return { icon: CircleDot, title: "Recording" };
+}
 
 export function RecordingBar(): ReactNode {
   const recording = useRecorderState((state) => state.recording);
+  const status = useRecordingStatus();
   const unitSystem = useUnitSystem();
   const pathname = usePathname();
   if (recording === null || pathname === "/record") return null;
 
-  const { isPaused } = recording.header;
   return (
     <ActivityBar
-      icon={isPaused ? CirclePause : CircleDot}
+      {...status}
       tone="danger"
-      title={isPaused ? "Recording paused" : "Recording"}
       detail={joinQuantity(formatDistance(recording.totals.distanceM, unitSystem))}
       onPress={() => router.navigate("/record")}
     />

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Sheet } from "../../../components/overlays/Sheet";
 import { showToast } from "../../../components/overlays/toasts";
-import { runDetached } from "../../../core/logging";
+import { logError } from "../../../core/logging";
 import { usePermissionStatus, useServices } from "../../../services/useServices";
 import { LocationPrompt } from "../components/LocationPrompt";
 import { StopRecordingSheet } from "../components/StopRecordingSheet";
@@ -22,6 +22,11 @@ function showSavedToast(): void {
   showToast("success", "Course saved to My Records.");
 }
 
+function reportStartError(error: unknown): void {
+  logError("startRecording", error);
+  showToast("error", "Couldn’t start recording. Free up some space and try again.");
+}
+
 export function useRecordToggle(
   onSaved: (courseId: string) => void = showSavedToast,
 ): RecordToggle {
@@ -33,13 +38,13 @@ export function useRecordToggle(
   const closeDialog = (): void => setOpenDialog(null);
 
   async function startIfPermitted(): Promise<void> {
-    if (await permissions.requestPermission("location")) recorder.startRecording();
+    if (await permissions.requestPermission("location")) await recorder.startRecording();
     else setOpenDialog("permission");
   }
 
   function toggleRecording(): void {
     adapters.haptics.playTap();
-    if (recording === null) runDetached("startIfPermitted", startIfPermitted());
+    if (recording === null) startIfPermitted().catch(reportStartError);
     else setOpenDialog("stop");
   }
 

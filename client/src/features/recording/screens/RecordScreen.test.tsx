@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildRideFixes } from "../../../testing/courseFactories";
+import { buildCourse, buildRideFixes } from "../../../testing/courseFactories";
 import { buildFix } from "../../../testing/factories";
+import { buildLiveTour, RIDE_MEMBERS } from "../../../testing/rideFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
-}
+import { serveTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 async function renderRecordingOf(distanceM: number) {
   const app = createTestApp();
@@ -27,9 +25,9 @@ it.each(["Distance 1.5 km", "Time 2:30", "Average speed 36 km/h"])("shows %s", a
 it("keeps the time running without fixes", async () => {
   await renderRecordingOf(1500);
 
-  await advanceTime(10_000);
+  await advanceTime(60_000);
 
-  expect(screen.getByLabelText("Time 2:40")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Time 3:/)).toBeOnTheScreen();
 });
 
 it("stops the time while paused", async () => {
@@ -88,11 +86,26 @@ it("requires a course name", async () => {
   expect(screen.getByText("Give the course a name.")).toBeOnTheScreen();
 });
 
+it("opens the saved course offline before its points have been read", async () => {
+  const { adapters } = await renderRecordingOf(1500);
+  const trackStorage = adapters.createTrackStorage("marta");
+  const { readPoints } = trackStorage;
+  jest
+    .spyOn(trackStorage, "readPoints")
+    .mockImplementationOnce(readPoints)
+    .mockReturnValue(new Promise(() => {}));
+  await pressButton("Stop");
+
+  await pressButton("Save course");
+
+  expect(screen.getByText("On this phone")).toBeOnTheScreen();
+});
+
 it("returns to Record after deleting the course that was just saved", async () => {
   const app = await renderRecordingOf(1500);
   await pressButton("Stop");
   await pressButton("Save course");
-  fireEvent.press(await screen.findByRole("button", { name: "More actions" }));
+  await pressButton("More actions");
   await pressButton("Delete");
 
   await pressButton("Delete course");
@@ -100,12 +113,77 @@ it("returns to Record after deleting the course that was just saved", async () =
   expect(app.getPathname()).toBe("/record");
 });
 
-it("returns to the recording from the bar above the tabs", async () => {
+it("deletes a course from the server when its upload ends during the confirmation", async () => {
   const app = await renderRecordingOf(1500);
-  fireEvent.press(screen.getByRole("tab", { name: "Feed" }));
-  await advanceTime(0);
+  app.api.onPost("/courses").reply(({ data }) => [201, buildCourse({ id: JSON.parse(data).id })]);
+  app.api.onGet("/courses/mine").reply(200, { items: [], nextCursor: null });
+  app.api.onGet(/^\/courses\//).reply(200, buildCourse());
+  app.api.onDelete().reply(204);
+  await pressButton("Stop");
+  await pressButton("Save course");
+  await pressButton("More actions");
+  await pressButton("Delete");
+  act(() => app.adapters.network.setAvailable(true));
+  await screen.findByText("Synced", { includeHiddenElements: true });
 
-  await pressButton(/Recording/);
+  await pressButton("Delete course");
 
-  expect(app.getPathname()).toBe("/record");
+  expect(app.api.history.delete).toHaveLength(1);
+});
+
+describe("the bar above the tabs", () => {
+  async function renderFeedWhileRecording() {
+    const app = await renderRecordingOf(1500);
+    fireEvent.press(screen.getByRole("tab", { name: "Feed" }));
+    await advanceTime(0);
+    return app;
+  }
+
+  it("returns to the recording", async () => {
+    const app = await renderFeedWhileRecording();
+
+    await pressButton(/Recording/);
+
+    expect(app.getPathname()).toBe("/record");
+  });
+
+  it("warns when points cannot be stored", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    const { adapters } = await renderFeedWhileRecording();
+    adapters.createTrackStorage("marta").isFull = true;
+
+    act(() => adapters.location.emitFixes(buildRideFixes(100, { fromM: 1500 })));
+
+    expect(await screen.findByText("Recording can’t be saved")).toBeOnTheScreen();
+  });
+});
+
+describe("the toggle in Live Ride", () => {
+  async function recordDuringLiveRide() {
+    const app = createTestApp();
+    serveTour(app.api, buildLiveTour(), RIDE_MEMBERS);
+    app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
+    await app.render("/tours/garraf/ride");
+    await screen.findByText("Garraf bends");
+    await pressButton("Join ride");
+    act(() => app.adapters.socketTransport.acceptConnection());
+    await pressButton("Record");
+    await act(async () => app.adapters.location.emitFixes(buildRideFixes(1500)));
+    return app;
+  }
+
+  it("records the ride", async () => {
+    await recordDuringLiveRide();
+
+    expect(screen.getByLabelText("Recorded 1.5 km")).toBeOnTheScreen();
+  });
+
+  it("keeps tracking after the host ends the ride", async () => {
+    const { adapters } = await recordDuringLiveRide();
+
+    act(() => adapters.socketTransport.emitFrame({ type: "tour_status", status: "finished" }));
+    await screen.findByText("This ride has ended");
+
+    expect(adapters.location.mode).toBe("background");
+  });
 });

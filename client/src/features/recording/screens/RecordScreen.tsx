@@ -42,7 +42,10 @@ export function RecordScreen(): ReactNode {
           padding={{ top: insets.top + BANNER_HEIGHT, bottom: PANEL_OVERLAP }}
         />
         <View className="gap-2 px-4" style={{ marginTop: insets.top + 8 }}>
-          <OfflineBanner detail="your ride is saved on this phone" className="rounded-control" />
+          <OfflineBanner
+            detail={recording ? "your ride is saved on this phone" : "recording still works"}
+            className="rounded-control"
+          />
           {recording && hasStorageError && (
             <Banner
               tone="danger"
