@@ -1,54 +1,11 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { openDatabaseAsync } from "expo-sqlite";
 
-import type { TrackPoint, TrackStorage } from "../ports/TrackStorage";
-
-const CREATE_SCHEMA = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA secure_delete = ON;
-  CREATE TABLE IF NOT EXISTS points (
-    track_id TEXT NOT NULL,
-    ts INTEGER NOT NULL,
-    lat REAL NOT NULL,
-    lon REAL NOT NULL,
-    alt REAL,
-    segment_index INTEGER NOT NULL,
-    PRIMARY KEY (track_id, ts)
-  ) WITHOUT ROWID;`;
-
-// One statement is atomic, and crosses to the native side once for a batch of any size.
-const INSERT_POINTS = `
-  INSERT OR IGNORE INTO points (track_id, ts, lat, lon, alt, segment_index)
-  SELECT ?, value ->> 'ts', value ->> 'lat', value ->> 'lon', value ->> 'alt', value ->> 'segmentIndex'
-  FROM json_each(?)`;
-
-const SELECT_POINTS = `
-  SELECT lat, lon, ts, alt, segment_index AS segmentIndex
-  FROM points WHERE track_id = ? ORDER BY ts`;
+import type { TrackStorage } from "../ports/TrackStorage";
+import { createSqlTrackStorage } from "./sqlTrackStorage";
 
 export function createTrackStorage(userId: string): TrackStorage {
-  let openDatabase: SQLiteDatabase | null = null;
-
-  async function getDatabase(): Promise<SQLiteDatabase> {
-    if (openDatabase !== null) return openDatabase;
+  return createSqlTrackStorage(() =>
     // Android closes a shared connection when an earlier session's handle is garbage collected.
-    const database = await openDatabaseAsync(`tracks-v1-${userId}.db`, { useNewConnection: true });
-    await database.execAsync(CREATE_SCHEMA);
-    openDatabase = database;
-    return database;
-  }
-
-  return {
-    async appendPoints(trackId, points) {
-      await (await getDatabase()).runAsync(INSERT_POINTS, trackId, JSON.stringify(points));
-    },
-    async readPoints(trackId) {
-      return (await getDatabase()).getAllAsync<TrackPoint>(SELECT_POINTS, trackId);
-    },
-    async deleteTrack(trackId) {
-      await (await getDatabase()).runAsync("DELETE FROM points WHERE track_id = ?", trackId);
-    },
-    async deleteAllTracks() {
-      await (await getDatabase()).runAsync("DELETE FROM points");
-    },
-  };
+    openDatabaseAsync(`tracks-v1-${userId}.db`, { useNewConnection: true }),
+  );
 }
