@@ -24,17 +24,17 @@ function createPageFetcher(...times: number[]) {
   };
 }
 
-function buildHistory(times: number[], fetchedUntil: number): MessageHistory {
-  return { items: buildMessages(...times), nextCursor: null, fetchedUntil };
+function buildHistory(times: number[]): MessageHistory {
+  return { items: buildMessages(...times), nextCursor: null, isFetched: true };
 }
 
 describe("addMessages", () => {
   it("orders a message that arrives late", () => {
-    expect(getTimes(addMessages(buildHistory([3, 1], 1), buildMessages(2)))).toEqual([3, 2, 1]);
+    expect(getTimes(addMessages(buildHistory([3, 1]), buildMessages(2)))).toEqual([3, 2, 1]);
   });
 
   it("ignores a message that is already loaded", () => {
-    expect(getTimes(addMessages(buildHistory([2, 1], 1), buildMessages(2)))).toEqual([2, 1]);
+    expect(getTimes(addMessages(buildHistory([2, 1]), buildMessages(2)))).toEqual([2, 1]);
   });
 });
 
@@ -46,28 +46,34 @@ describe("refreshHistory", () => {
   });
 
   it("fetches every page of missed messages", async () => {
-    const history = await refreshHistory(fetchPage, () => buildHistory([3, 2], 3));
+    const history = await refreshHistory(fetchPage, () => buildHistory([3]));
 
     expect(getTimes(history)).toEqual([8, 7, 6, 5, 4, 3]);
   });
 
   it("fills the gap before a message that arrived live", async () => {
-    const history = await refreshHistory(fetchPage, () => buildHistory([8, 3], 3));
+    const history = await refreshHistory(fetchPage, () => buildHistory([8, 3]));
 
     expect(getTimes(history)).toEqual([8, 7, 6, 5, 4, 3]);
   });
 
+  it("keeps the missed messages through a second refresh", async () => {
+    const history = await refreshHistory(fetchPage, () => buildHistory([5]));
+
+    expect(getTimes(await refreshHistory(fetchPage, () => history))).toEqual([8, 7, 6, 5]);
+  });
+
   it("keeps a message that arrives during the fetch", async () => {
-    let currentHistory = buildHistory([8], 8);
+    let currentHistory = buildHistory([8]);
     const refresh = refreshHistory(fetchPage, () => currentHistory);
 
-    currentHistory = buildHistory([9, 8], 8);
+    currentHistory = buildHistory([9, 8]);
 
     expect(getTimes(await refresh)).toEqual([9, 8, 7]);
   });
 
   it("drops a message that the server now hides", async () => {
-    const history = await refreshHistory(fetchPage, () => buildHistory([9, 8, 7], 9));
+    const history = await refreshHistory(fetchPage, () => buildHistory([9, 8, 7]));
 
     expect(getTimes(history)).toEqual([8, 7]);
   });

@@ -5,17 +5,14 @@ const MAX_CATCH_UP_MESSAGE_COUNT = 1000;
 
 /** A tour's loaded messages, newest first, and the cursor of those before them. */
 export interface MessageHistory extends ChatMessagePage {
-  /**
-   * The time of the newest message of the latest fetch, or null before the first fetch.
-   * A later message arrived live, possibly after a gap, so it does not advance this.
-   */
-  fetchedUntil: number | null;
+  /** False while `items` has only messages that were sent or received before the first fetch. */
+  isFetched: boolean;
 }
 
 type Timestamped = Pick<ChatMessageResponse, "createdAt">;
 type PageFetcher = (cursor?: string) => Promise<ChatMessagePage>;
 
-export const EMPTY_HISTORY: MessageHistory = { items: [], nextCursor: null, fetchedUntil: null };
+export const EMPTY_HISTORY: MessageHistory = { items: [], nextCursor: null, isFetched: false };
 
 /** Epoch milliseconds, or 0 without a message. */
 export function getMessageTime(message: Timestamped | undefined): number {
@@ -35,16 +32,15 @@ export function addMessages(
   return { ...history, items };
 }
 
-/** Fetches the newest page, and further pages until they reach `fetchedUntil`. */
+/** Fetches the newest page, and further pages until they reach `oldestTime`. */
 async function fetchNewestMessages(
   fetchPage: PageFetcher,
-  fetchedUntil: number | null,
+  oldestTime: number,
 ): Promise<ChatMessagePage> {
   let { items, nextCursor } = await fetchPage();
   while (
     nextCursor !== null &&
-    fetchedUntil !== null &&
-    getMessageTime(items.at(-1)) > fetchedUntil &&
+    getMessageTime(items.at(-1)) > oldestTime &&
     items.length < MAX_CATCH_UP_MESSAGE_COUNT
   ) {
     const page = await fetchPage(nextCursor);
@@ -55,20 +51,23 @@ async function fetchNewestMessages(
 }
 
 /**
- * Returns a history without gaps. The previous messages are replaced instead of merged, so that
- * erased positions and hidden riders leave the phone too.
+ * Fetches back to the oldest loaded message, which fills every gap. The previous messages are
+ * replaced instead of merged, so that erased positions and hidden riders leave the phone too.
  */
 export async function refreshHistory(
   fetchPage: PageFetcher,
   getCurrentHistory: () => MessageHistory,
 ): Promise<MessageHistory> {
-  const { items, fetchedUntil } = getCurrentHistory();
+  const { items, isFetched } = getCurrentHistory();
   const previousIds = new Set(items.map(({ id }) => id));
-  const page = await fetchNewestMessages(fetchPage, fetchedUntil);
+  const page = await fetchNewestMessages(
+    fetchPage,
+    isFetched ? getMessageTime(items.at(-1)) : Infinity,
+  );
   const receivedDuringFetch = getCurrentHistory().items.filter(({ id }) => !previousIds.has(id));
   const newestTime = getMessageTime(page.items[0]);
   return addMessages(
-    { ...page, fetchedUntil: newestTime },
+    { ...page, isFetched: true },
     receivedDuringFetch.filter((message) => getMessageTime(message) >= newestTime),
   );
 }

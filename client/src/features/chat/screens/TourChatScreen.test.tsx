@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { ChatMessageResponse, TourStatus } from "../../../api/generated";
 import { acceptMessage, buildMessage } from "../../../testing/chatFactories";
-import { buildErrorBody, buildFix, buildRider } from "../../../testing/factories";
+import { buildErrorBody, buildFix } from "../../../testing/factories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildTour, serveTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
