@@ -20,6 +20,8 @@ export interface QueryListProps<Item> extends Omit<QueryStateProps<readonly Item
   emptyState: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
+  /** Replaces `query.refetch`, for a header that has queries of its own. */
+  onRefresh?: () => Promise<unknown>;
   /** Room for a floating button. */
   bottomPadding?: number;
 }
@@ -31,11 +33,12 @@ export function QueryList<Item>({
   getItemKey,
   emptyState,
   header,
+  onRefresh = query.refetch,
   bottomPadding = 16,
   ...stateProps
 }: QueryListProps<Item>): ReactNode {
   const colors = useThemeColors();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
 
   if (!query.data?.length) {
     return (
