@@ -74,11 +74,7 @@ function StatusContent({ status, hasStart, onRetry }: RouteStatusHeaderProps): R
       return <OfflineBanner detail="routes need a connection" className="flex-1 rounded-control" />;
     case "legFailed":
       return (
-        <StatusText
-          isError
-          title="No route"
-          message="Tap the red waypoint to change or remove it."
-        />
+        <StatusText isError title="No route" message="Tap the red row to change or remove it." />
       );
     case "requestFailed":
       return (
