@@ -13,10 +13,15 @@ test("voice", async ({ createRider, openPhone }) => {
   );
   const member = await joinRideWithVoice(
     await openPhone(maximiliano, `/tours/${tour.id}/ride`, {
-      position: buildFixOnRoute(tour, 2150),
+      position: buildFixOnRoute(tour, 2400),
     }),
   );
   await host.captureScreen("voice-muted");
+
+  await host.updateDevice({ isOffline: true });
+  await expect(host.getText("Reconnecting to voice…")).toBeVisible();
+  await host.captureScreen("voice-reconnecting");
+  await host.updateDevice({ isOffline: false });
 
   await host.getButton("Unmute").click();
   await member.getButton("Unmute").click();
