@@ -1,38 +1,21 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image
 
 from byway.media.errors import PhotoPixelLimitExceededError, PhotoUnreadableError
 from byway.media.renditions import render_photo
-from tests.media.images import decode_image, encode_image
-
-ORIENTATION_ROTATED_CLOCKWISE = 6
+from tests.media.images import (
+    ORIENTATION_ROTATED_CLOCKWISE,
+    build_srgb_profile,
+    decode_image,
+    encode_camera_photo,
+    encode_image,
+)
 
 
 def render_display_image(content):
     return decode_image(render_photo(BytesIO(content)).display_jpeg)
-
-
-def build_srgb_profile():
-    return ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-
-
-def encode_camera_photo(image_format):
-    """Encode a portrait photo with a red top half as a camera does: sideways, with metadata."""
-    image = Image.new("RGB", (128, 64), "blue")
-    image.paste("red", (0, 0, 64, 64))
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = ORIENTATION_ROTATED_CLOCKWISE
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (41.0, 16.0, 48.0)}
-    return encode_image(
-        image,
-        image_format,
-        exif=exif.tobytes(),
-        xmp=b"<x:xmpmeta>Castelldefels</x:xmpmeta>",
-        comment="Castelldefels",
-        icc_profile=build_srgb_profile(),
-    )
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "PNG", "WEBP", "AVIF"])
@@ -52,6 +35,22 @@ def test_photo_with_malformed_gps_tag_becomes_upright():
     assert render_display_image(content).size == (64, 128)
 
 
+def test_rotated_photo_becomes_upright_when_reduced():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ORIENTATION_ROTATED_CLOCKWISE
+    content = encode_image(Image.new("RGB", (4096, 64)), exif=exif)
+
+    assert render_display_image(content).size == (32, 2048)
+
+
+@pytest.mark.parametrize("exif_header", [b"II*\0", b"not a TIFF header"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_malformed_exif_header_is_ignored(image_format, exif_header):
+    content = encode_image(image_format=image_format, exif=b"Exif\0\0" + exif_header)
+
+    assert render_display_image(content).size == (40, 30)
+
+
 @pytest.mark.parametrize("rendition_name", ["display_jpeg", "thumbnail_jpeg"])
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
 def test_rendition_has_no_metadata_segment(image_format, rendition_name):
@@ -66,6 +65,13 @@ def test_large_photo_is_reduced_to_both_sizes():
 
     assert decode_image(renditions.display_jpeg).size == (2048, 1536)
     assert decode_image(renditions.thumbnail_jpeg).size == (640, 480)
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((5000, 1), (2048, 1)), ((1, 5000), (1, 2048))]
+)
+def test_narrow_photo_keeps_one_pixel_on_its_short_edge(size, expected_size):
+    assert render_display_image(encode_image(Image.new("RGB", size))).size == expected_size
 
 
 def test_small_photo_is_not_enlarged():
@@ -133,6 +139,11 @@ def test_photo_above_100_megapixels_is_rejected(size):
 
     with pytest.raises(PhotoPixelLimitExceededError):
         render_photo(BytesIO(content))
+
+
+def test_photo_with_edge_above_65535_pixels_is_rejected():
+    with pytest.raises(PhotoPixelLimitExceededError):
+        render_photo(BytesIO(encode_image(Image.new("1", (65_536, 1)), "PNG")))
 
 
 def test_photo_of_100_megapixels_is_accepted():

@@ -5,7 +5,7 @@ from PIL import Image
 
 from byway.media.jobs import delete_expired_photos
 from dev.server.riders import create_signed_in_rider
-from tests.media.images import build_thumbnail_url, decode_image, encode_image
+from tests.media.images import build_thumbnail_url, decode_image, encode_camera_photo, encode_image
 
 TEN_MEGABYTES = 10 * 1024 * 1024
 
@@ -29,6 +29,14 @@ async def test_thumbnail_is_served_beside_photo(rider, guest, upload_photo):
     response = await guest.get(build_thumbnail_url(url))
 
     assert decode_image(response.content).size == (640, 480)
+
+
+async def test_rotated_jpeg_with_gps_tags_is_served_upright_without_metadata(rider, upload_photo):
+    url = await upload_photo(rider, encode_camera_photo("JPEG"))
+
+    image = decode_image((await rider.get(url)).content)
+
+    assert (image.size, dict(image.getexif())) == ((64, 128), {})
 
 
 @pytest.mark.parametrize("file_name", ["0" * 32 + ".jpg", "%2E%2E", "%00", "a" * 300])
