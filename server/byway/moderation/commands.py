@@ -22,7 +22,9 @@ def format_report(report: Report, reporter: User, rider: User, post: Post | None
     ]
     if report.details:
         lines.append(f"  details   {report.details!r}")
-    if post is not None:
+    if post is None:
+        lines.append(f"  profile   bike_model={rider.bike_model!r} photo_url={rider.photo_url}")
+    else:
         lines.append(f"  post      {post.id} {post.text!r}")
         lines += [f"  photo     {photo_url}" for photo_url in post.photo_urls]
     return "\n".join(lines)
