@@ -65,6 +65,15 @@ async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) 
     return build_error_response(InvalidInputError("connection closed during the request body"))
 
 
+async def handle_integrity_error(
+    _request: Request, error: sqlalchemy.exc.IntegrityError
+) -> JSONResponse:
+    if not isinstance(error.driver_exception, asyncpg.ForeignKeyViolationError):
+        raise error
+    logger.warning("foreign_key_violated", constraint=error.driver_exception.constraint_name)
+    return build_error_response(NotFoundError("a concurrent request deleted a referenced row"))
+
+
 async def handle_connection_error(_request: Request, error: Exception) -> JSONResponse:
     logger.error("backing_service_unreachable", error=repr(error))
     return build_error_response(ServiceUnavailableError("PostgreSQL or Redis is unreachable"))
@@ -80,6 +89,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(ClientDisconnect)(handle_client_disconnect)
+    app.exception_handler(sqlalchemy.exc.IntegrityError)(handle_integrity_error)
     for error_type in CONNECTION_ERROR_TYPES:
         app.exception_handler(error_type)(handle_connection_error)
     app.exception_handler(Exception)(handle_unexpected_error)

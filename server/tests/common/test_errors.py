@@ -1,9 +1,12 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 from pydantic import PostgresDsn, RedisDsn
 from structlog.testing import capture_logs
 
+from byway.auth.models import AuthSession
+from byway.common.dependencies import SessionDependency
 from byway.common.errors import ApiError
 from dev.server.riders import ApiClient
 from tests.realtime.fixtures import serve_app
@@ -58,6 +61,19 @@ async def test_interrupted_upload_is_not_logged_as_server_error(app, rider):
             await wait_until(lambda: logs)
 
     assert [log["status"] for log in logs] == [422]
+
+
+async def test_reference_to_deleted_row_is_404(app, guest, clock):
+    @app.post("/orphans")
+    async def insert_orphan(session: SessionDependency):
+        session.add(AuthSession(user_id=uuid4(), last_used_at=clock.now))
+
+    response = await guest.post("/orphans")
+
+    assert response.json() == {
+        "code": "not_found",
+        "message": "a concurrent request deleted a referenced row",
+    }
 
 
 async def test_health_is_ok(guest):
