@@ -1,7 +1,6 @@
 import asyncio
 import contextlib
 import os
-import signal
 import sys
 from pathlib import Path
 
@@ -26,8 +25,7 @@ class ServerProcess:
     async def start(self):
         self._process = await asyncio.create_subprocess_exec(*self._command, env=self._environment)
 
-    async def stop(self, signal_number=signal.SIGKILL):
-        """Return the exit code."""
+    async def stop(self):
         with contextlib.suppress(ProcessLookupError):
-            self._process.send_signal(signal_number)
-        return await self._process.wait()
+            self._process.kill()
+        await self._process.wait()
