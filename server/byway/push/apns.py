@@ -39,7 +39,7 @@ def check_apns_response(response: httpx.Response) -> None:
     # BadDeviceToken (400) keeps the token, because the wrong APNS_URL causes it for every device.
     if response.status_code == HTTPStatus.GONE:
         raise UnregisteredTokenError(description)
-    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS or '"IdleTimeout"' in response.text:
         raise TransientPushError(description)
     if response.is_server_error:
         raise TransientPushError(description, SERVER_ERROR_RETRY_DELAY)
@@ -91,4 +91,7 @@ class ApnsProvider:
                 "body": message.data,
             },
         )
+        if '"ExpiredProviderToken"' in response.text:
+            self._provider_token_expires_at = self._get_current_time()
+            raise TransientPushError("APNs responded with reason=ExpiredProviderToken")
         check_apns_response(response)

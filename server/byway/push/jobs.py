@@ -1,6 +1,7 @@
 """Push delivery through the job queue, so that a provider never delays a request."""
 
 import asyncio
+import random
 from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from itertools import batched
@@ -14,12 +15,16 @@ from byway.push.provider import TransientPushError
 from byway.resources import Resources
 
 RECIPIENTS_PER_JOB = 50
+# At its own timeout of 300 s, arq would drop the job without a retry.
+SEND_TIMEOUT_S = 60
 RETRY_DELAYS = (
     timedelta(seconds=10),
     timedelta(minutes=1),
     timedelta(minutes=6),
     timedelta(minutes=36),
 )
+# Firebase asks for jitter, so that the retries after an outage do not arrive together.
+MAX_JITTER_FACTOR = 1.2
 
 logger = structlog.get_logger()
 
@@ -35,7 +40,8 @@ def calculate_retry_delay(retry_count: int, errors: Iterable[BaseException]) -> 
     provider_delays = [
         error.min_retry_delay for error in errors if isinstance(error, TransientPushError)
     ]
-    return max([RETRY_DELAYS[retry_count], *provider_delays])
+    min_delay = max([RETRY_DELAYS[retry_count], *provider_delays])
+    return min_delay * random.uniform(1, MAX_JITTER_FACTOR)
 
 
 async def send_pushes(
@@ -44,13 +50,15 @@ async def send_pushes(
     type: NotificationType,
     target_id: UUID,
     retry_count: int = 0,
+    send_timeout_s: float = SEND_TIMEOUT_S,
 ) -> None:
     resources = get_job_resources(context)
     push_sender = resources.adapters.push_sender
-    results = await asyncio.gather(
-        *(push_sender.send(user_id, type, target_id) for user_id in user_ids),
-        return_exceptions=True,
-    )
+    deliveries = [
+        asyncio.wait_for(push_sender.send(user_id, type, target_id), send_timeout_s)
+        for user_id in user_ids
+    ]
+    results = await asyncio.gather(*deliveries, return_exceptions=True)
     errors = {user_id: error for user_id, error in zip(user_ids, results, strict=True) if error}
     for user_id, error in errors.items():
         logger.warning(

@@ -74,11 +74,34 @@ async def test_only_unregistered_token_is_not_used_again(
     assert len(requests) == request_count
 
 
-@pytest.mark.parametrize(("status", "delay_minutes"), [(429, 0), (500, 15), (503, 15)])
-async def test_transient_status_has_apples_retry_delay(
-    send_push, provider_servers, status, delay_minutes
+async def test_expired_provider_token_is_replaced_for_retry(
+    send_push, requests, provider_servers, clock
 ):
-    provider_servers.responses["apns.test"] = httpx.Response(status)
+    expiry_response = httpx.Response(403, json={"reason": "ExpiredProviderToken"})
+    provider_servers.responses["apns.test"] = expiry_response
+    with pytest.raises(TransientPushError):
+        await send_push()
+    provider_servers.responses["apns.test"] = httpx.Response(200)
+    clock.advance_time(seconds=10)
+
+    await send_push()
+
+    assert requests[1].headers["authorization"] != requests[0].headers["authorization"]
+
+
+@pytest.mark.parametrize(
+    ("status", "reason", "delay_minutes"),
+    [
+        (400, "IdleTimeout", 0),
+        (429, "TooManyRequests", 0),
+        (500, "InternalServerError", 15),
+        (503, "Shutdown", 15),
+    ],
+)
+async def test_transient_status_has_apples_retry_delay(
+    send_push, provider_servers, status, reason, delay_minutes
+):
+    provider_servers.responses["apns.test"] = httpx.Response(status, json={"reason": reason})
 
     with pytest.raises(TransientPushError) as error_info:
         await send_push()

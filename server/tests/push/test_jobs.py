@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from uuid import uuid4
 
@@ -17,8 +18,11 @@ class FailingPushSender(RecordingPushSender):
     def __init__(self):
         super().__init__()
         self.error_by_user_id = {}
+        self.stalled_user_ids = set()
 
     async def send(self, user_id, type, target_id):
+        if user_id in self.stalled_user_ids:
+            await asyncio.Event().wait()
         if user_id in self.error_by_user_id:
             raise self.error_by_user_id[user_id]
         await super().send(user_id, type, target_id)
@@ -31,9 +35,9 @@ def push_sender():
 
 @pytest.fixture
 def run_job(resources):
-    async def run_and_list_retries(user_ids, retry_count=0):
+    async def run_and_list_retries(user_ids, retry_count=0, **options):
         context = {"resources": resources}
-        await send_pushes(context, user_ids, NotificationType.CHAT, TOUR_ID, retry_count)
+        await send_pushes(context, user_ids, NotificationType.CHAT, TOUR_ID, retry_count, **options)
         return await resources.redis.queued_jobs(queue_name=get_queue_name(resources))
 
     return run_and_list_retries
@@ -64,12 +68,22 @@ async def test_only_failed_recipient_is_retried(run_job, push_sender):
         (ConnectionError("PostgreSQL is unreachable"), 0, 10),
     ],
 )
-async def test_retry_is_delayed(run_job, push_sender, error, retry_count, delay_s):
+async def test_retry_is_delayed_with_up_to_20_percent_jitter(
+    run_job, push_sender, error, retry_count, delay_s
+):
     push_sender.error_by_user_id[USER_ID] = error
 
     [retry] = await run_job([USER_ID], retry_count)
 
-    assert round(retry.score / 1000 - retry.enqueue_time.timestamp()) == delay_s
+    assert delay_s <= round(retry.score / 1000 - retry.enqueue_time.timestamp()) <= delay_s * 1.2
+
+
+async def test_stalled_push_is_retried(run_job, push_sender):
+    push_sender.stalled_user_ids.add(USER_ID)
+
+    [retry] = await run_job([USER_ID], send_timeout_s=0.01)
+
+    assert retry.args == ([USER_ID], "chat", TOUR_ID, 1)
 
 
 async def test_retries_end_after_the_fourth(run_job, push_sender):
