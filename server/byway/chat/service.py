@@ -16,7 +16,7 @@ from byway.notifications.models import NotificationType
 from byway.notifications.service import create_notifications
 from byway.realtime.publishing import publish_frame_after_commit
 from byway.resources import Resources
-from byway.tours.access import get_joined_tour, select_joined_member_ids
+from byway.tours.access import get_joined_tour, lock_tours, select_joined_member_ids
 from byway.tours.models import Tour, TourStatus
 from byway.users.models import User
 from byway.users.visibility import is_user_visible_to, select_blocked_user_ids
@@ -96,10 +96,10 @@ async def send_message(
     await resources.rate_limiter.record_request(
         resources.settings.rate_limit_messages, action="messages", subject=sender.id
     )
-    tour = await get_joined_tour(session, tour_id, sender.id)
     # The row lock serializes a tour's messages. They commit in `created_at` order, so a cursor
     # never passes an uncommitted one, and the ride cannot end while a position is being stored.
-    await session.refresh(tour, ["status"], with_for_update={"key_share": True})
+    await lock_tours(session, Tour.id == tour_id)
+    tour = await get_joined_tour(session, tour_id, sender.id)
 
     own_message = select_messages(tour_id).where(
         ChatMessage.sender_id == sender.id, ChatMessage.client_id == request.client_id

@@ -28,8 +28,6 @@ def select_detailed_notifications(user_id: UUID) -> Select[Notification]:
             Notification.type == NotificationType.CHAT,
             ChatMessage.tour_id == Notification.target_id,
             ChatMessage.sender_id == Notification.actor_id,
-            # A rider who has left the tour must not see later messages.
-            ChatMessage.created_at <= Notification.created_at,
         )
         .order_by(ChatMessage.created_at.desc())
         .limit(1)

@@ -24,6 +24,14 @@ from byway.tours.models import MemberRole, MemberStatus, Tour, TourMember, TourV
 from byway.tours.pending_members import PENDING_MEMBER_STATUSES, close_pending_memberships
 from byway.tours.popularity import select_member_count, select_popularity_score
 
+# These entries show the tour's title or latest message, which a former member may not see.
+MEMBER_NOTIFICATION_TYPES = (
+    NotificationType.CHAT,
+    NotificationType.JOIN_APPROVED,
+    NotificationType.TOUR_STARTED,
+    NotificationType.TOUR_CANCELLED,
+)
+
 
 async def get_or_add_member(session: AsyncSession, tour: Tour, user_id: UUID) -> TourMember:
     member = await session.get(TourMember, (tour.id, user_id))
@@ -75,9 +83,8 @@ async def end_membership(
         raise HostCannotLeaveError(f"the host of tour_id={tour.id} can only cancel or finish it")
     member.status = status
     await recount_members(session, resources, tour)
-    # A chat entry previews the latest message, which a former member may not read.
     await delete_notifications(
-        session, types=[NotificationType.CHAT], target_id=tour.id, user_id=member.user_id
+        session, types=MEMBER_NOTIFICATION_TYPES, target_id=tour.id, user_id=member.user_id
     )
     disconnect_member_after_commit(session, resources, tour.id, member.user_id)
 

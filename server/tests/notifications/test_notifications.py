@@ -144,13 +144,15 @@ async def test_new_message_makes_read_entry_unread(rider, other_rider, tour):
     assert [entry["read"] for entry in await list_entries(rider)] == [False]
 
 
-async def test_rider_who_left_sees_no_later_message(rider, other_rider, tour):
-    await send_message(other_rider, tour, "Meet at nine")
-    await rider.post(f"/tours/{tour.id}/leave")
+@pytest.mark.parametrize("type", ["chat", "join_approved", "tour_started"])
+async def test_removed_rider_keeps_no_entry_of_the_tour(
+    rider, other_rider, tour, notify_riders, type
+):
+    await notify_riders(type, tour, actor=other_rider, recipients=[rider])
 
-    await send_message(other_rider, tour, "Make it ten")
+    await other_rider.delete(f"/tours/{tour.id}/members/{rider.id}")
 
-    assert "Make it ten" not in (await rider.get("/notifications")).text
+    assert await list_entries(rider) == []
 
 
 async def test_mark_read_changes_only_its_target(rider, other_rider, tour, notify_riders):
