@@ -22,7 +22,7 @@ from dev.server.fakes import RecordingEmailSender, RecordingPushSender
 from dev.server.road_data import prepare_road_data
 from dev.server.router import create_dev_router
 from dev.server.seed.demo_content import seed_demo_content
-from dev.server.settings import DevSettings, build_server_settings
+from dev.server.settings import DevSettings, build_server_settings, load_dev_settings
 from dev.server.simulated_rides import create_simulated_ride_router
 
 
@@ -73,9 +73,9 @@ async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> No
 
 async def run_with_storage(test_run_id: str | None) -> None:
     if test_run_id is None:
-        await run_dev_server(DevSettings(), is_temporary=False)
+        await run_dev_server(load_dev_settings(), is_temporary=False)
         return
-    async with open_temporary_database(DevSettings(), test_run_id) as dev_settings:
+    async with open_temporary_database(load_dev_settings(), test_run_id) as dev_settings:
         await run_dev_server(dev_settings, is_temporary=True)
 
 

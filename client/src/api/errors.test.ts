@@ -6,12 +6,7 @@ import { getHealth } from "./generated";
 it.each([
   ["a known code", 422, buildErrorBody("waypoint_limit_exceeded"), "Up to 10 waypoints."],
   ["an unknown code", 409, { code: "newer_code" }, "Something went wrong. Please try again."],
-  [
-    "a proxy's page",
-    502,
-    "<html>",
-    "Byway’s server isn’t available right now. Try again in a moment.",
-  ],
+  ["a proxy's page", 502, "<html>", "Can’t reach Byway. Check your connection and try again."],
 ])("explains a response with %s", async (_description, status, body, expectedMessage) => {
   const { api, launchApp } = createTestDevice();
   await launchApp();

@@ -5,9 +5,13 @@ import type { ErrorResponse } from "./generated";
 
 export type ErrorCode = ErrorResponse["code"];
 
-/** The request got no response: there is no network, or the server timed out. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** The API did not answer: there is no network, it timed out, or a proxy could not reach it. */
 export function isConnectionError(error: unknown): boolean {
-  return !isCancel(error) && isAxiosError(error) && error.response === undefined;
+  if (isCancel(error) || !isAxiosError(error)) return false;
+  if (error.response === undefined) return true;
+  return GATEWAY_STATUSES.includes(error.response.status) && getErrorResponse(error) === null;
 }
 
 /** The same request may succeed later. */

@@ -12,6 +12,8 @@ import { getErrorCode } from "./errors";
 
 // Android cannot read an AsyncStorage value over 2 MB.
 const MAX_CACHE_BYTES = 1_800_000;
+// Serializing the cache blocks the JavaScript thread.
+const WRITE_INTERVAL_MS = 3000;
 // Increment when a response changes in a way that the screens cannot render the old one.
 const CACHE_VERSION = "1";
 
@@ -61,6 +63,7 @@ export async function startQueryPersistence(
   const persister = createAsyncStoragePersister({
     key: "queryCache",
     serialize: serializeCache,
+    throttleTime: WRITE_INTERVAL_MS,
     storage: {
       ...storage,
       // A throttled write can still be pending when the cache is deleted.

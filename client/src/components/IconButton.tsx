@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
 
+import { useThemeColors } from "../theme/useThemeColors";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -21,6 +23,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
+  isBusy?: boolean;
   isDisabled?: boolean;
 }
 
@@ -30,17 +33,24 @@ export function IconButton({
   onPress,
   variant = "surface",
   size = "medium",
+  isBusy = false,
   isDisabled = false,
 }: IconButtonProps): ReactNode {
+  const colors = useThemeColors();
   const { className, color } = VARIANTS[variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       className={`items-center justify-center rounded-full ${className} ${SIZES[size].className} ${isDisabled ? "opacity-40" : ""}`}
     >
-      <Icon icon={icon} color={color} size={SIZES[size].iconSize} />
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} size={SIZES[size].iconSize} />
+      )}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { useThemeColors } from "../theme/useThemeColors";
 /** The `refreshControl` of a scroll view. It spins only for a pull, not for other refetches. */
 export function useRefreshControl(
   refetch: () => Promise<unknown>,
+  controlProps: Pick<RefreshControlProps, "enabled" | "progressViewOffset"> = {},
 ): ReactElement<RefreshControlProps> {
   const colors = useThemeColors();
   const isOnline = useIsOnline();
@@ -14,6 +15,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
+      {...controlProps}
       // Offline, the refetch stays paused until the connection returns.
       refreshing={isRefreshing && isOnline}
       tintColor={colors.muted}

@@ -30,6 +30,11 @@ export class Connectivity {
   }
 
   setNetworkAvailable(isNetworkAvailable: boolean): void {
+    if (isNetworkAvailable === this.isNetworkAvailable) {
+      // Another network may reach the server, but only a probe can show that.
+      if (!this.isOnline) void this.probeServer();
+      return;
+    }
     this.isNetworkAvailable = isNetworkAvailable;
     clearTimeout(this.probeTimer);
     this.store.setState({ isOnline: isNetworkAvailable });

@@ -38,7 +38,7 @@ export function createFakeAdapters(httpAdapter: AxiosAdapter) {
     webRtc: new FakeWebRtc(),
     audioSession: new FakeAudioSession(),
     createTrackStorage: createFakeTrackStorageFactory(),
-    fileSharer: { shareFile: jest.fn() },
+    fileSharer: { shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
     documentPicker: { pickDocument: jest.fn() },
     pushNotifications: new FakePushNotifications(),
     map: {

@@ -49,15 +49,16 @@ export function NativeMapSurface({
   const mapRef = useRef<MapView>(null);
   const hasMovedRef = useRef(false);
   const [isMapLoaded, setIsMapLoaded] = useState(false);
-  const [hasLayout, setHasLayout] = useState(false);
-  // Android throws if the padding or the camera changes earlier.
-  const isReady = isMapLoaded && hasLayout;
+  const [height, setHeight] = useState(0);
+  // Android throws if the padding or the camera changes earlier, or if bounds have no room.
+  const isReady = isMapLoaded && height > 0;
+  const hasRoom = height > padding.top + padding.bottom + 2 * MAP_BOUNDS_MARGIN;
 
   useEffect(() => {
-    if (!isReady || camera === null || mapRef.current === null) return;
+    if (!isReady || !hasRoom || camera === null || mapRef.current === null) return;
     moveCamera(mapRef.current, camera, hasMovedRef.current);
     hasMovedRef.current = true;
-  }, [isReady, camera, padding]);
+  }, [isReady, hasRoom, camera, padding]);
 
   return (
     <MapView
@@ -71,7 +72,7 @@ export function NativeMapSurface({
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onMapReady={() => setIsMapLoaded(true)}
-      onLayout={() => setHasLayout(true)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onPanDrag={onPan}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })

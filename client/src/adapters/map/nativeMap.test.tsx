@@ -6,21 +6,50 @@ import { NativeMapSurface } from "./NativeMapSurface";
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 
 describe("NativeMapSurface", () => {
-  const surface = <NativeMapSurface camera={null} padding={{ top: 10, bottom: 20 }} />;
+  const map = { fitToCoordinates: jest.fn() };
+
+  function renderSurface({ height }: { height: number }) {
+    const camera = { bounds: { south: 41, west: 1, north: 42, east: 2 } };
+    render(<NativeMapSurface camera={camera} padding={{ top: 10, bottom: 300 }} />, {
+      createNodeMock: () => map,
+    });
+    fireEvent(screen.root, "layout", { nativeEvent: { layout: { height } } });
+  }
 
   it("sets no padding before the map is ready", () => {
-    render(surface);
+    renderSurface({ height: 800 });
 
     expect(screen.root.props.mapPadding).toBeUndefined();
   });
 
   it("sets the padding once the map is ready", () => {
-    render(surface);
+    renderSurface({ height: 800 });
 
-    fireEvent(screen.root, "layout");
     fireEvent(screen.root, "mapReady");
 
-    expect(screen.root).toHaveProp("mapPadding", { top: 10, bottom: 20, left: 0, right: 0 });
+    expect(screen.root).toHaveProp("mapPadding", { top: 10, bottom: 300, left: 0, right: 0 });
+  });
+
+  it("shows the first bounds without an animation", () => {
+    renderSurface({ height: 800 });
+
+    fireEvent(screen.root, "mapReady");
+
+    expect(map.fitToCoordinates).toHaveBeenCalledWith(
+      [
+        { latitude: 41, longitude: 1 },
+        { latitude: 42, longitude: 2 },
+      ],
+      expect.objectContaining({ animated: false }),
+    );
+  });
+
+  it("leaves the camera alone when the padding covers the map, as in a split screen", () => {
+    renderSurface({ height: 320 });
+
+    fireEvent(screen.root, "mapReady");
+
+    expect(map.fitToCoordinates).not.toHaveBeenCalled();
   });
 });
 

@@ -38,7 +38,12 @@ export function MapDetailLayout({
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const topBarHeight = insets.top + TOP_BAR_HEIGHT;
   const [isMapHidden, setIsMapHidden] = useState(false);
-  const refreshControl = useRefreshControl(onRefresh);
+  const [isMapTouched, setIsMapTouched] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh, {
+    // Android's refresh control ignores the map's claim on a drag, and would take a downward pan.
+    enabled: !isMapTouched,
+    progressViewOffset: insets.top,
+  });
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
@@ -49,7 +54,12 @@ export function MapDetailLayout({
           setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - topBarHeight)
         }
       >
-        <View style={{ height: mapHeight + MAP_OVERLAP, marginBottom: -MAP_OVERLAP }}>
+        <View
+          style={{ height: mapHeight + MAP_OVERLAP, marginBottom: -MAP_OVERLAP }}
+          onTouchStart={() => setIsMapTouched(true)}
+          onTouchEnd={({ nativeEvent }) => setIsMapTouched(nativeEvent.touches.length > 0)}
+          onTouchCancel={() => setIsMapTouched(false)}
+        >
           {renderMap({ top: insets.top + MAP_TOP_PADDING, bottom: MAP_OVERLAP })}
         </View>
         <View className="rounded-t-sheet border-t border-border bg-background py-4">

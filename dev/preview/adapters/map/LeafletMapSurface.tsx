@@ -3,22 +3,15 @@ import "leaflet/dist/leaflet.css";
 import * as leaflet from "leaflet";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 
-import { runDetached } from "../../../../client/src/core/logging";
 import {
   MAP_BOUNDS_MARGIN,
   type MapCamera,
   type MapPadding,
   type MapSurfaceProps,
 } from "../../../../client/src/ports/Map";
-import { useAdapters } from "../../../../client/src/services/useServices";
 import { MAP_COLORS_BY_THEME, type MapColors } from "../../../../client/src/theme/mapColors";
 import { useThemeName } from "../../../../client/src/theme/useThemeColors";
-import {
-  type BaseMapFeature,
-  createLabelLayer,
-  createShapeLayer,
-  fetchBaseMapFeatures,
-} from "./baseMap";
+import { createLabelLayer, createShapeLayer, useBaseMapFeatures } from "./baseMap";
 import { LeafletMapContext } from "./leafletMapContext";
 import { useLongPress } from "./useLongPress";
 
@@ -51,15 +44,10 @@ function moveCamera(map: leaflet.Map, camera: MapCamera, padding: MapPadding): v
 }
 
 function useBaseMap(map: leaflet.Map | null, colors: MapColors): void {
-  const { apiUrl } = useAdapters();
-  const [features, setFeatures] = useState<BaseMapFeature[]>([]);
+  const features = useBaseMapFeatures();
 
   useEffect(() => {
-    runDetached("fetchBaseMapFeatures", fetchBaseMapFeatures(apiUrl).then(setFeatures));
-  }, [apiUrl]);
-
-  useEffect(() => {
-    if (map === null) return;
+    if (map === null || features === undefined) return;
     const shapes = createShapeLayer(features, colors).addTo(map);
     const labels = leaflet.layerGroup().addTo(map);
     const updateLabels = (): void => {

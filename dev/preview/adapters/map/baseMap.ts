@@ -1,6 +1,9 @@
+import { useQuery } from "@tanstack/react-query";
+import axios from "axios";
 import type { Feature, FeatureCollection, Geometry } from "geojson";
 import * as leaflet from "leaflet";
 
+import { useAdapters } from "../../../../client/src/services/useServices";
 import type { MapColors } from "../../../../client/src/theme/mapColors";
 
 interface BaseMapProperties {
@@ -8,17 +11,20 @@ interface BaseMapProperties {
   name?: string;
 }
 
+type BaseMap = FeatureCollection<Geometry, BaseMapProperties>;
 export type BaseMapFeature = Feature<Geometry, BaseMapProperties>;
 
 const MIN_LABEL_ZOOM_BY_KIND: Record<string, number> = { city: 0, town: 9, village: 10.5 };
 
-let featuresPromise: Promise<BaseMapFeature[]> | undefined;
-
-export function fetchBaseMapFeatures(apiUrl: string): Promise<BaseMapFeature[]> {
-  featuresPromise ??= fetch(`${apiUrl}/dev/base-map`)
-    .then((response) => response.json())
-    .then((collection: FeatureCollection<Geometry, BaseMapProperties>) => collection.features);
-  return featuresPromise;
+export function useBaseMapFeatures(): BaseMapFeature[] | undefined {
+  const { apiUrl } = useAdapters();
+  return useQuery({
+    queryKey: ["baseMap"],
+    queryFn: async () => (await axios.get<BaseMap>(`${apiUrl}/dev/base-map`)).data.features,
+    staleTime: Infinity,
+    networkMode: "always",
+    meta: { isPersisted: false },
+  }).data;
 }
 
 /** In drawing order. */

@@ -26,7 +26,7 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
       <TextInput
         accessibilityLabel="Sign-in code"
         value={code}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(extractCode(text, code))}
         autoFocus
         caretHidden
         inputMode="numeric"

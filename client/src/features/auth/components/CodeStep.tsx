@@ -2,6 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { isTransientError } from "../../../api/errors";
 import { Button } from "../../../components/Button";
 import { FormLayout } from "../../../components/form/FormLayout";
 import { IconButton } from "../../../components/IconButton";
@@ -9,7 +10,6 @@ import { Screen } from "../../../components/Screen";
 import { ErrorBanner } from "../../../components/states/ErrorBanner";
 import { Text } from "../../../components/Text";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
-import { isTransientError } from "../../../api/errors";
 import { CODE_LENGTH } from "../core/signInInput";
 import { useSignInMutation } from "../queries";
 import { CodeInput } from "./CodeInput";

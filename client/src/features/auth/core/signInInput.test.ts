@@ -20,7 +20,15 @@ describe("extractCode", () => {
   it.each(["012345", "012 345", "012-345", "０１２３４５", "012345 is your Byway code"])(
     "reads %j",
     (text) => {
-      expect(extractCode(text)).toBe("012345");
+      expect(extractCode(text, "")).toBe("012345");
     },
   );
+
+  it("appends a typed digit", () => {
+    expect(extractCode("482", "48")).toBe("482");
+  });
+
+  it("replaces the typed digits with a pasted code", () => {
+    expect(extractCode("48482913", "48")).toBe("482913");
+  });
 });

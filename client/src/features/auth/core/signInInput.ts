@@ -19,7 +19,12 @@ export const emailFormSchema = z.object({
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, "Enter an email address like you@example.com."),
 });
 
-/** Takes the digits from typed or pasted text, such as "123 456" or the email's subject. */
-export function extractCode(text: string): string {
-  return text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE_LENGTH);
+/**
+ * Takes the digits from typed or pasted text, such as "123 456" or the email's subject. A whole
+ * code that is pasted or autofilled after `previousCode` replaces it.
+ */
+export function extractCode(text: string, previousCode: string): string {
+  const digits = text.normalize("NFKC").replace(/\D/g, "");
+  const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : "";
+  return (addedDigits.length >= CODE_LENGTH ? addedDigits : digits).slice(0, CODE_LENGTH);
 }
