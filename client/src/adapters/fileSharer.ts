@@ -3,11 +3,20 @@ import { shareAsync } from "expo-sharing";
 
 import type { FileSharer } from "../ports/FileSharer";
 
+const DIRECTORY_NAME = "exports";
+
+function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 export const fileSharer: FileSharer = {
+  deleteSharedFiles,
+
   async shareFile({ name, mimeType, content }) {
     // The receiving app may read the file after the sheet has closed, so the next export deletes it.
-    const directory = new Directory(Paths.cache, "exports");
-    if (directory.exists) directory.delete();
+    deleteSharedFiles();
+    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
     directory.create();
     const file = new File(directory, name);
     file.write(content);

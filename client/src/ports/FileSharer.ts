@@ -7,4 +7,6 @@ export interface TextFile {
 export interface FileSharer {
   /** Opens the system's share sheet. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that `shareFile` has left in the cache. */
+  deleteSharedFiles(): void;
 }

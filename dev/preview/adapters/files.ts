@@ -17,4 +17,5 @@ export const fileSharer: FileSharer = {
     URL.revokeObjectURL(href);
     return Promise.resolve();
   },
+  deleteSharedFiles() {},
 };

@@ -23,6 +23,7 @@ export async function startRecorderAndSync(account: Account): Promise<void> {
     if (reason === "deleted") {
       recorder.discardRecording();
       await getTrackStorage(account).deleteAllTracks();
+      account.device.adapters.fileSharer.deleteSharedFiles();
     } else {
       recorder.pauseRecording();
     }

@@ -232,6 +232,14 @@ describe("when the session ends", () => {
     expect((await launchApp(buildCurrentUser({ id: "jordi" }))).getRecording()).toBeNull();
   });
 
+  it("erases the exported GPX files of a deleted account", async () => {
+    const { account } = await launchApp();
+
+    await account.close("deleted");
+
+    expect(device.adapters.fileSharer.deleteSharedFiles).toHaveBeenCalled();
+  });
+
   it("erases the points of a deleted account", async () => {
     const { account, recorder } = await recordFixes(buildRideFixes(1000));
     await recorder.saveRecording("Ordal pass");

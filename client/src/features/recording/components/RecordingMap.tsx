@@ -8,6 +8,8 @@ import { OwnPositionDot } from "../../../components/map/OwnPositionDot";
 import { RouteLine } from "../../../components/map/RouteLine";
 import type { LocationFix } from "../../../ports/LocationProvider";
 import type { MapPadding } from "../../../ports/Map";
+import { createOpeningCamera } from "../../tour-editor/core/editorCamera";
+import { useCoveredRegionQuery } from "../../tour-editor/queries";
 import type { LiveTrack } from "../core/liveTrack";
 
 const POSITION_ZOOM = 14;
@@ -22,7 +24,11 @@ export function RecordingMap({ liveTrack, fix, padding }: RecordingMapProps): Re
   const { completedLines, currentLine, bounds } = liveTrack;
   const [isFollowing, setIsFollowing] = useState(true);
   const trackCamera = useMemo(() => bounds && { bounds }, [bounds]);
-  const positionCamera = useMemo(() => fix && { center: fix, zoom: POSITION_ZOOM }, [fix]);
+  const region = useCoveredRegionQuery().data;
+  const idleCamera = useMemo(
+    () => (fix ? { center: fix, zoom: POSITION_ZOOM } : createOpeningCamera(null, region)),
+    [fix, region],
+  );
   // Memoized, so that a fix renders only the current line however long the ride is.
   const completedRouteLines = useMemo(
     () =>
@@ -33,7 +39,7 @@ export function RecordingMap({ liveTrack, fix, padding }: RecordingMapProps): Re
   return (
     <>
       <MapView
-        camera={isFollowing ? (trackCamera ?? positionCamera) : null}
+        camera={isFollowing ? (trackCamera ?? idleCamera) : null}
         padding={padding}
         onPan={() => setIsFollowing(false)}
       >
