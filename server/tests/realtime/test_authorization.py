@@ -31,6 +31,14 @@ async def test_socket_of_unknown_tour_is_closed(open_socket, rider):
     assert await tour_socket.receive_close_code() == 4404
 
 
+async def test_socket_of_non_member_is_closed(open_socket, insert_tour, rider, other_rider):
+    tour = await insert_tour(rider, status="live", visibility="public")
+
+    tour_socket = await open_socket(other_rider, tour.id)
+
+    assert await tour_socket.receive_close_code() == 4404
+
+
 async def test_leaving_tour_closes_socket(member_socket, other_rider, live_tour):
     await other_rider.post(f"/tours/{live_tour.id}/leave")
 
