@@ -39,6 +39,7 @@ export function createAppServices(
     onUnauthenticated: () => runDetached("endSession", session.endSession("expired")),
     onConnectionError: () => void connectivity.probeServer(),
   });
+  onlineManager.setOnline(connectivity.isOnline);
   connectivity.store.subscribe(({ isOnline }) => onlineManager.setOnline(isOnline));
   adapters.network.subscribe((isAvailable) => connectivity.setNetworkAvailable(isAvailable));
   location.subscribe("off", () => connectivity.runOverdueProbe());
