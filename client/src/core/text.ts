@@ -2,7 +2,6 @@ import { z } from "zod";
 
 // Pasted text can contain these: the byte order mark, and what the server refuses, namely control
 // characters other than tab and line breaks, lone surrogates and two noncharacters.
-// eslint-disable-next-line no-control-regex -- Control characters are what the pattern removes.
 const DISCARDED_CHARACTER_PATTERN = /^[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufeff\ufffe\uffff]$/;
 const LINE_BREAK_PATTERN = /\r\n?|\x85/g;
 

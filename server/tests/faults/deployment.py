@@ -28,10 +28,10 @@ class Deployment:
 
     def __init__(self, settings):
         self.api_port = find_free_port()
-        self.redis_server = RedisServer(settings.data_directory)
-        settings = settings.model_copy(update={"redis_url": self.redis_server.url})
+        redis_server = RedisServer(settings.data_directory)
+        settings = settings.model_copy(update={"redis_url": redis_server.url})
         self.process_by_name = {
-            "redis": self.redis_server,
+            "redis": redis_server,
             "api": ServerProcess(settings, "api", "--port", str(self.api_port)),
             "voice": ServerProcess(settings, "voice"),
             "worker": ServerProcess(settings, "worker"),
@@ -45,13 +45,13 @@ class Deployment:
             trust_env=False,
         )
 
-    async def start(self, *names):
+    async def start_processes(self, *names):
         """Return once the API is healthy. The SFU and the worker may still be starting."""
         for name in names:
             await self.process_by_name[name].start()
         async with self.create_client() as client:
             await send_until_acknowledged(client, "GET", "/health")
 
-    async def kill(self, *names):
+    async def kill_processes(self, *names):
         for name in names:
             await self.process_by_name[name].stop()

@@ -25,10 +25,10 @@ async def deployment(dev_settings, tmp_path_factory):
         build_server_settings(dev_settings.model_copy(update={"data_directory": data_directory}))
     )
     try:
-        await deployment.start(*deployment.process_by_name)
+        await deployment.start_processes(*deployment.process_by_name)
         yield deployment
     finally:
-        await deployment.kill(*deployment.process_by_name)
+        await deployment.kill_processes(*deployment.process_by_name)
 
 
 @pytest.fixture
@@ -89,8 +89,8 @@ async def test_ride_continues_after_restart(
     host, member = await join_ride(rider), await join_ride(other_rider)
     await relay_position(member, host, lat=41.3)
 
-    await deployment.kill(process_name)
-    await deployment.start(process_name)
+    await deployment.kill_processes(process_name)
+    await deployment.start_processes(process_name)
     host, member = await join_ride(rider), await join_ride(other_rider)
 
     assert await relay_position(member, host, lat=41.31) == 41.31
@@ -107,8 +107,8 @@ async def test_acknowledged_writes_are_stored_once_across_restart(
         interrupted_writes = start_writes(client, tour, stamp_tour.spots[1])
         await asyncio.wait(interrupted_writes, return_when=asyncio.FIRST_COMPLETED)
 
-        await deployment.kill(process_name)
-        await deployment.start(process_name)
+        await deployment.kill_processes(process_name)
+        await deployment.start_processes(process_name)
         acknowledgements = await asyncio.gather(*earlier_writes, *interrupted_writes)
 
     stored_ids = [
@@ -123,10 +123,10 @@ async def test_restarted_worker_finishes_ride_that_became_overdue(
     deployment, join_ride, rider, tour, resources
 ):
     host = await join_ride(rider)
-    await deployment.kill("worker")
+    await deployment.kill_processes("worker")
     async with resources.database.open_transaction() as session:
         (await session.get_one(Tour, tour.id)).started_at -= timedelta(hours=13)
 
-    await deployment.start("worker")
+    await deployment.start_processes("worker")
 
     assert await receive_tour_status(host) == "finished"
