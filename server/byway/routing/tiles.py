@@ -13,6 +13,8 @@ from byway.routing.errors import RoadImportError
 from byway.settings import Settings
 
 MAX_LEG_DISTANCE_M = 500_000
+# Valhalla measures a leg between its snapped points, and with a larger earth radius.
+VALHALLA_DISTANCE_LIMIT_M = MAX_LEG_DISTANCE_M + 5_000
 TILE_CACHE_BYTES_PER_ACTOR = 256 * 1024 * 1024
 # get_config mutates and returns shared dictionaries, so it is called once and its result is copied.
 DEFAULT_CONFIG = valhalla.get_config(tile_extract="", tile_dir="")
@@ -35,8 +37,9 @@ def write_config_file(tile_directory: Path, work_directory: Path) -> Path:
     )
     # Without these limits Valhalla ignores exclude_highways and disable_hierarchy_pruning.
     config["service_limits"].update(
-        allow_hard_exclusions=True, max_distance_disable_hierarchy_culling=MAX_LEG_DISTANCE_M
+        allow_hard_exclusions=True, max_distance_disable_hierarchy_culling=VALHALLA_DISTANCE_LIMIT_M
     )
+    config["service_limits"]["motorcycle"]["max_distance"] = VALHALLA_DISTANCE_LIMIT_M
     config_file = work_directory / "valhalla.json"
     config_file.write_text(json.dumps(config))
     return config_file

@@ -20,7 +20,14 @@ async def test_repeated_leg_comes_from_cache(engine, sample_region):
 
     second_leg = await engine.compute_leg(sample_region.tile_directory, GAVA, BEGUES)
 
-    assert second_leg.maneuvers is first_leg.maneuvers
+    assert second_leg is first_leg
+
+
+async def test_leg_of_maximum_length_is_within_valhalla_limit(engine, sample_region):
+    # 499.9 km by our earth radius, and 500.5 km by Valhalla's.
+    distant_point = (GAVA[0] + 4.496, GAVA[1])
+
+    assert await engine.compute_leg(sample_region.tile_directory, GAVA, distant_point) is None
 
 
 async def test_reversed_leg_is_computed_separately(engine, sample_region):
