@@ -1,8 +1,9 @@
+import itertools
+import time
 from pathlib import Path
 from typing import Annotated
 
 import typer
-from rich.progress import Progress, SpinnerColumn, TimeElapsedColumn
 
 from byway.production import run_with_resources
 from byway.resources import Resources
@@ -13,24 +14,18 @@ commands = typer.Typer()
 
 
 async def import_with_progress(resources: Resources, osm_file: Path) -> None:
-    """Show one line per step with its elapsed time, or exit with the reason for the failure."""
-    columns = (SpinnerColumn(finished_text="✓"), "{task.description}", TimeElapsedColumn())
-    with Progress(*columns) as progress:
+    """Print a line as each step starts, or exit with the reason for the failure."""
+    start_time = time.monotonic()
+    step_numbers = itertools.count(1)
 
-        def finish_steps() -> None:
-            for task_id in progress.task_ids:
-                progress.update(task_id, completed=1)
+    def print_step(description: str) -> None:
+        typer.echo(f"{next(step_numbers)}/{IMPORT_STEP_COUNT} {description}")
 
-        def start_step(description: str) -> None:
-            finish_steps()
-            step_number = len(progress.tasks) + 1
-            progress.add_task(f"{step_number}/{IMPORT_STEP_COUNT} {description}", total=1)
-
-        try:
-            await import_road_data(resources, osm_file, start_step)
-        except RoadImportError as error:
-            raise SystemExit(f"Import failed and changed nothing: {error}") from error
-        finish_steps()
+    try:
+        await import_road_data(resources, osm_file, print_step)
+    except RoadImportError as error:
+        raise SystemExit(f"Import failed and changed nothing: {error}") from error
+    typer.echo(f"Imported {osm_file.name} in {time.monotonic() - start_time:.0f} s")
 
 
 @commands.command("import-roads")
