@@ -45,5 +45,6 @@ const { result } = concurrently(
 );
 
 console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`);
+console.log(`Development build on a phone: http://${bindAddress}:${PHONE_METRO_PORT}`);
 // The process that failed has already printed its error.
 result.catch(() => process.exit(1));
