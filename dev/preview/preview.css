@@ -74,8 +74,8 @@
   background: #334155;
 }
 
-#controls button:disabled {
-  opacity: 0.5;
+#controls button[aria-pressed="true"] {
+  background: #15803d;
 }
 
 #controls label {

@@ -1,9 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import axios from "axios";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 
 import type { SignInResponse } from "../../../client/src/api/generated";
 import { runDetached } from "../../../client/src/core/logging";
+import { SignedInContext } from "../../../client/src/services/useAccount";
 import { useServices } from "../../../client/src/services/useServices";
 
 interface DemoLogin {
@@ -13,6 +14,7 @@ interface DemoLogin {
 
 export function DemoLoginControls(): ReactNode {
   const { adapters, session } = useServices();
+  const user = use(SignedInContext)?.user;
   const { data: logins } = useQuery({
     queryKey: ["demoLogins"],
     queryFn: async () => (await axios.get<DemoLogin[]>(`${adapters.apiUrl}/dev/logins`)).data,
@@ -33,7 +35,11 @@ export function DemoLoginControls(): ReactNode {
     <section>
       <h2>Sign in as a fictional demo rider</h2>
       {logins?.map((login) => (
-        <button key={login.email} onClick={() => runDetached("switchRider", switchRider(login))}>
+        <button
+          key={login.email}
+          aria-pressed={login.nickname === user?.nickname}
+          onClick={() => runDetached("switchRider", switchRider(login))}
+        >
           {login.nickname}
         </button>
       ))}

@@ -17,23 +17,28 @@ const SPEEDS_KMH = [60, 120, 360];
 interface PlaybackProps {
   tour: TourResponse;
   speedMps: number;
+  hasDemoRiders: boolean;
 }
 
-/** While mounted, moves this phone along the route, and on a live tour the demo riders too. */
-function Playback({ tour: { id, routePolyline, status }, speedMps }: PlaybackProps): ReactNode {
+/** Moves this phone along the route for as long as it is mounted. */
+function Playback({
+  tour: { id, routePolyline },
+  speedMps,
+  hasDemoRiders,
+}: PlaybackProps): ReactNode {
   const { token, device } = useAccount();
   const url = `${device.adapters.apiUrl}/dev/tours/${id}/simulated-ride`;
 
   useEffect(() => {
     const stopPlayback = startPathPlayback(decodePolyline(routePolyline), speedMps);
-    if (status !== "live") return stopPlayback;
+    if (!hasDemoRiders) return stopPlayback;
     const headers = { Authorization: `Bearer ${token}` };
     runDetached("startSimulatedRide", axios.put(url, { speedMps }, { headers }));
     return () => {
       stopPlayback();
       runDetached("stopSimulatedRide", axios.delete(url));
     };
-  }, [routePolyline, speedMps, status, token, url]);
+  }, [routePolyline, speedMps, hasDemoRiders, token, url]);
 
   return null;
 }
@@ -41,6 +46,7 @@ function Playback({ tour: { id, routePolyline, status }, speedMps }: PlaybackPro
 function TourPlaybackControls(): ReactNode {
   const [selectedTourId, setSelectedTourId] = useState<string>();
   const [speedKmh, setSpeedKmh] = useState(0);
+  const [hasDemoRiders, setHasDemoRiders] = useState(true);
   const tours = useQuery(listUpcomingToursOptions()).data?.items ?? [];
   const defaultTour = tours.find(({ status }) => status === "live") ?? tours[0];
   const tourId = (tours.find(({ id }) => id === selectedTourId) ?? defaultTour)?.id ?? "";
@@ -75,23 +81,32 @@ function TourPlaybackControls(): ReactNode {
           </option>
         ))}
       </select>
-      <p>
-        Each speed starts from the meeting point. On a live tour, the demo riders join and ride
-        along.
-      </p>
+      <label>
+        <input
+          type="checkbox"
+          checked={hasDemoRiders}
+          onChange={(event) => setHasDemoRiders(event.target.checked)}
+        />
+        Demo riders join a live tour
+      </label>
+      <p>Each change starts again from the meeting point.</p>
       {speedKmh > 0 && tour?.access === "full" && (
-        <Playback tour={tour} speedMps={speedKmh / 3.6} />
+        <Playback
+          tour={tour}
+          speedMps={speedKmh / 3.6}
+          hasDemoRiders={hasDemoRiders && tour.status === "live"}
+        />
       )}
     </>
   );
 }
 
 export function RideControls(): ReactNode {
-  const account = use(SignedInContext)?.account;
+  const user = use(SignedInContext)?.user;
   return (
     <section>
       <h2>Move along a route</h2>
-      {account ? <TourPlaybackControls key={account.userId} /> : <p>Sign in first.</p>}
+      {user?.nickname ? <TourPlaybackControls key={user.id} /> : <p>Sign in first.</p>}
     </section>
   );
 }
