@@ -10,6 +10,7 @@ jest.mock("expo-location", () => ({
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0];
@@ -24,6 +25,15 @@ it("starts the task as a foreground service that a stop does not pause", async (
       pausesUpdatesAutomatically: false,
       foregroundService: expect.any(Object),
     }),
+  );
+});
+
+it("watches in the foreground without showing a system dialog", async () => {
+  await location.setTrackingMode("foreground");
+
+  expect(Location.watchPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    expect.any(Function),
   );
 });
 

@@ -15,6 +15,8 @@ const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
+  // Android's dialog would loop: dismissing it makes the app active, which restarts the tracking.
+  mayShowUserSettingsDialog: false,
 };
 
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {

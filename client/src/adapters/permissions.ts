@@ -2,7 +2,7 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "
 import * as ImagePicker from "expo-image-picker";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import type {
   PermissionName,
@@ -17,11 +17,30 @@ interface PermissionResponse {
 
 type PermissionCall = () => Promise<PermissionResponse>;
 
+/** Unlike iOS, Android reports the permission as granted while the phone's location is off. */
+async function isLocationSwitchedOff(): Promise<boolean> {
+  return Platform.OS === "android" && !(await Location.hasServicesEnabledAsync());
+}
+
+async function getLocationPermission(): Promise<PermissionResponse> {
+  const response = await Location.getForegroundPermissionsAsync();
+  if (!response.granted) return response;
+  return { granted: !(await isLocationSwitchedOff()), canAskAgain: true };
+}
+
+async function requestLocationPermission(): Promise<PermissionResponse> {
+  const response = await Location.requestForegroundPermissionsAsync();
+  if (!response.granted || !(await isLocationSwitchedOff())) return response;
+  // The system's dialog for switching location on rejects when the rider declines.
+  const isSwitchedOn = await Location.enableNetworkProviderAsync().then(
+    () => true,
+    () => false,
+  );
+  return { granted: isSwitchedOn, canAskAgain: true };
+}
+
 const CALLS: Record<PermissionName, { get: PermissionCall; request: PermissionCall }> = {
-  location: {
-    get: Location.getForegroundPermissionsAsync,
-    request: Location.requestForegroundPermissionsAsync,
-  },
+  location: { get: getLocationPermission, request: requestLocationPermission },
   microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
   photos: {
     get: ImagePicker.getMediaLibraryPermissionsAsync,
