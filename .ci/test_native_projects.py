@@ -69,6 +69,7 @@ def test_android_handles_app_links(manifest):
         "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
         "FOREGROUND_SERVICE_MICROPHONE",
         "MODIFY_AUDIO_SETTINGS",
+        "RECEIVE_BOOT_COMPLETED",
         "RECORD_AUDIO",
         "WAKE_LOCK",
     ],

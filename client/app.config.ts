@@ -29,7 +29,11 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
     },
-    permissions: ["android.permission.BLUETOOTH_CONNECT"],
+    permissions: [
+      "android.permission.BLUETOOTH_CONNECT",
+      // expo-task-manager delivers fixes through persisted jobs, which require it.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
     // Tracking starts in the foreground as a foreground service, which "While using" permits.
     blockedPermissions: [
       "android.permission.ACCESS_BACKGROUND_LOCATION",

@@ -1,4 +1,12 @@
-import { createContext, type PropsWithChildren, type ReactNode, use, useState } from "react";
+import { usePathname } from "expo-router";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from "react";
 import { View } from "react-native";
 
 import { Button } from "../Button";
@@ -31,6 +39,9 @@ export function useConfirmation(): RequestConfirmation {
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const closeSheet = (): void => setConfirmation(null);
+  const pathname = usePathname();
+  // A confirmation belongs to the screen that requested it.
+  useEffect(() => () => setConfirmation(null), [pathname]);
 
   return (
     <ConfirmationContext value={setConfirmation}>

@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
+import { usePathname } from "expo-router";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, Pressable, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,9 +23,14 @@ interface SheetProps {
 /** A modal bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  useAndroidBackButton(onClose);
+  const pathname = usePathname();
+  const [openingPathname] = useState(pathname);
+  // A push or a link can open another screen above the one that owns this sheet.
+  const isVisible = pathname === openingPathname;
+  useAndroidBackButton(onClose, isVisible);
   useEffect(() => Keyboard.dismiss(), []);
 
+  if (!isVisible) return null;
   // Not a native Modal: iOS cannot present a picker or another modal while one is closing.
   return (
     <Portal>
