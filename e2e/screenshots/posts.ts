@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { pickPhotos } from "../support/photos";
+import { createTour } from "../support/tours";
 
 test("feed and editor with demo content", async ({ server, createRider, openPhone }) => {
   await server.post("/dev/demo-content");
@@ -69,4 +70,14 @@ test("long post, offline and without photo access", async ({ createRider, openPh
 
   await phone.getButton("New post").click();
   await phone.captureScreen("post-editor-denied");
+});
+
+test("editing a post whose link is hidden", async ({ createRider, openPhone }) => {
+  const [marta, jordi] = [await createRider("Marta"), await createRider("Jordi")];
+  const tour = await createTour(jordi);
+  const post = await marta.callApi("POST", "/posts", { text: "Who’s in?", tourId: tour.id });
+  await jordi.callApi("PUT", `/blocks/${marta.id}`);
+  const phone = await openPhone(marta, `/posts/${post.id}/edit`);
+  await expect(phone.getButton("Remove link")).toBeVisible();
+  await phone.captureScreen("post-editor-hidden-link");
 });

@@ -16,6 +16,7 @@ export function buildPost(overrides: Partial<PostResponse> = {}): PostResponse {
     tour: null,
     courseId: null,
     course: null,
+    hasHiddenLink: false,
     createdAt: "2027-01-09T08:00:00Z",
     ...overrides,
   };

@@ -23,6 +23,7 @@ async def build_post_responses(
     def build_response(post: Post) -> PostResponse:
         tour = tours_by_id.get(post.tour_id) if post.tour_id else None
         course = courses_by_id.get(post.course_id) if post.course_id else None
+        is_link_hidden = bool(post.tour_id or post.course_id) and not (tour or course)
         return PostResponse(
             id=post.id,
             author_id=post.author_id,
@@ -33,6 +34,7 @@ async def build_post_responses(
             tour=tour,
             course_id=course.id if course else None,
             course=course,
+            has_hidden_link=is_link_hidden and post.author_id == viewer_id,
             created_at=post.created_at,
         )
 

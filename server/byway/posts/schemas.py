@@ -52,6 +52,9 @@ class PostResponse(ApiModel):
     tour: TourCardResponse | None
     course_id: UUID | None
     course: CourseSummary | None
+    has_hidden_link: bool = Field(
+        description="True only for the author, if they can no longer see what the post links"
+    )
     created_at: datetime
 
 

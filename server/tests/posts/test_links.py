@@ -47,6 +47,18 @@ async def test_linked_private_course_is_hidden_from_other_riders(
     assert (visible_post["courseId"], visible_post["course"]) == (None, None)
 
 
+async def test_only_author_learns_of_link_to_course_that_became_private(
+    rider, other_rider, create_rider, publish_post, create_course
+):
+    course = await create_course(other_rider, is_public=True)
+    post = await publish_post(rider, courseId=course["id"])
+
+    await other_rider.patch(f"/courses/{course['id']}", json={"isPublic": False})
+
+    assert (await fetch_post(rider, post))["hasHiddenLink"] is True
+    assert (await fetch_post(await create_rider("Neus"), post))["hasHiddenLink"] is False
+
+
 async def test_author_cannot_link_inaccessible_tour(rider, other_rider, insert_tour):
     tour = await insert_tour(other_rider, visibility="invite_only")
 

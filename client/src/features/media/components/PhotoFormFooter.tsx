@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { getErrorMessage } from "../../../api/errors";
+import { type ErrorCode, getErrorMessage } from "../../../api/errors";
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { useIsOnline } from "../../../services/useServices";
 import { useIsPickingPhotos } from "../hooks/usePhotoSources";
 
-const ERROR_MESSAGE_OVERRIDES = {
+const PHOTO_ERROR_MESSAGES = {
   payload_too_large: "That photo is over 10 MB. Remove it or choose a smaller one.",
 };
 
@@ -15,6 +15,7 @@ interface PhotoFormFooterProps {
   submitLabel: string;
   isSaving: boolean;
   error: Error | null;
+  errorMessages?: Partial<Record<ErrorCode, string>>;
   onSubmit: () => void;
 }
 
@@ -23,6 +24,7 @@ export function PhotoFormFooter({
   submitLabel,
   isSaving,
   error,
+  errorMessages,
   onSubmit,
 }: PhotoFormFooterProps): ReactNode {
   const isOnline = useIsOnline();
@@ -31,7 +33,10 @@ export function PhotoFormFooter({
     <>
       <OfflineBanner detail="you can send this when you’re back" className="rounded-control" />
       {isOnline && error && (
-        <Banner tone="danger" message={getErrorMessage(error, ERROR_MESSAGE_OVERRIDES)} />
+        <Banner
+          tone="danger"
+          message={getErrorMessage(error, { ...PHOTO_ERROR_MESSAGES, ...errorMessages })}
+        />
       )}
       <Button
         label={submitLabel}

@@ -33,7 +33,7 @@ export function usePhotoSources(
 ): PhotoSources {
   const { adapters, permissions } = useServices();
   const permissionStatuses = useStore(permissions.store);
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationKey: PICKING_MUTATION_KEY,
     mutationFn: async (source: PhotoSource) => {
       const isGranted = await permissions.requestPermission(source);
@@ -47,7 +47,7 @@ export function usePhotoSources(
   });
 
   const actions = SOURCES.filter(({ source }) => permissionStatuses[source] !== "denied").map(
-    ({ source, title, icon }) => ({ title, icon, onPress: () => picking.mutate(source) }),
+    ({ source, title, icon }) => ({ title, icon, onPress: () => pickMutation.mutate(source) }),
   );
-  return { actions, isPicking: picking.isPending };
+  return { actions, isPicking: pickMutation.isPending };
 }

@@ -1,3 +1,4 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Route from "lucide-react-native/icons/route";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
@@ -7,38 +8,60 @@ import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
 import { ListRow } from "../../../components/ListRow";
 import { Text } from "../../../components/Text";
+import type { PostDraft } from "../core/postDraft";
 import type { PostLink } from "../core/postLinks";
 import { LinkPickerSheet } from "./LinkPickerSheet";
 import { PostLinkSummary } from "./PostLinkSummary";
 
 interface LinkFieldProps {
-  link: PostLink | null;
+  link: PostDraft["link"];
+  isDisabled: boolean;
   onChange: (link: PostLink | null) => void;
 }
 
-export function LinkField({ link, onChange }: LinkFieldProps): ReactNode {
+export function LinkField({ link, isDisabled, onChange }: LinkFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   if (link === null) {
     return (
-      <View className="rounded-control border border-border bg-surface">
-        <ListRow icon={Route} title="Link a tour or course" onPress={() => setIsPickerOpen(true)} />
+      <Card className="p-0">
+        <ListRow
+          icon={Route}
+          title="Link a tour or course"
+          onPress={isDisabled ? undefined : () => setIsPickerOpen(true)}
+        />
         {isPickerOpen && (
           <LinkPickerSheet onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
         )}
-      </View>
+      </Card>
+    );
+  }
+
+  const removeButton = !isDisabled && (
+    <IconButton
+      icon={X}
+      variant="plain"
+      accessibilityLabel="Remove link"
+      onPress={() => onChange(null)}
+    />
+  );
+  if (link === "hidden") {
+    return (
+      <Card className="p-0">
+        <ListRow
+          icon={EyeOff}
+          title="Linked tour or course"
+          subtitle="You no longer have access to it. Riders with access still see the link."
+          trailing={removeButton}
+        />
+      </Card>
     );
   }
   return (
     <View className="gap-1.5">
       <Card className="flex-row items-center py-2 pl-2">
         <PostLinkSummary link={link} />
-        <IconButton
-          icon={X}
-          variant="plain"
-          accessibilityLabel="Remove link"
-          onPress={() => onChange(null)}
-        />
+        {removeButton}
       </Card>
       {link.audienceNote !== null && (
         <Text variant="secondary" color="muted">

@@ -16,7 +16,7 @@ interface OwnPostMenuProps {
 
 export function OwnPostMenu({ post, onClose }: OwnPostMenuProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const removal = useRemovePostMutation();
+  const removeMutation = useRemovePostMutation();
   const disabledReason = useIsOnline() ? undefined : "Needs a connection";
 
   function confirmRemoval(): void {
@@ -25,7 +25,7 @@ export function OwnPostMenu({ post, onClose }: OwnPostMenuProps): ReactNode {
       title: "Delete this post?",
       message: `${lostContent} will be removed for everyone. This can’t be undone.`,
       confirmLabel: "Delete",
-      onConfirm: () => removal.mutate(post.id),
+      onConfirm: () => removeMutation.mutate(post.id),
     });
   }
 

@@ -4,6 +4,7 @@ import { buildErrorBody, buildRider } from "../../../testing/factories";
 import { buildPost, servePosts } from "../../../testing/postFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 type TestApp = ReturnType<typeof createTestApp>;
 
@@ -28,13 +29,17 @@ function createEditorApp({ failingUploadNumber = 0 } = {}) {
   return app;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
-  await advanceTime(100);
-}
-
 async function enterText(text: string) {
   fireEvent.changeText(await screen.findByLabelText("Your story"), text);
+}
+
+async function writePostWithTourLink(app: TestApp) {
+  const tour = buildTour({ id: "garraf", title: "Garraf bends" });
+  app.api.onGet("/tours/upcoming").reply(200, { items: [tour], nextCursor: null });
+  await app.render("/posts/new");
+  await enterText("Who’s in?");
+  await pressButton("Link a tour or course");
+  await pressButton(/Garraf bends/);
 }
 
 describe("a new post", () => {
@@ -65,16 +70,21 @@ describe("a new post", () => {
 
   it("sends the linked tour", async () => {
     const app = createEditorApp();
-    const tour = buildTour({ id: "garraf", title: "Garraf bends" });
-    app.api.onGet("/tours/upcoming").reply(200, { items: [tour], nextCursor: null });
-    await app.render("/posts/new");
-    await enterText("Who’s in?");
-    await pressButton("Link a tour or course");
-    await pressButton(/Garraf bends/);
+    await writePostWithTourLink(app);
 
     await pressButton("Post");
 
     expect(listPublishedBodies(app)).toMatchObject([{ tourId: "garraf", courseId: null }]);
+  });
+
+  it("explains a link that is no longer available", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/posts").reply(404, buildErrorBody("not_found"));
+    await writePostWithTourLink(app);
+
+    await pressButton("Post");
+
+    expect(screen.getByText(/Remove the link and try again/)).toBeVisible();
   });
 
   it("is retried with the same id", async () => {
@@ -250,6 +260,37 @@ describe("an existing post", () => {
     expect(JSON.parse(request.data)).toMatchObject({
       text: "Wet after all.",
       photoUrls: ["/media/b.jpg"],
+    });
+  });
+
+  async function renderPostWithHiddenLink() {
+    const app = createTestApp();
+    app.api.onGet("/posts/own").reply(200, buildPost({ id: "own", hasHiddenLink: true }));
+    await app.render("/posts/own/edit");
+    await enterText("Wet after all.");
+    return app;
+  }
+
+  it("keeps a link that its author can no longer see", async () => {
+    const app = await renderPostWithHiddenLink();
+
+    await pressButton("Save");
+
+    expect(JSON.parse(app.api.history.patch[0].data)).toEqual({
+      text: "Wet after all.",
+      photoUrls: [],
+    });
+  });
+
+  it("loses a hidden link when its author removes it", async () => {
+    const app = await renderPostWithHiddenLink();
+    await pressButton("Remove link");
+
+    await pressButton("Save");
+
+    expect(JSON.parse(app.api.history.patch[0].data)).toMatchObject({
+      tourId: null,
+      courseId: null,
     });
   });
 

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 
+import type { PostResponse } from "../../../api/generated";
 import { FormLayout } from "../../../components/form/FormLayout";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { showToast } from "../../../components/overlays/toasts";
@@ -10,11 +11,14 @@ import { navigateBack } from "../../../navigation/navigateBack";
 import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
 import { PhotoFormFooter } from "../../media/components/PhotoFormFooter";
 import { usePhotoUploads } from "../../media/hooks/usePhotoUploads";
-import type { PostResponse } from "../../../api/generated";
 import { buildPostDraft, MAX_POST_TEXT_LENGTH, postDraftSchema } from "../core/postDraft";
 import { useSavePostMutation } from "../queries";
 import { LinkField } from "./LinkField";
 import { PhotoListField } from "./PhotoListField";
+
+const LINK_ERROR_MESSAGES = {
+  not_found: "The linked tour or course is no longer available. Remove the link and try again.",
+};
 
 /** Edits `post`, or writes a new post if that is null. */
 export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
@@ -23,7 +27,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
     defaultValues: buildPostDraft(post),
   });
   const uploads = usePhotoUploads();
-  const saving = useSavePostMutation(post, uploads);
+  const saveMutation = useSavePostMutation(post, uploads);
   const markSaved = useUnsavedChangesGuard({
     hasUnsavedChanges: form.formState.isDirty,
     title: post ? "Discard your changes?" : "Discard this post?",
@@ -39,15 +43,18 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
     else router.dismissTo({ pathname: "/feed", params: { newPostId: savedPost.id } });
   }
 
-  const submitForm = form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: handleSaved }));
+  const submitForm = form.handleSubmit((draft) =>
+    saveMutation.mutate(draft, { onSuccess: handleSaved }),
+  );
 
   return (
     <FormLayout
       footer={
         <PhotoFormFooter
           submitLabel={post ? "Save" : "Post"}
-          isSaving={saving.isPending}
-          error={saving.error}
+          isSaving={saveMutation.isPending}
+          error={saveMutation.error}
+          errorMessages={saveMutation.variables?.link ? LINK_ERROR_MESSAGES : undefined}
           onSubmit={() => void submitForm()}
         />
       }
@@ -58,7 +65,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
         label="Your story"
         placeholder="How was the ride?"
         maxCharacterCount={MAX_POST_TEXT_LENGTH}
-        readOnly={saving.isPending}
+        readOnly={saveMutation.isPending}
         multiline
       />
       <Controller
@@ -70,7 +77,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
           <PhotoListField
             photos={field.value}
             uploads={uploads}
-            isDisabled={saving.isPending}
+            isDisabled={saveMutation.isPending}
             onChange={field.onChange}
           />
         )}
@@ -78,7 +85,13 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
       <Controller
         control={form.control}
         name="link"
-        render={({ field }) => <LinkField link={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <LinkField
+            link={field.value}
+            isDisabled={saveMutation.isPending}
+            onChange={field.onChange}
+          />
+        )}
       />
     </FormLayout>
   );

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { PostResponse } from "../../../api/generated";
-import { QueryList } from "../../../components/states/QueryList";
+import { QueryList, type QueryListProps } from "../../../components/states/QueryList";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useAccount } from "../../../services/useAccount";
 import { PhotoViewer } from "../../media/components/PhotoViewer";
@@ -19,12 +19,12 @@ function PostMenu({ post, onClose }: { post: PostResponse; onClose: () => void }
   return <ModerationSheet rider={post.author} postId={post.id} onClose={onClose} />;
 }
 
-interface PostListProps {
+interface PostListProps extends Pick<
+  QueryListProps<PostResponse>,
+  "header" | "emptyState" | "bottomPadding" | "onRefresh"
+> {
   /** Without it, the list holds the posts of every rider. */
   authorId?: string;
-  header?: ReactElement;
-  emptyState: ReactNode;
-  bottomPadding?: number;
 }
 
 export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {

@@ -12,7 +12,8 @@ export const postDraftSchema = z
   .object({
     text: createTextSchema({ maxLength: MAX_POST_TEXT_LENGTH }),
     photos: z.array(z.custom<DraftPhoto>()),
-    link: z.custom<PostLink>().nullable(),
+    // "hidden" is an existing link to a tour or course that the author can no longer see.
+    link: z.custom<PostLink | "hidden">().nullable(),
   })
   .refine(({ text, photos }) => text !== "" || photos.length > 0, {
     path: ["text"],
@@ -26,7 +27,7 @@ export function buildPostDraft(post: PostResponse | null): PostDraft {
   return {
     text: post.text,
     photos: post.photoUrls.map((url) => ({ url })),
-    link: getPostLink(post),
+    link: post.hasHiddenLink ? "hidden" : getPostLink(post),
   };
 }
 
@@ -34,6 +35,7 @@ export function buildPostRequest(
   { text, link }: PostDraft,
   photoUrls: string[],
 ): PostUpdateRequest {
+  if (link === "hidden") return { text, photoUrls };
   return {
     text,
     photoUrls,

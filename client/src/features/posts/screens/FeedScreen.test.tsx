@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { PostResponse } from "../../../api/generated";
 import { buildRider } from "../../../testing/factories";
 import { buildPost, servePosts } from "../../../testing/postFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 async function renderFeed(posts: PostResponse[]) {
   const app = createTestApp();
@@ -12,10 +13,6 @@ async function renderFeed(posts: PostResponse[]) {
   await app.render("/feed");
   await advanceTime(100);
   return app;
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 it("shows a post's author, age and text", async () => {
@@ -31,7 +28,7 @@ it("shows a post's author, age and text", async () => {
 it("leads from an empty feed to the editor", async () => {
   const app = await renderFeed([]);
 
-  pressButton("Write a post");
+  await pressButton("Write a post");
 
   expect(app.getPathname()).toBe("/posts/new");
 });
@@ -48,7 +45,7 @@ it("keeps the posts under the offline banner", async () => {
 it("expands a long text", async () => {
   await renderFeed([buildPost({ text: `${"Bend. ".repeat(60)}The end.` })]);
 
-  pressButton(/Show more/);
+  await pressButton(/Show more/);
 
   expect(screen.getByText(/The end\.$/)).toBeVisible();
 });
@@ -56,7 +53,7 @@ it("expands a long text", async () => {
 it("opens the viewer at the tapped photo", async () => {
   await renderFeed([buildPost({ photoUrls: ["/media/a.jpg", "/media/b.jpg", "/media/c.jpg"] })]);
 
-  pressButton("Open photo 2 of 3");
+  await pressButton("Open photo 2 of 3");
 
   expect(await screen.findByText("2 of 3")).toBeVisible();
 });
@@ -65,15 +62,15 @@ it("opens the linked tour", async () => {
   const tour = buildTour({ id: "garraf", title: "Garraf bends" });
   const app = await renderFeed([buildPost({ tourId: tour.id, tour })]);
 
-  pressButton(/Garraf bends/);
+  await pressButton(/Garraf bends/);
 
-  await waitFor(() => expect(app.getPathname()).toBe("/tours/garraf"));
+  expect(app.getPathname()).toBe("/tours/garraf");
 });
 
 it("offers only report and block for another rider's post", async () => {
   await renderFeed([buildPost({ author: buildRider("Jordi") })]);
 
-  pressButton("Options for Jordi’s post");
+  await pressButton("Options for Jordi’s post");
 
   expect(screen.getByText("Report post")).toBeOnTheScreen();
   expect(screen.getByText("Block Jordi")).toBeOnTheScreen();
@@ -86,10 +83,10 @@ it("deletes an own post after confirmation", async () => {
     servePosts(app.api, []);
     return [204];
   });
-  pressButton("Options for Marta’s post");
-  pressButton("Delete post");
+  await pressButton("Options for Marta’s post");
+  await pressButton("Delete post");
 
-  pressButton("Delete");
+  await pressButton("Delete");
 
   expect(await screen.findByText("No posts yet")).toBeVisible();
 });
