@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
@@ -29,6 +30,8 @@ function FittedPhoto({ url }: { url: string }): ReactNode {
       placeholder={{ uri: thumbnailUri }}
       contentFit="contain"
       placeholderContentFit="contain"
+      // By default the photo is decoded at the size of its view, which blurs it when zoomed.
+      allowDownscaling={false}
       accessibilityLabel=""
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={fitContainer(aspectRatio, frame)}
@@ -47,6 +50,7 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): 
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const pullDistance = useSharedValue(0);
   useAndroidBackButton(onClose);
 
   return (
@@ -68,7 +72,9 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): 
           onIndexChange={setCurrentIndex}
           onVerticalPull={({ released, translateY }) => {
             "worklet";
-            if (released && Math.abs(translateY) > CLOSE_PULL_DISTANCE) scheduleOnRN(onClose);
+            // The release is reported a frame late, when translateY is already returning to 0.
+            if (released && pullDistance.get() > CLOSE_PULL_DISTANCE) scheduleOnRN(onClose);
+            else pullDistance.set(Math.abs(translateY));
           }}
         />
         <View
