@@ -2,7 +2,6 @@ import {
   type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  usePrefetchQuery,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -37,7 +36,12 @@ export function useStampTourQuery(stampTourId: string): UseQueryResult<StampTour
 
 /** Spots often have no signal, so a stamp tour is cached as soon as it is listed. */
 export function usePrefetchStampTour(stampTourId: string): void {
-  usePrefetchQuery(getStampTourOptions({ path: { stamp_tour_id: stampTourId } }));
+  // Unlike usePrefetchQuery, this repeats a failed request when the connection returns.
+  useQuery({
+    ...getStampTourOptions({ path: { stamp_tour_id: stampTourId } }),
+    enabled: (query) => query.state.data === undefined,
+    notifyOnChangeProps: [],
+  });
 }
 
 export function useCollectedStampsQuery(): UseInfiniteQueryResult<CollectedStamp[]> {
@@ -48,15 +52,44 @@ export function useCollectedStampsQuery(): UseInfiniteQueryResult<CollectedStamp
   });
 }
 
+function addStampToDetail(queryClient: QueryClient, { spot, ...checkIn }: CollectedStamp): void {
+  queryClient.setQueryData(
+    getStampTourOptions({ path: { stamp_tour_id: spot.stampTourId } }).queryKey,
+    (stampTour) => stampTour && { ...stampTour, checkIns: [...stampTour.checkIns, checkIn] },
+  );
+}
+
+function addStampToList(queryClient: QueryClient, { spot }: CollectedStamp): void {
+  const updateSummary = (summary: StampTourSummary): StampTourSummary =>
+    summary.id === spot.stampTourId
+      ? { ...summary, stampedSpotOrders: [...summary.stampedSpotOrders, spot.order] }
+      : summary;
+  queryClient.setQueryData(listStampToursInfiniteOptions().queryKey, (list) => {
+    if (list === undefined) return list;
+    const pages = list.pages.map((page) => ({ ...page, items: page.items.map(updateSummary) }));
+    return { ...list, pages };
+  });
+}
+
+function addStampToCollection(queryClient: QueryClient, stamp: CollectedStamp): void {
+  queryClient.setQueryData(listCollectedStampsInfiniteOptions().queryKey, (list) => {
+    if (list === undefined || flattenPages(list).some(({ id }) => id === stamp.id)) return list;
+    const pages = list.pages.map((page, pageIndex) =>
+      pageIndex === 0 ? { ...page, items: [stamp, ...page.items] } : page,
+    );
+    return { ...list, pages };
+  });
+}
+
 export async function deliverCheckIn(queryClient: QueryClient, item: CheckInItem): Promise<void> {
   const { data: checkIn } = await createCheckIn({
     path: { spot_id: item.spot.id },
     body: { ...item.fix, createdAt: item.createdAt },
   });
-  // The item leaves the outbox before the refetch ends, and its stamp has to stay visible.
-  queryClient.setQueryData(
-    getStampTourOptions({ path: { stamp_tour_id: item.spot.stampTourId } }).queryKey,
-    (stampTour) => stampTour && { ...stampTour, checkIns: [...stampTour.checkIns, checkIn] },
-  );
+  // The item now leaves the outbox, and its stamp has to stay visible even if a refetch fails.
+  const stamp = { ...checkIn, spot: item.spot };
+  addStampToDetail(queryClient, stamp);
+  addStampToList(queryClient, stamp);
+  addStampToCollection(queryClient, stamp);
   runDetached("invalidateTags", invalidateTags(queryClient, "stamps"));
 }

@@ -78,7 +78,8 @@ export function StampTourDetail({ stampTour, spots }: StampTourDetailProps): Rea
       </View>
       {stampTour.description !== "" && (
         <View className="gap-1 px-4 pt-4">
-          <SectionTitle>About this tour</SectionTitle>
+          {/* The header shortens a long title. */}
+          <SectionTitle>{stampTour.title}</SectionTitle>
           <Text color="muted">{stampTour.description}</Text>
         </View>
       )}

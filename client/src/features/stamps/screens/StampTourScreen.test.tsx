@@ -114,24 +114,70 @@ it("shows why the server refused a check-in", async () => {
   expect(screen.getByText("You were too far from the spot to check in.")).toBeVisible();
 });
 
-it("opens offline after it was only listed on Home", async () => {
-  const app = createApp();
-  const summary: StampTourSummary = {
-    id: "hill-towns",
-    title: "Hill towns",
-    description: "",
-    spotCount: 2,
-    spotsPolyline: "",
-    stampedSpotOrders: [],
-  };
-  app.api.onGet("/stamp-tours").reply(200, { items: [summary], nextCursor: null });
-  await app.render("/");
-  fireEvent.press(screen.getByRole("tab", { name: "Stamp Tours" }));
-  await screen.findByText("Hill towns");
-  await advanceTime(100);
-  act(() => app.adapters.network.setAvailable(false));
+describe("on a weak signal", () => {
+  async function renderStampTourList(app: ReturnType<typeof createApp>) {
+    const summary: StampTourSummary = {
+      id: "hill-towns",
+      title: "Hill towns",
+      description: "",
+      spotCount: 2,
+      spotsPolyline: "",
+      stampedSpotOrders: [],
+    };
+    app.api.onGet("/stamp-tours").reply(200, { items: [summary], nextCursor: null });
+    app.api.onGet("/users/me/stamps").reply(200, { items: [], nextCursor: null });
+    await app.render("/profile");
+    fireEvent.press(screen.getByRole("tab", { name: "Home" }));
+    fireEvent.press(await screen.findByRole("tab", { name: "Stamp Tours" }));
+    await screen.findByText("Hill towns");
+    await advanceTime(100);
+  }
 
-  await pressButton("Hill towns, 0 of 2 stamps");
+  async function checkInWhileListsFail() {
+    const app = createApp();
+    await renderStampTourList(app);
+    await pressButton("Hill towns, 0 of 2 stamps");
+    act(() => app.adapters.location.emitFixes([buildFix(offsetCoordinate(GELIDA_SPOT, 50, 180))]));
+    app.api.onGet("/stamp-tours").reply(503);
+    app.api.onGet("/users/me/stamps").reply(503);
+    await pressButton("Check in");
+    await pressButton("Close");
+    await pressButton("Back");
+  }
 
-  expect(screen.getByRole("radio", { name: "Gelida" })).toBeVisible();
+  it("opens offline after it was only listed on Home", async () => {
+    const app = createApp();
+    await renderStampTourList(app);
+    act(() => app.adapters.network.setAvailable(false));
+
+    await pressButton("Hill towns, 0 of 2 stamps");
+
+    expect(screen.getByRole("radio", { name: "Gelida" })).toBeVisible();
+  });
+
+  it("repeats the failed download of a listed stamp tour when the connection returns", async () => {
+    const app = createApp();
+    app.api.onGet(PATH).reply(503);
+    await renderStampTourList(app);
+    act(() => app.adapters.network.setAvailable(false));
+
+    act(() => app.adapters.network.setAvailable(true));
+    await advanceTime(100);
+
+    expect(app.api.history.get.filter(({ url }) => url === PATH)).toHaveLength(2);
+  });
+
+  it("counts a new stamp on Home although the list fails to reload", async () => {
+    await checkInWhileListsFail();
+
+    expect(screen.getByRole("button", { name: "Hill towns, 1 of 2 stamps" })).toBeVisible();
+  });
+
+  it("shows a new stamp on Profile although the collection fails to reload", async () => {
+    await checkInWhileListsFail();
+
+    fireEvent.press(screen.getByRole("tab", { name: "Profile" }));
+
+    expect(await screen.findByRole("button", { name: /Gelida/ })).toBeVisible();
+  });
 });
