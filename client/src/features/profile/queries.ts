@@ -17,6 +17,7 @@ import {
   getCurrentUserQueryKey,
   getRidingTotalsOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
+import { invalidateTags } from "../../api/queryClient";
 import { useServices } from "../../services/useServices";
 import type { PhotoUploads } from "../media/hooks/usePhotoUploads";
 import type { ProfileDraft } from "./core/profileDraft";
@@ -38,6 +39,12 @@ export function useCurrentUserSync(): void {
 /** Refetches on each visit, because rides sync and tours end while the tab is hidden. */
 export function useRidingTotalsQuery(): UseQueryResult<RidingTotalsResponse> {
   return useQuery({ ...getRidingTotalsOptions(), staleTime: 0, enabled: useIsFocused() });
+}
+
+/** Returns a function that refetches everything that the Profile tab shows. */
+export function useProfileRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, "users", "stamps", "posts");
 }
 
 export function useSaveProfileMutation(

@@ -33,8 +33,8 @@ interface ProfileFormProps {
 
 export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormProps): ReactNode {
   const uploads = usePhotoUploads();
-  const saving = useSaveProfileMutation(uploads);
-  const isNicknameError = getNicknameErrorMessage(saving.error) !== null;
+  const saveMutation = useSaveProfileMutation(uploads);
+  const isNicknameError = getNicknameErrorMessage(saveMutation.error) !== null;
 
   function showNicknameError(error: unknown): void {
     const message = getNicknameErrorMessage(error);
@@ -42,7 +42,7 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
   }
 
   const submitForm = form.handleSubmit((draft) =>
-    saving.mutate(draft, { onSuccess: onSaved, onError: showNicknameError }),
+    saveMutation.mutate(draft, { onSuccess: onSaved, onError: showNicknameError }),
   );
 
   return (
@@ -50,8 +50,8 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
       footer={
         <PhotoFormFooter
           submitLabel={submitLabel}
-          isSaving={saving.isPending}
-          error={isNicknameError ? null : saving.error}
+          isSaving={saveMutation.isPending}
+          error={isNicknameError ? null : saveMutation.error}
           onSubmit={() => void submitForm()}
         />
       }
@@ -64,7 +64,7 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
           <PictureField
             photo={field.value}
             uploads={uploads}
-            isDisabled={saving.isPending}
+            isDisabled={saveMutation.isPending}
             onChange={field.onChange}
           />
         )}

@@ -5,8 +5,8 @@ import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { Text } from "../../../components/Text";
-import { useIsOnline, useUnitSystem } from "../../../services/useServices";
 import { formatDistance } from "../../../core/quantities";
+import { useIsOnline, useUnitSystem } from "../../../services/useServices";
 import { formatTotalTime } from "../core/totalTime";
 import { useRidingTotalsQuery } from "../queries";
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { buildCurrentUser } from "../../../testing/factories";
 import { buildPost } from "../../../testing/postFactories";
@@ -36,6 +37,17 @@ describe("Profile", () => {
     fireEvent.press(retryButton);
 
     expect(await screen.findByLabelText("Rides 14")).toBeVisible();
+  });
+
+  it("reloads the totals on a pull", async () => {
+    const app = createProfileApp();
+    await app.render("/profile");
+    await screen.findByLabelText("Rides 14");
+    app.api.onGet("/users/me/totals").reply(200, { ...TOTALS, courseCount: 15 });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+    expect(await screen.findByLabelText("Rides 15")).toBeVisible();
   });
 
   it("lists the rider's own posts", async () => {

@@ -12,10 +12,11 @@ import { TabHeader } from "../../../components/TabHeader";
 import { useAccount } from "../../../services/useAccount";
 import { PostList } from "../../posts/components/PostList";
 import { ProfileOverview } from "../components/ProfileOverview";
-import { useCurrentUserSync } from "../queries";
+import { useCurrentUserSync, useProfileRefresh } from "../queries";
 
 export function ProfileScreen(): ReactNode {
   const { userId } = useAccount();
+  const refreshProfile = useProfileRefresh();
   useCurrentUserSync();
 
   return (
@@ -41,6 +42,7 @@ export function ProfileScreen(): ReactNode {
       <PostList
         authorId={userId}
         header={<ProfileOverview />}
+        onRefresh={refreshProfile}
         emptyState={
           <StateMessage
             icon={Images}
