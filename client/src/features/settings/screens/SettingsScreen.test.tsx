@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCurrentUser } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp } from "../../../testing/testApp";
+import { pressButton } from "../../../testing/userActions";
 
 const LOCAL_DATA_KEY = "accounts/marta/example";
 
@@ -9,11 +10,6 @@ function createAppWithLocalData() {
   const app = createTestApp();
   app.adapters.deviceStorage.items.set(LOCAL_DATA_KEY, "value");
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
 }
 
 describe("permissions", () => {
@@ -116,6 +112,17 @@ describe("account deletion", () => {
 
     expect(await screen.findByRole("alert")).toBeVisible();
     expect(app.adapters.deviceStorage.items.has(LOCAL_DATA_KEY)).toBe(true);
+  });
+
+  it("cannot be dismissed while the request is pending", async () => {
+    const app = createTestApp();
+    app.api.onDelete("/users/me").reply(() => new Promise(() => {}));
+    await app.render("/settings");
+    await confirmDeletion();
+
+    await pressButton("Close");
+
+    expect(screen.getByText("Delete your account?")).toBeOnTheScreen();
   });
 
   it("is disabled offline", async () => {
