@@ -20,9 +20,7 @@ async def get_reported_rider_id(
 ) -> UUID:
     if request.target_type == "rider":
         return (await get_active_rider(session, request.target_id)).id
-    # The lock keeps the post from being deleted before the report references it.
-    post = await get_visible_post(session, request.target_id, reporter_id, for_update=True)
-    return post.author_id
+    return (await get_visible_post(session, request.target_id, reporter_id)).author_id
 
 
 async def save_report(session: AsyncSession, reporter_id: UUID, request: ReportRequest) -> None:

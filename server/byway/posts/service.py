@@ -49,9 +49,8 @@ async def set_linked_tour(session: AsyncSession, post: Post, tour_id: UUID | Non
 
 async def set_linked_course(session: AsyncSession, post: Post, course_id: UUID | None) -> None:
     if course_id is not None:
-        # First, because its row lock keeps the course from being deleted after the check.
-        await adjust_post_reference_count(session, course_id, 1)
         await get_visible_course(session, course_id=course_id, viewer_id=post.author_id)
+        await adjust_post_reference_count(session, course_id, 1)
     if post.course_id is not None:
         await adjust_post_reference_count(session, post.course_id, -1)
     post.course_id = course_id
