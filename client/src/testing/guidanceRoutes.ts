@@ -39,7 +39,13 @@ export function buildTrackedRider(
   return {
     userId,
     position: { ...ORIGIN, heading: 0, speedMps: 20, ts: 0, ...position },
-    match: { isOnRoute, progressM, nearestCoordinate: ORIGIN, hasDeparted: true },
+    match: {
+      isOnRoute,
+      isWrongWay: false,
+      progressM,
+      nearestCoordinate: ORIGIN,
+      hasDeparted: true,
+    },
   };
 }
 

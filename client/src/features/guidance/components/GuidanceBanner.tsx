@@ -22,6 +22,8 @@ import { useUnitSystem } from "../../../services/useServices";
 import type { Guidance } from "../core/guidance";
 import { GuidanceCard } from "./GuidanceCard";
 
+const IMMEDIATE_TURN_DISTANCE_M = 15;
+
 const ICON_BY_MANEUVER_KIND: Record<ManeuverKind, LucideIcon> = {
   depart: ArrowUp,
   straight: ArrowUp,
@@ -71,6 +73,16 @@ export function GuidanceBanner({
       />
     );
   }
+  if (guidance.phase === "wrongWay") {
+    return (
+      <GuidanceCard
+        appearance="warning"
+        icon={Undo2}
+        headline="Turn around"
+        detail="The route goes the other way"
+      />
+    );
+  }
 
   const distance = joinQuantity(formatDistance(guidance.distanceM, unitSystem));
   if (guidance.phase === "onRoute") {
@@ -79,7 +91,7 @@ export function GuidanceBanner({
       <GuidanceCard
         appearance="guiding"
         icon={ICON_BY_MANEUVER_KIND[kind]}
-        headline={distance}
+        headline={guidance.distanceM < IMMEDIATE_TURN_DISTANCE_M ? "Now" : distance}
         detail={instruction}
       />
     );

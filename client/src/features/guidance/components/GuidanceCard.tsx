@@ -11,7 +11,7 @@ const APPEARANCES = {
   neutral: { className: "border-border bg-surface", color: "foreground" },
 } as const;
 
-export interface GuidanceCardProps {
+interface GuidanceCardProps {
   appearance: keyof typeof APPEARANCES;
   icon: LucideIcon;
   iconRotationDegrees?: number;
@@ -46,7 +46,7 @@ export function GuidanceCard({
         >
           {headline}
         </Text>
-        <Text variant="cardTitle" weight="medium" color={color} numberOfLines={2}>
+        <Text variant="cardTitle" weight="medium" color={color} numberOfLines={3}>
           {detail}
         </Text>
       </View>

@@ -27,7 +27,7 @@ const ROUTE = buildGuidanceRoute({
       durationS: 600,
       maneuvers: [
         buildManeuver("depart", 2),
-        buildManeuver("right", 3, "Turn right onto N-340"),
+        buildManeuver("roundabout", 3, "Take the 1st exit"),
         buildManeuver("arrive", 4),
       ],
     },
@@ -49,7 +49,7 @@ describe("buildGuidanceRoute", () => {
     expect(ROUTE.turns.map(({ instruction }) => instruction)).toEqual([
       "Turn right onto BV-2041",
       "Turn around at Begues",
-      "Turn right onto N-340",
+      "Take the 1st exit",
       "Arrive at Gelida",
     ]);
   });
@@ -65,6 +65,21 @@ describe("calculateGuidance", () => {
 
   it("advances once the turn is passed", () => {
     expect(getGuidanceAfter([0, 1980], [30, 2000])).toMatchObject({ turn: { kind: "u_turn" } });
+  });
+
+  it.each([
+    [40, "Take the 1st exit"],
+    [100, "Arrive at Gelida"],
+  ])("%i m after the entry of a roundabout, gives %s", (distanceM, instruction) => {
+    expect(getGuidanceAfter([0, 2000 + distanceM])).toMatchObject({ turn: { instruction } });
+  });
+
+  it("gives no turn to a rider who rides the route backwards", () => {
+    const position = { ...convertGridPoint([0, 800]), heading: 180 };
+    const previousMatch = matchToRoute(ROUTE, { ...position, heading: 0 });
+    const match = matchToRoute(ROUTE, position, previousMatch);
+
+    expect(calculateGuidance(ROUTE, position, match)).toEqual({ phase: "wrongWay" });
   });
 
   it("points to the meeting point before the rider has reached the route", () => {

@@ -7,6 +7,7 @@ import type { GuidanceRoute, RouteTurn } from "./guidanceRoute";
 import type { RouteMatch } from "./routeMatching";
 
 const ARRIVAL_DISTANCE_M = 30;
+const ROUNDABOUT_LENGTH_M = 80;
 
 /** Away from the route, `distanceM` and `directionDegrees` are those of a straight line to it. */
 export type Guidance =
@@ -16,12 +17,24 @@ export type Guidance =
       distanceM: number;
       directionDegrees: number;
     }
+  | { phase: "wrongWay" }
   | { phase: "arrived" };
+
+/** A roundabout's turn lies at its entry, but the rider needs the exit number until the exit. */
+function findCurrentTurn(turns: RouteTurn[], progressM: number): RouteTurn | undefined {
+  const nextTurn = turns.find((turn) => turn.progressM > progressM);
+  const previousTurn = turns.findLast((turn) => turn.progressM <= progressM);
+  if (nextTurn === undefined || previousTurn?.kind !== "roundabout") return nextTurn;
+  const distanceFromEntryM = progressM - previousTurn.progressM;
+  const isInRoundabout =
+    distanceFromEntryM < Math.min(ROUNDABOUT_LENGTH_M, nextTurn.progressM - progressM);
+  return isInRoundabout ? previousTurn : nextTurn;
+}
 
 export function calculateGuidance(
   route: GuidanceRoute,
   position: Coordinate,
-  { isOnRoute, progressM, nearestCoordinate }: RouteMatch,
+  { isOnRoute, isWrongWay, progressM, nearestCoordinate }: RouteMatch,
 ): Guidance {
   function pointAt(phase: "beforeStart" | "offRoute", target: Coordinate): Guidance {
     const distanceM = calculateDistanceMeters(position, target);
@@ -33,12 +46,13 @@ export function calculateGuidance(
   }
 
   if (progressM === null) return pointAt("beforeStart", route.start);
-  const turn = route.turns.find((each) => each.progressM > progressM);
+  const turn = findCurrentTurn(route.turns, progressM);
   if (turn === undefined || route.lengthM - progressM <= ARRIVAL_DISTANCE_M) {
     return { phase: "arrived" };
   }
   if (!isOnRoute) return pointAt("offRoute", nearestCoordinate);
-  return { phase: "onRoute", turn, distanceM: turn.progressM - progressM };
+  if (isWrongWay) return { phase: "wrongWay" };
+  return { phase: "onRoute", turn, distanceM: Math.max(turn.progressM - progressM, 0) };
 }
 
 /** Uses the planned pace of each leg, since a pass is slower than a coast road. */

@@ -42,6 +42,10 @@ describe("on a straight road", () => {
     expect(matchFixes(route, [0, 3000, heading])?.progressM).toBeNull();
   });
 
+  it("detects a rider who has turned back", () => {
+    expect(matchFixes(route, [0, 3000, NORTH], [0, 2980, SOUTH])?.isWrongWay).toBe(true);
+  });
+
   it("tolerates a 70 m offset for a rider who is on the route", () => {
     expect(matchFixes(route, [0, 3000], [70, 3020])?.isOnRoute).toBe(true);
   });
@@ -119,7 +123,17 @@ describe("on an out-and-back road", () => {
     expect(matchFixes(route, [0, 3000, NORTH], [0, 2980, SOUTH])?.progressM).toBeCloseTo(7020, -1);
   });
 
+  it("places a rider who returns from 300 m to the meeting point at the start", () => {
+    const match = matchFixes(route, [0, 300, NORTH], [0, 200, SOUTH], [0, 0, SOUTH]);
+
+    expect(match?.progressM).toBeCloseTo(0, -1);
+  });
+
   it("continues after 2 km without fixes", () => {
     expect(matchFixes(route, [0, 1000, NORTH], [0, 3000, NORTH])?.progressM).toBeCloseTo(3000, -1);
   });
+});
+
+it("matches nobody to a route without length", () => {
+  expect(matchFixes(buildGridRoute([0, 0], [0, 0]), [0, 500])?.isOnRoute).toBe(false);
 });

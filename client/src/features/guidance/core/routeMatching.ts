@@ -10,6 +10,9 @@ import { type Projection, projectOntoNearbySegments } from "./projection";
 const JOIN_ROUTE_OFFSET_M = 50;
 const LEAVE_ROUTE_OFFSET_M = 80;
 const MAX_FIRST_DEVIATION_DEGREES = 60;
+const MIN_WRONG_WAY_DEVIATION_DEGREES = 135;
+/** Farther than a rider goes to park or refuel before the start. */
+const DEPARTURE_DISTANCE_M = 500;
 
 // Costs are in meters of offset. Riding the other way outweighs a jump of any realistic length,
 // so that a rider who turns back early on an out-and-back road moves to the return leg.
@@ -25,6 +28,7 @@ export interface DirectedCoordinate extends Coordinate {
 
 export interface RouteMatch {
   isOnRoute: boolean;
+  isWrongWay: boolean;
   /** Off the route it keeps its last value. Null until the rider first reaches the route. */
   progressM: number | null;
   nearestCoordinate: Coordinate;
@@ -53,7 +57,8 @@ function calculateCost(projection: Projection, heading: number | null, progressM
 function findCheapest(
   projections: Projection[],
   getCost: (projection: Projection) => number,
-): Projection {
+): Projection | null {
+  if (projections.length === 0) return null;
   return projections.reduce((best, each) => (getCost(each) < getCost(best) ? each : best));
 }
 
@@ -72,7 +77,7 @@ export function matchToRoute(
 
   // A round trip ends where it starts, and reaching the meeting point is not finishing it.
   const halfwayM = route.lengthM / 2;
-  const isAtStart = calculateDistanceMeters(position, route.start) <= JOIN_ROUTE_OFFSET_M;
+  const isAtStart = calculateDistanceMeters(position, route.start) <= maxOffsetM;
   const maxProgressM = isAtStart && !hasDeparted ? halfwayM : Infinity;
   // On the way to the meeting point, a rider may cross the route or ride it backwards.
   const maxDeviationDegrees = progressM === null && !isAtStart ? MAX_FIRST_DEVIATION_DEGREES : 180;
@@ -83,17 +88,21 @@ export function matchToRoute(
       calculateDeviationDegrees(each, position.heading) <= maxDeviationDegrees,
   );
 
-  if (candidates.length === 0) {
-    const nearest = findCheapest(projections, (each) => each.offsetM);
-    return { isOnRoute: false, progressM, nearestCoordinate: nearest.coordinate, hasDeparted };
-  }
   const best = findCheapest(candidates, (each) =>
     calculateCost(each, position.heading, progressM ?? 0),
   );
+  if (best === null) {
+    const nearest = findCheapest(projections, (each) => each.offsetM);
+    const nearestCoordinate = nearest?.coordinate ?? route.start;
+    return { isOnRoute: false, isWrongWay: false, progressM, nearestCoordinate, hasDeparted };
+  }
+  const departureM = Math.min(DEPARTURE_DISTANCE_M, halfwayM / 2);
   return {
     isOnRoute: true,
+    isWrongWay:
+      calculateDeviationDegrees(best, position.heading) >= MIN_WRONG_WAY_DEVIATION_DEGREES,
     progressM: best.progressM,
     nearestCoordinate: best.coordinate,
-    hasDeparted: hasDeparted || (!isAtStart && best.progressM < halfwayM),
+    hasDeparted: hasDeparted || (best.progressM > departureM && best.progressM < halfwayM),
   };
 }

@@ -29,8 +29,18 @@ it("does not repeat itself while the rider waits at a threshold", () => {
   expect(listAnnouncements(...steps)).toHaveLength(2);
 });
 
+it("announces a turn that closely follows another once", () => {
+  expect(listAnnouncements(approachTurn(130), approachTurn(95))).toEqual(["Turn right"]);
+});
+
+it("ignores a single fix off the route", () => {
+  expect(listAnnouncements(approachTurn(90), OFF_ROUTE, approachTurn(50))).toEqual(["Turn right"]);
+});
+
 it("announces each departure from the route once", () => {
-  expect(listAnnouncements(OFF_ROUTE, OFF_ROUTE, approachTurn(900), OFF_ROUTE)).toEqual([
+  const detour = Array.from({ length: 5 }, () => OFF_ROUTE);
+
+  expect(listAnnouncements(...detour, approachTurn(900), ...detour)).toEqual([
     "You are off the route",
     "You are off the route",
   ]);
