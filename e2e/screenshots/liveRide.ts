@@ -89,6 +89,9 @@ test("live ride alone", async ({ createRider, openPhone }) => {
   await phone.captureScreen("live-ride-before-start");
 
   await phone.updateDevice({ position: buildFixOnRoute(tour, 4000) });
+  await phone.updateDevice({ position: { ...buildFixOnRoute(tour, 4000), courseDegrees: 60 } });
+  await phone.captureScreen("live-ride-wrong-way");
+
   await phone.updateDevice({ position: offsetCoordinate(buildFixOnRoute(tour, 4000), 500, 200) });
   await phone.captureScreen("live-ride-off-route");
 

@@ -14,7 +14,7 @@ import { buildGuidanceRoute } from "../guidance/core/guidanceRoute";
 import type { TourSocket } from "../realtime/TourSocket";
 import { buildMembersQueryOptions } from "../tours/queries";
 import { GapDetector } from "./core/gapDetector";
-import { convertFixToPosition } from "./core/positionReports";
+import { convertFixToPosition, isFixUsable } from "./core/positionReports";
 import { PositionReporter } from "./positionReporter";
 import { RideNotices } from "./rideNotices";
 import { RideSpeaker } from "./rideSpeaker";
@@ -31,6 +31,7 @@ export class ActiveRide {
   private readonly gapDetector = new GapDetector();
   private readonly joinTime = Date.now();
   private readonly unsubscribers: (() => void)[];
+  private mayHaveMissedSignals = false;
 
   constructor(
     private readonly account: Account,
@@ -62,16 +63,17 @@ export class ActiveRide {
   }
 
   private handleFixes(fixes: readonly LocationFix[]): void {
-    // Some receivers report (0, 0) while they have no solution.
     const positions = fixes
-      .filter(({ lat, lon }) => lat !== 0 || lon !== 0)
+      .filter((fix) => isFixUsable(fix, this.tracker.ownPosition))
       .map(convertFixToPosition);
     for (const position of positions) this.tracker.setOwnPosition(position);
 
     const latestPosition = positions.at(-1);
-    if (latestPosition) this.reporter.reportIfDue(latestPosition);
     const { guidance } = this.tracker.store.getState();
-    if (guidance) this.speaker.speakGuidance(guidance);
+    if (latestPosition && guidance) {
+      this.reporter.reportIfDue(latestPosition);
+      this.speaker.speakGuidance(guidance);
+    }
     this.handleClockTick();
   }
 
@@ -94,15 +96,17 @@ export class ActiveRide {
 
   private handleFrame(frame: ServerFrame): void {
     if (frame.type === "ready") this.handleConnection();
+    if (frame.type === "pong") this.requestMissedSignals();
     if (frame.type === "position") this.handlePositions(frame);
     if (frame.type === "position_removed") this.tracker.removeMembers((id) => id === frame.userId);
     if (frame.type === "chat") this.handleMessage(frame.message);
   }
 
   private handleConnection(): void {
-    const ownRider = this.tracker.store.getState().riders.get(this.account.userId);
-    if (ownRider) this.reporter.reportPosition(ownRider.position);
-    runDetached("fetchMissedSignals", this.fetchMissedSignals());
+    const { ownPosition } = this.tracker;
+    if (ownPosition) this.reporter.reportPosition(ownPosition);
+    this.mayHaveMissedSignals = true;
+    this.requestMissedSignals();
   }
 
   private handlePositions({ positions, isSnapshot }: PositionFrame): void {
@@ -121,8 +125,14 @@ export class ActiveRide {
     if (isFromOtherRider && sendTime >= this.joinTime) this.notices.addSignal(message);
   }
 
+  /** A request often fails just as coverage returns, so each heartbeat tries again. */
+  private requestMissedSignals(): void {
+    if (this.mayHaveMissedSignals) runDetached("fetchMissedSignals", this.fetchMissedSignals());
+  }
+
   private async fetchMissedSignals(): Promise<void> {
     const { data: page } = await listMessages({ path: { tour_id: this.tour.id } });
+    this.mayHaveMissedSignals = false;
     for (const message of [...page.items].reverse()) this.handleMessage(message);
   }
 }

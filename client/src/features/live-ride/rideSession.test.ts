@@ -36,7 +36,16 @@ async function joinRide({ serverTime = Date.now() } = {}) {
     transport.acceptConnection();
     await jest.advanceTimersByTimeAsync(0);
   }
-  return { ...adapters, account, session, transport, storedMessages, getRiders, restoreNetwork };
+  return {
+    ...adapters,
+    api,
+    account,
+    session,
+    transport,
+    storedMessages,
+    getRiders,
+    restoreNetwork,
+  };
 }
 
 type JoinedRide = Awaited<ReturnType<typeof joinRide>>;
@@ -120,6 +129,8 @@ describe("speech", () => {
 
   it("announces a gap once", async () => {
     const { transport, speech } = await joinRide();
+    transport.emitFrame(buildPositionFrame({ jordi: 200, pau: 100 }));
+    await jest.advanceTimersByTimeAsync(1000);
 
     transport.emitFrame(buildPositionFrame({ jordi: 2500, pau: 100 }));
     await jest.advanceTimersByTimeAsync(5000);
@@ -133,6 +144,21 @@ describe("speech", () => {
     storedMessages.push(buildSignal("Pau", "need_help"));
 
     await restoreNetwork();
+
+    expect(speech.speakText.mock.calls).toEqual([["Pau needs help"]]);
+  });
+
+  it("fetches missed signals again at the next heartbeat after a failure", async () => {
+    const { api, network, speech, transport, restoreNetwork } = await joinRide();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    const page = { items: [buildSignal("Pau", "need_help")], nextCursor: null };
+    network.setAvailable(false);
+    api.onGet("/tours/garraf/messages").reply(503);
+    await restoreNetwork();
+    api.onGet("/tours/garraf/messages").reply(200, page);
+
+    transport.emitFrame({ type: "pong", serverTime: Date.now() });
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(speech.speakText.mock.calls).toEqual([["Pau needs help"]]);
   });

@@ -31,6 +31,10 @@ export class RideTracker {
     private readonly ownUserId: string,
   ) {}
 
+  get ownPosition(): RiderPosition | undefined {
+    return this.store.getState().riders.get(this.ownUserId)?.position;
+  }
+
   advanceClock(): void {
     this.store.setState({ now: Date.now() });
   }

@@ -3,30 +3,31 @@ import type { ReactNode } from "react";
 
 import { Button } from "../../../components/Button";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
+import { useIsOnline } from "../../../services/useServices";
+import { CONFIRMATION_BY_ACTION } from "../../tours/core/confirmations";
 import { useTourMutation } from "../../tours/queries";
 import { useRideSession } from "../hooks/useRide";
 
 export function EndRideButton({ tourId }: { tourId: string }): ReactNode {
   const session = useRideSession();
   const requestConfirmation = useConfirmation();
+  const isOnline = useIsOnline();
   const mutation = useTourMutation(tourId);
 
   function confirmEnding(): void {
     requestConfirmation({
-      title: "End the ride for everyone?",
-      message: "Live positions and voice stop for the whole group. A ride can’t be started again.",
-      confirmLabel: "End for everyone",
-      cancelLabel: "Keep riding",
+      ...CONFIRMATION_BY_ACTION.finish,
       onConfirm: () => mutation.mutate("finish", { onSuccess: () => session.leaveRide() }),
     });
   }
 
   return (
     <Button
-      label="End ride"
+      label={isOnline ? "End ride" : "Reconnect to end the ride"}
       icon={Flag}
       variant="dangerOutline"
       isBusy={mutation.isPending}
+      isDisabled={!isOnline}
       onPress={confirmEnding}
       className="mx-4 mt-2"
     />

@@ -8,6 +8,7 @@ import { showToast } from "../../../components/overlays/toasts";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { logError } from "../../../core/logging";
+import { useAccount } from "../../../services/useAccount";
 import { useAdapters } from "../../../services/useServices";
 import type { ActiveRide } from "../activeRide";
 
@@ -16,13 +17,14 @@ function reportLaunchFailure(error: unknown): void {
   showToast("error", "No navigation app could be opened.");
 }
 
-/** Offered until the rider has reached the route. */
+/** Offered away from the route until the rider has set off, even if they have touched it before. */
 export function MeetingPointButton({ ride: { tracker, tour } }: { ride: ActiveRide }): ReactNode {
   const { navigationApps } = useAdapters();
-  const isBeforeStart = useStore(
-    tracker.store,
-    ({ guidance }) => guidance?.phase === "beforeStart",
-  );
+  const { userId } = useAccount();
+  const isBeforeStart = useStore(tracker.store, ({ riders }) => {
+    const match = riders.get(userId)?.match;
+    return match !== undefined && !match.isOnRoute && !match.hasDeparted;
+  });
   if (!isBeforeStart) return null;
 
   return (

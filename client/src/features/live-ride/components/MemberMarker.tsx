@@ -6,25 +6,35 @@ import { useShallow } from "zustand/react/shallow";
 import type { TourMemberResponse } from "../../../api/generated";
 import { MapMarker } from "../../../components/map/MapMarker";
 import { Text } from "../../../components/Text";
+import type { Coordinate } from "../../../core/geometry";
 import { getInitial } from "../../../core/text";
 import { getRiderColor } from "../../../theme/riderColors";
 import { useThemeColors } from "../../../theme/useThemeColors";
 import { useIsSpeaking } from "../../voice/hooks/useVoice";
 import type { MapFocus } from "../core/mapFocus";
+import type { LabelSide } from "../core/markerSelection";
 import { formatPositionAge, isPositionStale } from "../core/riders";
+import { useLabelSide } from "../hooks/useLabelSide";
 import type { RideTracker } from "../rideTracker";
 
 interface LabeledDiscProps {
   label: string;
+  labelSide: LabelSide;
   isStale: boolean;
   isSpeaking: boolean;
   children: ReactNode;
 }
 
-/** The top padding equals the label's height, which centers the disc on the position. */
-function LabeledDisc({ label, isStale, isSpeaking, children }: LabeledDiscProps): ReactNode {
+/** The padding equals the label's height, which centers the disc on the position. */
+function LabeledDisc({
+  label,
+  labelSide,
+  isStale,
+  isSpeaking,
+  children,
+}: LabeledDiscProps): ReactNode {
   return (
-    <View className="items-center pt-6">
+    <View className={`items-center ${labelSide === "below" ? "pt-6" : "flex-col-reverse pb-6"}`}>
       <View className="h-[52px] w-[52px] items-center justify-center">
         {isSpeaking && <View className="absolute inset-0 rounded-full bg-accent opacity-30" />}
         {isSpeaking && <View className="absolute inset-1 rounded-full bg-accent" />}
@@ -48,6 +58,7 @@ interface MemberMarkerProps {
   tracker: RideTracker;
   member: TourMemberResponse;
   hasRoomForLabel: boolean;
+  signalCoordinate: Coordinate | null;
   onFocusChange: (focus: MapFocus) => void;
 }
 
@@ -55,10 +66,12 @@ export const MemberMarker = memo(function MemberMarker({
   tracker,
   member: { userId, user, joinOrder },
   hasRoomForLabel,
+  signalCoordinate,
   onFocusChange,
 }: MemberMarkerProps): ReactNode {
   const colors = useThemeColors();
   const isSpeaking = useIsSpeaking(userId);
+  const labelSide = useLabelSide(tracker, userId, signalCoordinate);
   const marker = useStore(
     tracker.store,
     useShallow(({ riders, now }) => {
@@ -97,13 +110,13 @@ export const MemberMarker = memo(function MemberMarker({
   return (
     <MapMarker
       coordinate={position}
-      appearanceKey={isLabeled ? description : fill}
+      appearanceKey={isLabeled ? `${description} ${labelSide}` : fill}
       accessibilityLabel={description}
       zIndex={isLabeled ? 5 : 4}
       onPress={() => onFocusChange({ kind: "rider", userId })}
     >
       {isLabeled ? (
-        <LabeledDisc label={label} isStale={isStale} isSpeaking={isSpeaking}>
+        <LabeledDisc label={label} labelSide={labelSide} isStale={isStale} isSpeaking={isSpeaking}>
           {disc}
         </LabeledDisc>
       ) : (

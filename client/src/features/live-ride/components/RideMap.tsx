@@ -72,6 +72,7 @@ function MemberMarkers({
         tracker={tracker}
         member={member}
         hasRoomForLabel={labeledUserIds.includes(member.userId)}
+        signalCoordinate={focus.kind === "signal" ? focus.coordinate : null}
         onFocusChange={onFocusChange}
       />
     ));

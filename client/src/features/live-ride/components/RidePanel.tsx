@@ -58,19 +58,19 @@ export function RidePanel({ ride, members, isChatOpen, onOpenSheet }: RidePanelP
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
       <GestureDetector gesture={pullUp}>
-        <View collapsable={false}>
-          <Touchable
-            accessibilityLabel="Show the riders"
-            hitSlop={{ bottom: 24 }}
-            onPress={() => onOpenSheet("roster")}
-            className="h-5 items-center justify-center"
-          >
-            <View className="h-[5px] w-10 rounded-full bg-route-dimmed" />
-          </Touchable>
+        <View collapsable={false} className="pt-5">
           <RideFigures tracker={ride.tracker} />
           <View className="mt-2.5 px-1">
             <VoiceStatusRow members={members} />
           </View>
+          {/* Last, because its touch target overlaps the figures. */}
+          <Touchable
+            accessibilityLabel="Show the riders"
+            onPress={() => onOpenSheet("roster")}
+            className="absolute inset-x-0 top-0 h-11 items-center pt-2"
+          >
+            <View className="h-[5px] w-10 rounded-full bg-route-dimmed" />
+          </Touchable>
         </View>
       </GestureDetector>
       <View className="flex-row gap-2">

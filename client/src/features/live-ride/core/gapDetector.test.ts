@@ -1,9 +1,17 @@
 import { buildTrackedRider, indexRiders } from "../../../testing/guidanceRoutes";
 import { GapDetector } from "./gapDetector";
 
+/** Returns a detector that has seen Marta, Jordi and Pau together at the start. */
+function createDetector(): GapDetector {
+  const detector = new GapDetector();
+  const riders = ["marta", "jordi", "pau"].map((userId) => buildTrackedRider(userId, 0));
+  detector.detectNewGaps(indexRiders(...riders), 0);
+  return detector;
+}
+
 /** Each step gives the progress of each rider in meters. Returns the gaps of all steps. */
 function detectGaps(...steps: Record<string, number>[]): string[] {
-  const detector = new GapDetector();
+  const detector = createDetector();
   return steps.flatMap((step) => {
     const riders = Object.entries(step).map(([id, progressM]) => buildTrackedRider(id, progressM));
     return detector.detectNewGaps(indexRiders(...riders), 0);
@@ -47,11 +55,22 @@ it("reports a gap once when the riders behind it overtake each other", () => {
   expect(gaps).toHaveLength(1);
 });
 
-it("does not judge a rider by a stale position", () => {
+it("ignores a rider who approaches the meeting point along the end of a loop", () => {
+  expect(detectGaps({ neus: 57_000, marta: 10, pau: 0 })).toEqual([]);
+});
+
+it("ignores a rider who starts late", () => {
+  expect(detectGaps({ marta: 9000, pau: 8900, neus: 0 })).toEqual([]);
+});
+
+it.each([
+  ["reports a rider who was left behind off the route", { isOnRoute: false }, ["pau"]],
+  ["does not judge a rider by a position from before a tunnel", { ts: -40_000 }, []],
+])("%s", (_, overrides, expectedUserIds) => {
   const riders = indexRiders(
-    buildTrackedRider("marta", 5000),
-    buildTrackedRider("pau", 1000, { ts: -120_000 }),
+    buildTrackedRider("marta", 3100),
+    buildTrackedRider("pau", 1000, overrides),
   );
 
-  expect(new GapDetector().detectNewGaps(riders, 0)).toEqual([]);
+  expect(createDetector().detectNewGaps(riders, 0)).toEqual(expectedUserIds);
 });

@@ -1,5 +1,5 @@
 import { buildTrackedRider, convertGridPoint, indexRiders } from "../../../testing/guidanceRoutes";
-import { selectLabeledUserIds, selectMarkerUserIds } from "./markerSelection";
+import { isLabelCovered, selectLabeledUserIds, selectMarkerUserIds } from "./markerSelection";
 import type { RidersById } from "./riders";
 
 function buildGroup(riderCount: number): RidersById {
@@ -52,4 +52,21 @@ describe("selectLabeledUserIds", () => {
 
     expect(selectLabeledUserIds([...riders, staleRider], { kind: "free" }, 0)).toContain("stale");
   });
+});
+
+describe("isLabelCovered", () => {
+  it.each([
+    ["below", 0, -150, true],
+    ["above", 0, -150, false],
+    ["above", 0, 150, true],
+    ["below", 0, -20, false],
+    ["below", 450, -50, false],
+  ] as const)(
+    "for a label %s and an obstacle %i m east, %i m north, is %s",
+    (side, eastM, northM, expected) => {
+      const obstacle = convertGridPoint([eastM, northM]);
+
+      expect(isLabelCovered(convertGridPoint([0, 0]), side, obstacle)).toBe(expected);
+    },
+  );
 });

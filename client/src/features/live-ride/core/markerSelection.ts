@@ -1,4 +1,4 @@
-import { calculateBounds, calculateDistanceMeters } from "../../../core/geometry";
+import { calculateBounds, calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
 import type { MapFocus } from "./mapFocus";
 import { isPositionStale, type RidersById, sortInRouteOrder, type TrackedRider } from "./riders";
 
@@ -10,6 +10,10 @@ const MAX_ALWAYS_LABELED_COUNT = 4;
 /** At the zoom of the following camera. */
 const LABEL_WIDTH_M = 250;
 const LABELS_ACROSS_SCREEN = 3;
+/** Where a marker covers a label, relative to the labeled rider and at the same zoom. */
+const LABEL_AREA = { minVerticalM: 40, maxVerticalM: 280, maxHorizontalM: 400 };
+
+export type LabelSide = "above" | "below";
 
 /**
  * Chooses which riders of a large group get a marker: `focusedUserId` and their neighbors on the
@@ -64,4 +68,21 @@ export function selectLabeledUserIds(
     if (hasRoom) labeledRiders.push(rider);
   }
   return labeledRiders.map(({ userId }) => userId);
+}
+
+/** Whether a marker at `obstacle` covers a label on that `side` of `position`. North is up. */
+export function isLabelCovered(
+  position: Coordinate,
+  side: LabelSide,
+  obstacle: Coordinate,
+): boolean {
+  const obstacleSide = obstacle.lat > position.lat ? "above" : "below";
+  const verticalM = calculateDistanceMeters(position, { ...position, lat: obstacle.lat });
+  const horizontalM = calculateDistanceMeters(position, { ...position, lon: obstacle.lon });
+  return (
+    obstacleSide === side &&
+    verticalM >= LABEL_AREA.minVerticalM &&
+    verticalM <= LABEL_AREA.maxVerticalM &&
+    horizontalM <= LABEL_AREA.maxHorizontalM
+  );
 }

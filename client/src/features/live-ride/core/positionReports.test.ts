@@ -1,5 +1,6 @@
+import { buildFix } from "../../../testing/factories";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
-import { isReportDue } from "./positionReports";
+import { convertFixToPosition, isFixUsable, isReportDue } from "./positionReports";
 import type { RiderPosition } from "./riders";
 
 function buildPosition(ts: number, speedMps: number | null, northM = 0): RiderPosition {
@@ -27,4 +28,21 @@ it("detects movement in fixes without a speed", () => {
 
 it("keeps reporting after a fix dated tomorrow", () => {
   expect(isReportDue(buildPosition(1000, 20), buildPosition(86_400_000, 20))).toBe(true);
+});
+
+it.each([
+  [1.5, null],
+  [3, 180],
+])("at %d m/s, converts a course of 180° to the heading %s", (speedMps, expectedHeading) => {
+  const fix = buildFix({ speedMps, courseDegrees: 180 });
+
+  expect(convertFixToPosition(fix).heading).toBe(expectedHeading);
+});
+
+it.each([
+  [10, 1000, true],
+  [900, 1000, false],
+  [900, 45_000, true],
+])("uses a fix accurate to %i m, %i ms after the last: %s", (accuracyM, ts, expected) => {
+  expect(isFixUsable(buildFix({ accuracyM, ts }), buildPosition(0, 20))).toBe(expected);
 });

@@ -9,11 +9,23 @@ const STATIONARY_REPORT_INTERVAL_MS = 15_000;
 const INTERVAL_TOLERANCE_MS = 250;
 /** Detects movement where fixes carry no speed, and is above the noise of a parked phone. */
 const MIN_MOVING_DISTANCE_M = 15;
+/** Below it the course is noise, or that of a rider who is walking around at a stop. */
+const MIN_HEADING_SPEED_MPS = 3;
+const MAX_ACCURACY_M = 80;
+/** Short enough that a rider who grants only approximate location is not greyed out. */
+const COARSE_FIX_INTERVAL_MS = 45_000;
+
+/** A coarse fix, such as a cell tower's in a tunnel, is used only when there is nothing recent. */
+export function isFixUsable(fix: LocationFix, latestPosition: RiderPosition | undefined): boolean {
+  // Some receivers report (0, 0) while they have no solution.
+  if (fix.lat === 0 && fix.lon === 0) return false;
+  if ((fix.accuracyM ?? 0) <= MAX_ACCURACY_M || latestPosition === undefined) return true;
+  return fix.ts - latestPosition.ts >= COARSE_FIX_INTERVAL_MS;
+}
 
 export function convertFixToPosition(fix: LocationFix): RiderPosition {
   const { lat, lon, ts, speedMps, courseDegrees } = fix;
-  // The course of a stationary receiver is noise.
-  const heading = (speedMps ?? 0) >= MIN_MOVING_SPEED_MPS ? courseDegrees : null;
+  const heading = (speedMps ?? 0) >= MIN_HEADING_SPEED_MPS ? courseDegrees : null;
   return { lat, lon, ts, speedMps, heading };
 }
 

@@ -13,11 +13,7 @@ import {
 } from "../../../testing/rideFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildMember, serveTour } from "../../../testing/tourFactories";
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
-}
+import { pressButton } from "../../../testing/userActions";
 
 async function openLiveRide({
   tour = buildLiveTour(),
@@ -81,13 +77,27 @@ describe("guidance", () => {
     expect(screen.getByTestId("guidance")).toHaveTextContent("1.2 kmTurn right onto BV-2041");
   });
 
-  it.each(["Speed 72 km/h", "To go 3.0 km", "Arrival 09:05"])("shows %s", async (figure) => {
+  it("shows the speed, the distance to go and the arrival time", async () => {
     jest.setSystemTime(new Date(2027, 0, 16, 9, 0, 30));
     const { emitFix } = await joinLiveRide();
 
     emitFix(buildRidingFix(3000));
 
-    expect(screen.getByLabelText(figure)).toBeVisible();
+    const figures = screen.getAllByLabelText(/^(Speed|To go|Arrival)/);
+    expect(figures.map(({ props }) => props.accessibilityLabel)).toEqual([
+      "Speed 72 km/h",
+      "To go 3.0 km",
+      "Arrival 09:05",
+    ]);
+  });
+
+  it("offers directions to a rider who sets out from the destination", async () => {
+    const { emitFix } = await joinLiveRide();
+    emitFix(buildFix(convertGridPoint([1000, 5000])));
+
+    emitFix(buildFix(convertGridPoint([1000, 4000])));
+
+    expect(screen.getByRole("button", { name: /Directions to Gavà/ })).toBeVisible();
   });
 
   it("hands the meeting point to a navigation app", async () => {
@@ -133,6 +143,15 @@ describe("the map", () => {
     ]);
   });
 
+  it("moves a label above its marker when the rider's own marker would cover it", async () => {
+    const { emitFix, emitFrame } = await joinLiveRide();
+    emitFrame(buildPositionFrame({ pau: 250 }));
+
+    emitFix(buildRidingFix(100));
+
+    expect(screen.getByLabelText("Pau · now")).toHaveProp("appearanceKey", "Pau · now above");
+  });
+
   it("draws at most 32 of 200 riders", async () => {
     const members = Array.from({ length: 200 }, (_, index) => buildMember(`Rider${index}`));
     const { emitFrame } = await joinLiveRide({ members });
@@ -163,6 +182,16 @@ describe("the map", () => {
     emitFix(buildFix({ lat: 41.32, lon: 2 }));
 
     expect(getCamera().center).toMatchObject({ lat: 41.32, lon: 2 });
+  });
+
+  it("frames every rider in the overview", async () => {
+    const { emitFix, emitFrame } = await joinLiveRide();
+    emitFix(buildRidingFix(0));
+    emitFrame(buildPositionFrame({ pau: 3000 }));
+
+    await pressButton("Show the whole group");
+
+    expect(getCamera().bounds).toMatchObject({ south: 41.288, north: 41.332 });
   });
 
   it("opens on the position in a signal's link", async () => {
@@ -231,6 +260,19 @@ describe("the roster", () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
     },
   );
+
+  it("does not render a row when another rider moves", async () => {
+    const { emitFix, emitFrame } = await joinLiveRide();
+    emitFix(buildRidingFix(2000));
+    emitFrame(buildPositionFrame({ jordi: 800, pau: 2400 }));
+    await pressButton("3 of 3 live");
+    // Each render gives an element a new props object.
+    const previousProps = screen.getByText("1.2 km behind").props;
+
+    emitFrame(buildPositionFrame({ pau: 2600 }));
+
+    expect(screen.getByText("1.2 km behind").props).toBe(previousProps);
+  });
 
   it("silences speech with its switch", async () => {
     const { adapters, emitFix } = await joinLiveRide();
