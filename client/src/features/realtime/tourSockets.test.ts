@@ -34,14 +34,17 @@ describe("connecting", () => {
     expect(socket.convertToDeviceTime(serverTime - 2000)).toBe(Date.now() - 2000);
   });
 
-  it("marks the tours as outdated when the members change", async () => {
+  it.each([
+    ["garraf", true],
+    ["montserrat", false],
+  ])("when garraf's members change, marks %s as outdated: %s", async (tourId, expected) => {
     const { account, transport } = await openSocket();
-    const queryKey = [{ tags: ["tours"] }];
+    const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
     account.queryClient.setQueryData(queryKey, []);
 
     transport.emitFrame({ type: "members_changed" });
 
-    expect(account.queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
+    expect(account.queryClient.getQueryState(queryKey)?.isInvalidated).toBe(expected);
   });
 });
 

@@ -55,13 +55,16 @@ class TourSocketPool {
     const socket = new TourSocket(socketTransport, url, this.account.token);
 
     socket.subscribe((frame) => {
-      if (frame.type === "tour_status") this.cacheTourStatus(tourId, frame.status);
-      if (frame.type === "tour_status" || frame.type === "members_changed") this.refreshTours();
+      if (frame.type === "tour_status") this.handleTourStatus(tourId, frame.status);
+      if (frame.type === "members_changed") this.refreshTour(tourId);
     });
     socket.store.subscribe(({ status }, previousState) => {
       const mayHaveMissedFrames = status === "open" && previousState.status === "reconnecting";
-      if (mayHaveMissedFrames || status === "refused") this.refreshTours();
-      if (status === "refused") this.verifySession();
+      if (mayHaveMissedFrames) this.refreshTour(tourId);
+      if (status === "refused") {
+        this.refreshAllTours();
+        this.verifySession();
+      }
     });
 
     const entry = { socket, handles: new Set<TourSocketHandle>() };
@@ -69,12 +72,19 @@ class TourSocketPool {
     return entry;
   }
 
-  private cacheTourStatus(tourId: string, status: TourStatus): void {
+  private handleTourStatus(tourId: string, status: TourStatus): void {
     const { queryKey } = getTourOptions({ path: { tour_id: tourId } });
     this.account.queryClient.setQueryData(queryKey, (tour) => tour && { ...tour, status });
+    this.refreshAllTours();
   }
 
-  private refreshTours(): void {
+  /** Joins and reconnections are frequent during a ride, and riders pay for the data. */
+  private refreshTour(tourId: string): void {
+    const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
+    runDetached("invalidateQueries", this.account.queryClient.invalidateQueries({ queryKey }));
+  }
+
+  private refreshAllTours(): void {
     runDetached("invalidateTags", invalidateTags(this.account.queryClient, "tours"));
   }
 
