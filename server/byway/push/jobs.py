@@ -45,14 +45,14 @@ def calculate_retry_delay(retry_count: int, errors: Iterable[BaseException]) -> 
 
 
 async def send_pushes(
-    context: JobContext,
+    ctx: JobContext,
     user_ids: Sequence[UUID],
     type: NotificationType,
     target_id: UUID,
     retry_count: int = 0,
     send_timeout_s: float = SEND_TIMEOUT_S,
 ) -> None:
-    resources = get_job_resources(context)
+    resources = get_job_resources(ctx)
     push_sender = resources.adapters.push_sender
     deliveries = [
         asyncio.wait_for(push_sender.send(user_id, type, target_id), send_timeout_s)
