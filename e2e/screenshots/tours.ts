@@ -92,6 +92,19 @@ test("Tour Detail of other riders", async ({ server, createRider, openPhone }) =
   await phone.captureScreen("tour-offline");
 });
 
+test("Tour Detail before the rider has allowed notifications", async ({
+  createRider,
+  openPhone,
+}) => {
+  const marta = await createRider("Marta");
+  const tour = await createTour(await createRider("Jordi"), { members: [marta] });
+  const phone = await openPhone(marta, `/tours/${tour.id}`, {
+    permissions: { notifications: "undetermined" },
+  });
+  await expect(phone.page.getByLabel("Begues on the map")).toBeVisible();
+  await phone.captureScreen("tour-notification-offer");
+});
+
 test("Tour Detail without access", async ({ apiUrl, createRider, openPhone }) => {
   const tour = await createTour(await createRider("Jordi"), { visibility: "invite_only" });
   const phone = await openPhone(await createRider("Marta"), `/tours/${tour.id}`);

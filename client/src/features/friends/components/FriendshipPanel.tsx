@@ -4,24 +4,15 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { RiderResponse } from "../../../api/generated";
-import { Button, type ButtonProps } from "../../../components/Button";
+import { Button } from "../../../components/Button";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { useIsOnline } from "../../../services/useServices";
-import { type FriendshipAction, useFriendshipMutation } from "../queries";
+import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
+import { useFriendshipMutation } from "../queries";
 
 export function FriendshipPanel({ user, friendshipState }: RiderResponse): ReactNode {
-  const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
   const mutation = useFriendshipMutation(user);
-
-  function getActionProps(action: FriendshipAction): Omit<ButtonProps, "label"> {
-    const isBusy = mutation.isPending && mutation.variables === action;
-    return {
-      isBusy,
-      isDisabled: !isOnline || (mutation.isPending && !isBusy),
-      onPress: () => mutation.mutate(action),
-    };
-  }
+  const getActionProps = useActionButtonProps(mutation);
 
   function confirmRemoval(): void {
     requestConfirmation({

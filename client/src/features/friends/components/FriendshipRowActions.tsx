@@ -7,13 +7,12 @@ import type { RiderResponse } from "../../../api/generated";
 import { Badge } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
-import { useIsOnline } from "../../../services/useServices";
+import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useFriendshipMutation } from "../queries";
 
 export function FriendshipRowActions({ user, friendshipState }: RiderResponse): ReactNode {
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useFriendshipMutation(user);
-  const buttonProps = { size: "small", isBusy: isPending, isDisabled: !isOnline } as const;
+  const mutation = useFriendshipMutation(user);
+  const getActionProps = useActionButtonProps(mutation);
 
   switch (friendshipState) {
     case "self":
@@ -23,37 +22,36 @@ export function FriendshipRowActions({ user, friendshipState }: RiderResponse): 
     case "none":
       return (
         <Button
-          {...buttonProps}
+          {...getActionProps("request")}
           label="Add"
           accessibilityLabel={`Add ${user.nickname}`}
           icon={UserPlus}
-          onPress={() => mutate("request")}
+          size="small"
         />
       );
     case "request_sent":
       return (
         <Button
-          {...buttonProps}
+          {...getActionProps("withdraw")}
           label="Withdraw"
           accessibilityLabel={`Withdraw request to ${user.nickname}`}
           variant="secondary"
-          onPress={() => mutate("withdraw")}
+          size="small"
         />
       );
     case "request_received":
       return (
         <>
           <Button
-            {...buttonProps}
+            {...getActionProps("accept")}
             label="Accept"
             accessibilityLabel={`Accept ${user.nickname}’s request`}
-            onPress={() => mutate("accept")}
+            size="small"
           />
           <IconButton
+            {...getActionProps("decline")}
             icon={X}
             accessibilityLabel={`Decline ${user.nickname}’s request`}
-            isDisabled={isPending || !isOnline}
-            onPress={() => mutate("decline")}
           />
         </>
       );

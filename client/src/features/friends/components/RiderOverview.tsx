@@ -52,7 +52,7 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
         </View>
       </View>
       <Card className="gap-3 p-4">
-        <View className="flex-row justify-between">
+        <View className="flex-row flex-wrap justify-between gap-2">
           <Figure value={String(profile.finishedTourCount)} label="Tours ridden" />
           <Figure value={String(profile.friendCount)} label="Friends" />
           <Figure value={format(profile.joinedAt, "MMM yyyy")} label="On Byway since" />

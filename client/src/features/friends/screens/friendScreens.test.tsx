@@ -4,11 +4,7 @@ import type { FriendshipState } from "../../../api/generated";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
 import { buildRiderProfile } from "../../../testing/friendFactories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
+import { pressButton } from "../../../testing/userActions";
 
 describe("Friends", () => {
   async function renderFriends(friends = [buildRider("Jordi")]) {
@@ -18,6 +14,7 @@ describe("Friends", () => {
       .onGet("/friend-requests")
       .reply(200, { received: [buildRider("Oriol")], sent: [buildRider("Laia")] });
     await app.render("/friends");
+    await screen.findByText("Oriol");
     return app;
   }
 
@@ -66,10 +63,20 @@ describe("Friends", () => {
     app.api.onGet("/riders").replyOnce(200, [{ user, friendshipState: "request_sent" }]);
     app.api.onPut("/friend-requests/neus").reply(204);
     fireEvent.changeText(screen.getByLabelText("Search by nickname"), "neu");
+    await screen.findByText("Neus");
 
     await pressButton("Add Neus");
 
     expect(await screen.findByRole("button", { name: "Withdraw request to Neus" })).toBeVisible();
+  });
+
+  it("does not show Accept as busy while a request is being declined", async () => {
+    const app = await renderFriends();
+    app.api.onPost().reply(() => new Promise(() => {}));
+
+    await pressButton("Decline Oriol’s request");
+
+    expect(screen.getByRole("button", { name: "Accept Oriol’s request" })).not.toBeBusy();
   });
 
   it("disables answers while offline", async () => {

@@ -10,7 +10,7 @@ import { StateMessage } from "../../../components/states/StateMessage";
 import { TabHeader } from "../../../components/TabHeader";
 import { useIsOnline } from "../../../services/useServices";
 import { BellButton } from "../../notifications/components/BellButton";
-import { usePrefetchOwnTours } from "../../tours/hooks/usePrefetchOwnTours";
+import { usePrefetchUpcomingTours } from "../../tours/hooks/usePrefetchUpcomingTours";
 import { useUpcomingToursQuery } from "../../tours/queries";
 import { HomeTabRow } from "../components/HomeTabRow";
 import { HOME_TABS, type HomeTab } from "../components/homeTabs";
@@ -21,10 +21,10 @@ const FLOATING_BUTTON_CLEARANCE = 84;
 
 export function HomeScreen(): ReactNode {
   const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
-  const upcomingTours = useUpcomingToursQuery().data;
-  const nextRide = findNextRide(upcomingTours ?? []);
-  const createProps = { isDisabled: !useIsOnline(), onPress: () => router.push("/tours/new") };
-  usePrefetchOwnTours(upcomingTours);
+  const isOnline = useIsOnline();
+  const nextRide = findNextRide(useUpcomingToursQuery().data ?? []);
+  const createProps = { isDisabled: !isOnline, onPress: () => router.push("/tours/new") };
+  usePrefetchUpcomingTours();
 
   return (
     <Screen isTab>

@@ -4,7 +4,7 @@ import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import type { TourResponse } from "../../../api/generated";
+import type { TourResponse, TourVisibility } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
@@ -21,19 +21,21 @@ import { useShareTour } from "../hooks/useShareTour";
 import { useInviteFriendsMutation, useMembersQuery } from "../queries";
 import { InviteeRow } from "./InviteeRow";
 
+const LINK_AUDIENCE_BY_VISIBILITY: Record<TourVisibility, string> = {
+  public: "Anyone with the link can join.",
+  friends: "It opens for your friends only.",
+  invite_only: "Riders with the link can ask to join.",
+};
+
 function ShareLinkCard({ tour }: { tour: TourResponse }): ReactNode {
-  const subtitleByVisibility = {
-    public: "Anyone with the link can join.",
-    friends: "It opens for your friends only.",
-    invite_only: "Riders with the link can ask to join.",
-  };
+  const shareTour = useShareTour(tour);
   return (
     <Card className="mx-4 mb-2 py-1">
       <ListRow
         icon={Link}
         title="Share a link"
-        subtitle={subtitleByVisibility[tour.visibility]}
-        onPress={useShareTour(tour)}
+        subtitle={LINK_AUDIENCE_BY_VISIBILITY[tour.visibility]}
+        onPress={shareTour}
       />
     </Card>
   );

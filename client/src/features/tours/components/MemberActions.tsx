@@ -6,7 +6,7 @@ import type { TourMemberResponse } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { useIsOnline } from "../../../services/useServices";
+import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useMemberMutation } from "../queries";
 
 interface MemberActionsProps {
@@ -16,18 +16,17 @@ interface MemberActionsProps {
 
 /** What the host can do with one member. */
 export function MemberActions({ tourId, member }: MemberActionsProps): ReactNode {
-  const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
-  const { mutate, isPending, variables } = useMemberMutation(tourId, member.userId);
+  const mutation = useMemberMutation(tourId, member.userId);
+  const getActionProps = useActionButtonProps(mutation);
   const { nickname } = member.user;
-  const isDisabled = isPending || !isOnline;
 
   function confirmRemoval(): void {
     requestConfirmation({
       title: `Remove ${nickname}?`,
       message: "They lose the chat and the live ride, and can’t rejoin unless you invite them.",
       confirmLabel: "Remove",
-      onConfirm: () => mutate("remove"),
+      onConfirm: () => mutation.mutate("remove"),
     });
   }
 
@@ -35,18 +34,15 @@ export function MemberActions({ tourId, member }: MemberActionsProps): ReactNode
     return (
       <>
         <Button
+          {...getActionProps("approve")}
           label="Approve"
           accessibilityLabel={`Approve ${nickname}`}
           size="small"
-          isBusy={isPending && variables === "approve"}
-          isDisabled={isDisabled}
-          onPress={() => mutate("approve")}
         />
         <IconButton
+          {...getActionProps("decline")}
           icon={X}
           accessibilityLabel={`Decline ${nickname}`}
-          isDisabled={isDisabled}
-          onPress={() => mutate("decline")}
         />
       </>
     );
@@ -54,22 +50,20 @@ export function MemberActions({ tourId, member }: MemberActionsProps): ReactNode
   if (member.status === "invited") {
     return (
       <Button
+        {...getActionProps("withdrawInvitation")}
         label="Withdraw"
         accessibilityLabel={`Withdraw invitation to ${nickname}`}
         variant="secondary"
         size="small"
-        isBusy={isPending}
-        isDisabled={!isOnline}
-        onPress={() => mutate("withdrawInvitation")}
       />
     );
   }
   return (
     <IconButton
+      {...getActionProps("remove")}
       icon={UserMinus}
       variant="plain"
       accessibilityLabel={`Remove ${nickname}`}
-      isDisabled={isDisabled}
       onPress={confirmRemoval}
     />
   );

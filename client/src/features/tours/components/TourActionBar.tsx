@@ -10,19 +10,21 @@ import type { TourOrPreviewResponse } from "../../../api/generated";
 import { Button, type ButtonProps } from "../../../components/Button";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { Text } from "../../../components/Text";
+import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useCurrentUser } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { useRideControls } from "../../live-ride/hooks/useRide";
 import { getActionHint, getOfflineDetail } from "../core/labels";
 import { getPrimaryAction, type PrimaryAction } from "../core/primaryAction";
-import { type TourAction, useTourMutation } from "../queries";
+import { useTourMutation } from "../queries";
 
 const CLOCK_INTERVAL_MS = 15_000;
 
 export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactNode {
   const isOnline = useIsOnline();
   const mutation = useTourMutation(tour.id);
+  const getActionProps = useActionButtonProps(mutation);
   const { isRiding, joinRide } = useRideControls(tour.id);
   const action = getPrimaryAction(tour, useCurrentUser().id, useCurrentTime(CLOCK_INTERVAL_MS));
   const hint = getActionHint(tour, action);
@@ -31,28 +33,21 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
     if (liveTour.access === "full") joinRide(liveTour);
   }
 
-  function getRequestProps(
-    tourAction: TourAction,
-    onSuccess?: typeof openRide,
-  ): Omit<ButtonProps, "label"> {
-    const isBusy = mutation.isPending && mutation.variables === tourAction;
-    return {
-      isBusy,
-      isDisabled: !isOnline || (mutation.isPending && !isBusy),
-      onPress: () => mutation.mutate(tourAction, { onSuccess }),
-    };
-  }
-
   const buttons: Record<PrimaryAction, ButtonProps> = {
-    join: { label: "Join tour", ...getRequestProps("join") },
-    requestToJoin: { label: "Request to join", ...getRequestProps("join") },
+    join: { label: "Join tour", ...getActionProps("join") },
+    requestToJoin: { label: "Request to join", ...getActionProps("join") },
     withdrawRequest: {
       label: "Withdraw request",
       variant: "secondary",
-      ...getRequestProps("leave"),
+      ...getActionProps("leave"),
     },
-    acceptInvitation: { label: "Accept", ...getRequestProps("join") },
-    startRide: { label: "Start Ride", icon: Motorbike, ...getRequestProps("start", openRide) },
+    acceptInvitation: { label: "Accept", ...getActionProps("join") },
+    startRide: {
+      label: "Start Ride",
+      icon: Motorbike,
+      ...getActionProps("start"),
+      onPress: () => mutation.mutate("start", { onSuccess: openRide }),
+    },
     joinRide: {
       label: isRiding ? "Back to ride" : "Join ride",
       icon: Motorbike,
@@ -90,7 +85,7 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
             <Button {...buttons.openChat} variant="secondary" />
           )}
           {action === "acceptInvitation" && (
-            <Button label="Decline" variant="secondary" {...getRequestProps("leave")} />
+            <Button label="Decline" variant="secondary" {...getActionProps("leave")} />
           )}
           <Button {...buttons[action]} className="flex-1" />
         </View>

@@ -16,7 +16,6 @@ import { useCurrentUser } from "../../../services/useAccount";
 import { useUnitSystem } from "../../../services/useServices";
 import { getCardBadge } from "../core/badges";
 import { describeHost } from "../core/labels";
-import { usePrefetchOwnTours } from "../hooks/usePrefetchOwnTours";
 import { MemberAvatars } from "./MemberAvatars";
 
 function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
@@ -38,7 +37,6 @@ export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
   const unitSystem = useUnitSystem();
   const polylines = useMemo(() => [tour.thumbnailPolyline], [tour.thumbnailPolyline]);
   const badge = getCardBadge(tour, viewerId);
-  usePrefetchOwnTours(useMemo(() => [tour], [tour]));
 
   return (
     <Card className="mx-4 mb-3 gap-2.5 p-3" onPress={() => router.push(`/tours/${tour.id}`)}>
@@ -55,7 +53,7 @@ export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
             {tour.title}
           </Text>
           <RouteEndpoints tour={tour} />
-          <View className="mt-1 flex-row gap-5">
+          <View className="mt-1 flex-row flex-wrap gap-x-5">
             <Figure {...formatDistance(tour.distanceM, unitSystem)} label="Distance" size="small" />
             <Figure {...formatRideTime(tour.durationS)} label="Ride time" size="small" />
           </View>

@@ -13,6 +13,7 @@ import { useShareTour } from "../hooks/useShareTour";
 import { useRefreshTour } from "../queries";
 import { HostRow } from "./HostRow";
 import { MemberSection } from "./MemberSection";
+import { NotificationOffer } from "./NotificationOffer";
 import { TourActionBar } from "./TourActionBar";
 import { TourFigures } from "./TourFigures";
 import { TourHeading } from "./TourHeading";
@@ -49,6 +50,7 @@ export function TourDetail({ tour }: { tour: TourResponse }): ReactNode {
       <TourFigures tour={tour} />
       <HostRow tour={tour} />
       {isHost && <MemberSection tour={tour} status="requested" title="Requests" />}
+      <NotificationOffer tour={tour} />
       <WaypointSchedule tour={tour} />
       {tour.description !== "" && (
         <View className="gap-1 px-4 py-3">

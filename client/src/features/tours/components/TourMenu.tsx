@@ -15,7 +15,8 @@ import { useConfirmation } from "../../../components/overlays/ConfirmationProvid
 import { useCurrentUser } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { useGpxExport } from "../../courses/hooks/useGpxExport";
-import { CONFIRMATION_BY_ACTION, listMenuItems, type MenuItem } from "../core/menuItems";
+import { CONFIRMATION_BY_ACTION } from "../core/confirmations";
+import { listMenuItems, type MenuItem } from "../core/menuItems";
 import { useTourMutation } from "../queries";
 
 export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
@@ -26,12 +27,11 @@ export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
   const mutation = useTourMutation(tour.id);
   const { exportGpx, isExporting } = useGpxExport("tour", tour.id, tour.title);
 
-  function buildDestructiveAction(
+  function buildDestructiveProps(
     action: keyof typeof CONFIRMATION_BY_ACTION,
-  ): Omit<SheetAction, "icon"> {
+  ): Pick<SheetAction, "isDestructive" | "onPress"> {
     const confirmation = CONFIRMATION_BY_ACTION[action];
     return {
-      title: confirmation.confirmLabel,
       isDestructive: true,
       onPress: () =>
         requestConfirmation({ ...confirmation, onConfirm: () => mutation.mutate(action) }),
@@ -50,9 +50,9 @@ export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
       onPress: () => router.push(`/tours/new?copyTourId=${tour.id}`),
     },
     exportGpx: { title: "Export GPX", icon: FileDown, onPress: exportGpx },
-    leave: { ...buildDestructiveAction("leave"), icon: LogOut },
-    cancel: { ...buildDestructiveAction("cancel"), icon: CalendarX },
-    finish: { ...buildDestructiveAction("finish"), icon: Flag },
+    leave: { title: "Leave tour", icon: LogOut, ...buildDestructiveProps("leave") },
+    cancel: { title: "Cancel tour", icon: CalendarX, ...buildDestructiveProps("cancel") },
+    finish: { title: "End ride", icon: Flag, ...buildDestructiveProps("finish") },
   };
 
   return (

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createTestApp } from "../../../testing/testApp";
+import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildTour } from "../../../testing/tourFactories";
 
 async function renderWithOnePastTour() {
@@ -10,6 +10,7 @@ async function renderWithOnePastTour() {
     .onGet("/tours/past")
     .reply(200, { items: [buildTour({ status: "finished" })], nextCursor: null });
   await app.render("/my-tours");
+  return app;
 }
 
 it("opens on the upcoming tours", async () => {
@@ -24,4 +25,13 @@ it("lists finished tours under Past", async () => {
   fireEvent.press(await screen.findByRole("tab", { name: "Past" }));
 
   expect(await screen.findByText("Garraf bends")).toBeOnTheScreen();
+});
+
+it("does not download the routes of past tours", async () => {
+  const app = await renderWithOnePastTour();
+
+  fireEvent.press(await screen.findByRole("tab", { name: "Past" }));
+  await advanceTime(100);
+
+  expect(app.api.history.get.map(({ url }) => url)).not.toContain("/tours/garraf");
 });

@@ -15,18 +15,19 @@ import { usePastToursQuery, useUpcomingToursQuery } from "../queries";
 
 export function MyToursScreen(): ReactNode {
   const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
+  const isOnline = useIsOnline();
   const upcomingQuery = useUpcomingToursQuery();
   const pastQuery = usePastToursQuery();
   const createAction = {
     label: "Create a tour",
-    isDisabled: !useIsOnline(),
+    isDisabled: !isOnline,
     onPress: () => router.push("/tours/new"),
   };
 
   return (
     <Screen>
       <ScreenHeader title="My Tours" parentHref="/profile" />
-      <OfflineBanner />
+      <OfflineBanner detail="connect to create or join tours" />
       <View role="tablist" className="flex-row gap-2 px-4 pb-3">
         <Chip
           label="Upcoming"

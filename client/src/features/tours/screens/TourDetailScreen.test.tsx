@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { TourMemberResponse, TourOrPreviewResponse } from "../../../api/generated";
 import { buildCurrentUser, buildErrorBody, buildRider } from "../../../testing/factories";
@@ -9,6 +9,7 @@ import {
   buildTourPreview,
   serveTour,
 } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 const PATH = "/tours/garraf";
 const host = buildRider("Jordi");
@@ -28,11 +29,6 @@ async function renderTour(tour: TourOrPreviewResponse, members: TourMemberRespon
   }
 
   return { ...app, served, connectivity, answerAction };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(100);
 }
 
 it("shows the arrival time at the end", async () => {
@@ -197,6 +193,23 @@ it("fetches every page of members", async () => {
 
   expect(await screen.findByRole("heading", { name: "Joined · 2" })).toBeOnTheScreen();
 });
+
+it.each([
+  ["offers", "undetermined", 1],
+  ["does not offer", "denied", 0],
+] as const)(
+  "%s notifications when their permission is %s",
+  async (_description, status, expectedCount) => {
+    const app = createTestApp();
+    app.adapters.permissions.statuses.notifications = status;
+    serveTour(app.api, buildTour());
+
+    await app.render(PATH);
+    await screen.findByText("Begues");
+
+    expect(screen.queryAllByText(/Don’t miss the group’s messages/)).toHaveLength(expectedCount);
+  },
+);
 
 it("shares a link to the tour", async () => {
   const app = await renderTour(buildTour());
