@@ -5,14 +5,19 @@ import { pushNotifications } from "./pushNotifications";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: async () => ({ type: "android", data: "fcm-token" }),
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { type: "chat", targetId: "garraf" } } } },
   }),
+  scheduleNotificationAsync: jest.fn(async () => "identifier"),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
+
+beforeEach(() => jest.clearAllMocks());
 
 it("returns the provider’s own token", async () => {
   expect(await pushNotifications.getToken()).toEqual({ token: "fcm-token", platform: "android" });
@@ -38,9 +43,38 @@ it("delivers the tap that launched the app", () => {
 });
 
 it("clears a delivered tap, so that the next account does not receive it", () => {
-  jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
-
   pushNotifications.subscribeToTaps(jest.fn());
 
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+describe("while the app is open", () => {
+  const content = { title: "Garraf bends", body: "Jordi: Hello", data: { type: "chat" } };
+
+  function receiveNotification(platform: "android" | "ios", trigger: object) {
+    jest.replaceProperty(Platform, "OS", platform);
+    pushNotifications.subscribeToForegroundPushes(() => true);
+    const [listener] = jest.mocked(Notifications.addNotificationReceivedListener).mock.calls[0]!;
+    const notification: unknown = { request: { identifier: "tag", content, trigger } };
+    listener(notification as Notifications.Notification);
+  }
+
+  it("reposts an Android push as a local notification", () => {
+    receiveNotification("android", { type: "push" });
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: "tag",
+      content,
+      trigger: { channelId: "activity" },
+    });
+  });
+
+  it.each([
+    ["the local copy", "android", { channelId: "activity" }],
+    ["an iOS push", "ios", { type: "push" }],
+  ] as const)("does not repost %s", (_description, platform, trigger) => {
+    receiveNotification(platform, trigger);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
 });

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { runDetached } from "../core/logging";
 import type { PushNotifications, PushToken } from "../ports/PushNotifications";
 
 // The server names this channel in each FCM message.
@@ -8,6 +9,24 @@ const ANDROID_CHANNEL_ID = "activity";
 
 function convertToken({ type, data }: Notifications.DevicePushToken): PushToken {
   return { token: String(data), platform: type === "ios" ? "ios" : "android" };
+}
+
+/**
+ * While the app is open, expo-notifications on Android neither displays a data-only FCM message
+ * nor passes it to the notification handler. It does both for a local copy.
+ */
+function repostAndroidPush({ request }: Notifications.Notification): void {
+  const { identifier, content, trigger } = request;
+  const isPush = trigger !== null && "type" in trigger && trigger.type === "push";
+  if (Platform.OS !== "android" || !isPush) return;
+  runDetached(
+    "scheduleNotificationAsync",
+    Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title: content.title, body: content.body, data: content.data },
+      trigger: { channelId: ANDROID_CHANNEL_ID },
+    }),
+  );
 }
 
 export const pushNotifications: PushNotifications = {
@@ -42,21 +61,24 @@ export const pushNotifications: PushNotifications = {
     return () => subscription.remove();
   },
 
-  setForegroundHandler(handler) {
-    Notifications.setNotificationHandler(
-      handler && {
-        handleNotification: ({ request }) => {
-          const isDisplayed = handler(request.content.data);
-          return Promise.resolve({
-            shouldShowBanner: isDisplayed,
-            shouldShowList: isDisplayed,
-            // Android shows no banner for a silent notification.
-            shouldPlaySound: isDisplayed,
-            shouldSetBadge: false,
-          });
-        },
+  subscribeToForegroundPushes(handler) {
+    Notifications.setNotificationHandler({
+      handleNotification: ({ request }) => {
+        const isDisplayed = handler(request.content.data);
+        return Promise.resolve({
+          shouldShowBanner: isDisplayed,
+          shouldShowList: isDisplayed,
+          // Android shows no banner for a silent notification.
+          shouldPlaySound: isDisplayed,
+          shouldSetBadge: false,
+        });
       },
-    );
+    });
+    const subscription = Notifications.addNotificationReceivedListener(repostAndroidPush);
+    return () => {
+      subscription.remove();
+      Notifications.setNotificationHandler(null);
+    };
   },
 
   async dismissPushes(predicate) {

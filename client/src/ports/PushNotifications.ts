@@ -6,15 +6,15 @@ export interface PushToken {
 /** The custom data of a push, not yet validated. */
 export type PushData = unknown;
 
+/** Each `subscribeTo…` returns the function that unsubscribes. */
 export interface PushNotifications {
   /** Registers the device with APNs or FCM, which shows no permission dialog. */
   getToken(): Promise<PushToken>;
-  /** Returns the function that unsubscribes. */
   subscribeToTokens(listener: (token: PushToken) => void): () => void;
-  /** Also delivers the tap that launched the app. Returns the function that unsubscribes. */
+  /** Also delivers the tap that launched the app. */
   subscribeToTaps(listener: (data: PushData) => void): () => void;
   /** `handler` receives each push while the app is open, and returns whether to display it. */
-  setForegroundHandler(handler: ((data: PushData) => boolean) | null): void;
+  subscribeToForegroundPushes(handler: (data: PushData) => boolean): () => void;
   /** Removes the matching pushes from the system's notification list. */
   dismissPushes(predicate: (data: PushData) => boolean): Promise<void>;
   setBadgeCount(count: number): Promise<void>;

@@ -28,8 +28,11 @@ export class FakePushNotifications implements PushNotifications {
     return () => void this.tapListeners.delete(listener);
   }
 
-  setForegroundHandler(handler: ((data: PushData) => boolean) | null) {
+  subscribeToForegroundPushes(handler: (data: PushData) => boolean) {
     this.foregroundHandler = handler;
+    return () => {
+      this.foregroundHandler = null;
+    };
   }
 
   async dismissPushes(predicate: (data: PushData) => boolean) {

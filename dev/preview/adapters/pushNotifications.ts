@@ -5,7 +5,7 @@ export const pushNotifications: PushNotifications = {
   getToken: () => Promise.resolve({ token: crypto.randomUUID(), platform: "android" }),
   subscribeToTokens: () => () => {},
   subscribeToTaps: () => () => {},
-  setForegroundHandler() {},
+  subscribeToForegroundPushes: () => () => {},
   dismissPushes: () => Promise.resolve(),
   setBadgeCount: () => Promise.resolve(),
 };

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { NotificationResponse, UserSummary } from "../../../api/generated";
 import { Button } from "../../../components/Button";
-import { useIsOnline } from "../../../services/useServices";
+import { type ActionMutation, useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useFriendshipMutation } from "../../friends/queries";
 import { type TourAction, useMemberMutation, useTourMutation } from "../../tours/queries";
 
@@ -14,7 +14,7 @@ interface AnswerButtonsProps<Action> {
   acceptLabel?: string;
   acceptAction: Action;
   declineAction: Action;
-  mutation: { mutate: (action: Action) => void; isPending: boolean; variables: Action | undefined };
+  mutation: ActionMutation<Action>;
 }
 
 function AnswerButtons<Action>({
@@ -24,28 +24,23 @@ function AnswerButtons<Action>({
   declineAction,
   mutation,
 }: AnswerButtonsProps<Action>): ReactNode {
-  const isOnline = useIsOnline();
-  const pendingAction = mutation.isPending ? mutation.variables : undefined;
+  const getActionProps = useActionButtonProps(mutation);
   return (
     <View className="flex-row gap-2 pb-3 pl-[68px] pr-3">
       <Button
+        {...getActionProps(acceptAction)}
         label={acceptLabel}
         accessibilityLabel={`${acceptLabel} ${subject}`}
         size="small"
         className="flex-1"
-        isBusy={pendingAction === acceptAction}
-        isDisabled={!isOnline || pendingAction === declineAction}
-        onPress={() => mutation.mutate(acceptAction)}
       />
       <Button
+        {...getActionProps(declineAction)}
         label="Decline"
         accessibilityLabel={`Decline ${subject}`}
         variant="secondary"
         size="small"
         className="flex-1"
-        isBusy={pendingAction === declineAction}
-        isDisabled={!isOnline || pendingAction === acceptAction}
-        onPress={() => mutation.mutate(declineAction)}
       />
     </View>
   );

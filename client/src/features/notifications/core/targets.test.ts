@@ -1,4 +1,4 @@
-import { buildTargetPath, parsePushData, shouldDisplayPush } from "./targets";
+import { buildTargetPath, listPathsToOpen, parsePushData, shouldDisplayPush } from "./targets";
 
 it.each([
   ["friend_request", "/riders/42"],
@@ -7,6 +7,14 @@ it.each([
   ["chat", "/tours/42/chat"],
 ] as const)("opens %s at %s", (type, expected) => {
   expect(buildTargetPath({ type, targetId: "42" })).toBe(expected);
+});
+
+it.each([
+  ["/", ["/tours/42", "/tours/42/chat"]],
+  ["/tours/42/ride", ["/tours/42/chat"]],
+  ["/tours/42/chat", []],
+])("opens a chat push tapped at %s as %j", (currentPath, expected) => {
+  expect(listPathsToOpen({ type: "chat", targetId: "42" }, currentPath)).toEqual(expected);
 });
 
 it.each([undefined, {}, { type: "chat" }, { type: "from_a_newer_server", targetId: "42" }])(

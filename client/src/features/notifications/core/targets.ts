@@ -31,6 +31,15 @@ export function buildTargetPath({ type, targetId }: NotificationTarget): string 
   return PATH_BUILDER_BY_TYPE[type](targetId);
 }
 
+/** The screens that a tapped push opens. A chat opens above its tour, where Back then leads. */
+export function listPathsToOpen(target: NotificationTarget | null, currentPath: string): string[] {
+  const path = target ? buildTargetPath(target) : "/notifications";
+  if (path === currentPath) return [];
+  if (target?.type !== "chat") return [path];
+  const tourPath = buildTourPath(target.targetId);
+  return currentPath.startsWith(tourPath) ? [path] : [tourPath, path];
+}
+
 /** False for the app's other notifications, such as that of a foreground service. */
 export function isKnownPush(data: unknown): boolean {
   return parsePushData(data) !== null;

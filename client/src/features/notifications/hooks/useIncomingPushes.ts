@@ -6,7 +6,7 @@ import { invalidateTags } from "../../../api/queryClient";
 import { runDetached } from "../../../core/logging";
 import type { PushData } from "../../../ports/PushNotifications";
 import { useAdapters } from "../../../services/useServices";
-import { buildTargetPath, parsePushData, shouldDisplayPush } from "../core/targets";
+import { listPathsToOpen, parsePushData, shouldDisplayPush } from "../core/targets";
 import { useMarkReadMutation, useUnreadCount } from "../queries";
 
 /** Opens tapped pushes, refetches what a push announces, and keeps the app icon's badge current. */
@@ -31,14 +31,13 @@ export function useIncomingPushes(): void {
     invalidateAnnouncedData(data);
     const target = parsePushData(data);
     if (target) markReadMutation.mutate(target);
-    const path = target ? buildTargetPath(target) : "/notifications";
-    if (path !== currentPath) router.push(path);
+    for (const path of listPathsToOpen(target, currentPath)) router.push(path);
   });
 
-  useEffect(() => {
-    pushNotifications.setForegroundHandler((data) => handleForegroundPush(data));
-    return () => pushNotifications.setForegroundHandler(null);
-  }, [pushNotifications]);
+  useEffect(
+    () => pushNotifications.subscribeToForegroundPushes((data) => handleForegroundPush(data)),
+    [pushNotifications],
+  );
 
   useEffect(
     () => pushNotifications.subscribeToTaps((data) => handleTap(data)),

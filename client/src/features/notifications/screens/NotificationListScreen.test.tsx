@@ -4,6 +4,7 @@ import type { NotificationResponse, NotificationType } from "../../../api/genera
 import { buildRider } from "../../../testing/factories";
 import { advanceTime, createTestApp } from "../../../testing/testApp";
 import { buildTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 const CHAT_PUSH = { type: "chat", targetId: "garraf" };
 
@@ -109,6 +110,16 @@ describe("push", () => {
     await app.render("/");
 
     expect(app.getPathname()).toBe("/tours/garraf/chat");
+  });
+
+  it("leads back from a tapped chat to its tour", async () => {
+    const app = createAppWithNotifications();
+    app.adapters.pushNotifications.launchPush = CHAT_PUSH;
+    await app.render("/");
+
+    await pressButton("Back");
+
+    expect(app.getPathname()).toBe("/tours/garraf");
   });
 
   it("opens the list for a tap on a push of an unknown type", async () => {
