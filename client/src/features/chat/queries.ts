@@ -34,8 +34,16 @@ function cacheMessage(queryClient: QueryClient, message: ChatMessageResponse): v
   queryClient.setQueryData(getHistoryKey(message.tourId), addMessages(history, [message]));
 }
 
-async function fetchPage(tourId: string, cursor?: string): Promise<ChatMessagePage> {
-  const { data: page } = await listMessages({ path: { tour_id: tourId }, query: { cursor } });
+async function fetchPage(
+  tourId: string,
+  cursor?: string,
+  signal?: AbortSignal,
+): Promise<ChatMessagePage> {
+  const { data: page } = await listMessages({
+    path: { tour_id: tourId },
+    query: { cursor },
+    signal,
+  });
   return page;
 }
 
@@ -48,9 +56,9 @@ async function restartHistoryFetch(queryClient: QueryClient, tourId: string): Pr
 export function buildHistoryQueryOptions(tourId: string): UseQueryOptions<MessageHistory> {
   return {
     queryKey: getHistoryKey(tourId),
-    queryFn: ({ client }) =>
+    queryFn: ({ client, signal }) =>
       refreshHistory(
-        (cursor) => fetchPage(tourId, cursor),
+        (cursor) => fetchPage(tourId, cursor, signal),
         () => getCachedHistory(client, tourId),
       ),
   };

@@ -63,6 +63,14 @@ describe("refreshHistory", () => {
     expect(getTimes(await refreshHistory(fetchPage, () => history))).toEqual([8, 7, 6, 5]);
   });
 
+  it("leaves the messages beyond the newest 200 to the cursor", async () => {
+    const times = Array.from({ length: 300 }, (_, index) => 300 - index);
+
+    const history = await refreshHistory(createPageFetcher(...times), () => buildHistory([1]));
+
+    expect([history.items.length, history.nextCursor]).toEqual([200, "200"]);
+  });
+
   it("keeps a message that arrives during the fetch", async () => {
     let currentHistory = buildHistory([8]);
     const refresh = refreshHistory(fetchPage, () => currentHistory);

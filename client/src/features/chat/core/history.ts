@@ -1,7 +1,7 @@
 import type { ChatMessagePage, ChatMessageResponse } from "../../../api/generated";
 
-// After a longer absence, the remaining messages load as the rider scrolls back.
-const MAX_CATCH_UP_MESSAGE_COUNT = 1000;
+// Four pages, since one failed request fails the refresh. Older ones load as the rider scrolls back.
+const MAX_REFRESH_MESSAGE_COUNT = 200;
 
 /** A tour's loaded messages, newest first, and the cursor of those before them. */
 export interface MessageHistory extends ChatMessagePage {
@@ -41,7 +41,7 @@ async function fetchNewestMessages(
   while (
     nextCursor !== null &&
     getMessageTime(items.at(-1)) > oldestTime &&
-    items.length < MAX_CATCH_UP_MESSAGE_COUNT
+    items.length < MAX_REFRESH_MESSAGE_COUNT
   ) {
     const page = await fetchPage(nextCursor);
     items = [...items, ...page.items];
