@@ -51,7 +51,7 @@ export function LinkField({ link, isDisabled, onChange }: LinkFieldProps): React
         <ListRow
           icon={EyeOff}
           title="Linked tour or course"
-          subtitle="You no longer have access to it. Riders with access still see the link."
+          subtitle="You can’t open it any more, but others may."
           trailing={removeButton}
         />
       </Card>
