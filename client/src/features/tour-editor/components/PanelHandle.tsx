@@ -26,16 +26,16 @@ export function PanelHandle({
 
   return (
     <GestureDetector gesture={pullGesture}>
-      <View collapsable={false}>
+      <View collapsable={false} className="pt-5">
+        {children}
+        {/* Last, because its touch target overlaps the header. */}
         <Touchable
           accessibilityLabel={isExpanded ? "Hide the waypoints" : "Show the waypoints"}
-          hitSlop={{ bottom: 24 }}
-          className="h-5 items-center justify-center"
+          className="absolute top-0 h-11 w-24 items-center self-center pt-2"
           onPress={togglePanel}
         >
           <View className="h-[5px] w-10 rounded-full bg-route-dimmed" />
         </Touchable>
-        {children}
       </View>
     </GestureDetector>
   );

@@ -66,7 +66,8 @@ export function RouteStep({
 
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={searchPurpose !== null}>
+      {/* If this view were flattened, toggling aria-hidden would detach the native map. */}
+      <View collapsable={false} className="flex-1" aria-hidden={searchPurpose !== null}>
         <MapView
           camera={isCameraManual ? null : camera}
           padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: panelHeight }}

@@ -20,7 +20,7 @@ import { DetailsStep } from "./DetailsStep";
 import { RouteStep } from "./RouteStep";
 import { RouteSummaryCard } from "./RouteSummaryCard";
 
-interface TourEditorProps {
+export interface TourEditorProps {
   /** The tour that is edited. Without it, saving creates a tour. */
   tourId?: string;
   /** The course that the tour is planned from. Its track is drawn under the new route. */

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 
+import type { CourseResponse } from "../../../api/generated";
 import { decodePolyline } from "../../../core/geometry";
 import { useCourseQuery } from "../../courses/queries";
 import { useFullTourQuery } from "../../tours/queries";
 import { SourceStateScreen } from "../components/SourceStateScreen";
-import { TourEditor } from "../components/TourEditor";
+import { TourEditor, type TourEditorProps } from "../components/TourEditor";
 import { sampleWaypoints } from "../core/trackSampling";
 
 function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
@@ -17,20 +18,23 @@ function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
   return <TourEditor initialPoints={waypoints} initialDetails={{ title, description }} />;
 }
 
+function buildCourseEditorProps(course: CourseResponse): TourEditorProps {
+  // The owner plans from the trimmed track too, so that the tour doesn't reveal where they live.
+  const trackSegments = course.sharedPolylines.map(decodePolyline);
+  return {
+    course: { id: course.id, trackSegments },
+    initialPoints: sampleWaypoints(trackSegments.flat()),
+    initialDetails: { title: course.name },
+  };
+}
+
 function CourseTourEditor({ courseId }: { courseId: string }): ReactNode {
   const query = useCourseQuery(courseId);
   const course = query.data;
-  if (!course) return <SourceStateScreen title="Plan a tour" subject="course" query={query} />;
+  const editorProps = useMemo(() => course && buildCourseEditorProps(course), [course]);
+  if (!editorProps) return <SourceStateScreen title="Plan a tour" subject="course" query={query} />;
 
-  // The owner plans from the trimmed track too, so that the tour doesn't reveal where they live.
-  const trackSegments = course.sharedPolylines.map(decodePolyline);
-  return (
-    <TourEditor
-      course={{ id: course.id, trackSegments }}
-      initialPoints={sampleWaypoints(trackSegments.flat())}
-      initialDetails={{ title: course.name }}
-    />
-  );
+  return <TourEditor {...editorProps} />;
 }
 
 export function NewTourScreen(): ReactNode {
