@@ -7,13 +7,13 @@ const SAME_GROUP_DISTANCE_M = 500;
 /** Above the 15 s between stationary reports. In a tunnel, a rider only seems to fall behind. */
 const MAX_POSITION_AGE_MS = 20_000;
 
-interface RiderProgress {
+interface OrderedRider {
   userId: string;
   progressM: number;
   ts: number;
 }
 
-function listFrontToBack(riders: RidersById, now: number): RiderProgress[] {
+function listFrontToBack(riders: RidersById, now: number): OrderedRider[] {
   return listLiveRiders(riders, now)
     .flatMap(({ userId, position: { ts }, match: { progressM } }) =>
       progressM === null ? [] : { userId, progressM, ts },
@@ -51,7 +51,7 @@ export class GapDetector {
     return newUserIds;
   }
 
-  private addGroupedRiders(orderedRiders: RiderProgress[]): void {
+  private addGroupedRiders(orderedRiders: OrderedRider[]): void {
     for (const [index, rider] of orderedRiders.entries()) {
       const riderAhead = orderedRiders[index - 1];
       if (riderAhead && riderAhead.progressM - rider.progressM <= GAP_OPEN_DISTANCE_M) {
