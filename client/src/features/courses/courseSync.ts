@@ -1,8 +1,8 @@
 import { isConnectionError } from "../../api/errors";
 import { type CourseResponse, uploadCourse } from "../../api/generated";
+import { DeadlineTimer } from "../../core/deadlineTimer";
 import { logError, runDetached } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
-import { DeadlineTimer } from "../realtime/DeadlineTimer";
 import type { LocalCourse } from "./core/course";
 import { BYTES_PER_POINT, calculateTransferTimeoutMs } from "./core/transfers";
 import {

@@ -11,7 +11,7 @@ import { runDetached } from "../../core/logging";
 import type { LocationFix } from "../../ports/LocationProvider";
 import type { Account } from "../../services/account";
 import { buildGuidanceRoute } from "../guidance/core/guidanceRoute";
-import type { TourSocket } from "../realtime/TourSocket";
+import type { TourSocket } from "../realtime/tourSocket";
 import { buildMembersQueryOptions } from "../tours/queries";
 import { GapDetector } from "./core/gapDetector";
 import { convertFixToPosition, isFixUsable } from "./core/positionReports";

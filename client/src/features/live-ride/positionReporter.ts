@@ -1,4 +1,4 @@
-import type { TourSocket } from "../realtime/TourSocket";
+import type { TourSocket } from "../realtime/tourSocket";
 import { buildReportFrame, isReportDue } from "./core/positionReports";
 import type { RiderPosition } from "./core/riders";
 

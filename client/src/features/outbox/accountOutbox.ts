@@ -4,7 +4,7 @@ import { type Account, defineAccountService } from "../../services/account";
 import { deliverMessage } from "../chat/queries";
 import { deliverCheckIn } from "../stamps/queries";
 import type { OutboxItem } from "./items";
-import { Outbox } from "./Outbox";
+import { Outbox } from "./outbox";
 
 /** The screen that shows `item` may be closed by the time the server answers. */
 function reportRejection(item: OutboxItem, reason: string): void {

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useAccount } from "../../services/useAccount";
 import { getOutbox } from "./accountOutbox";
 import type { CheckInItem, MessageItem } from "./items";
-import type { Outbox } from "./Outbox";
+import type { Outbox } from "./outbox";
 
 export function useOutbox(): Outbox {
   return getOutbox(useAccount());

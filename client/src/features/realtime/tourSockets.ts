@@ -1,12 +1,12 @@
-import { invalidateTags } from "../../api/queryClient";
 import type { TourStatus } from "../../api/generated";
 import {
   getCurrentUserOptions,
   getTourOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
+import { invalidateTags } from "../../api/queryClient";
 import { runDetached } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
-import { TourSocket } from "./TourSocket";
+import { TourSocket } from "./tourSocket";
 
 export interface TourSocketHandle {
   socket: TourSocket;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import type { ServerFrame } from "../../api/generated";
 import { useAccount } from "../../services/useAccount";
-import type { FrameListener } from "./TourSocket";
+import type { FrameListener } from "./tourSocket";
 import { getTourSocketPool } from "./tourSockets";
 
 interface TourSocketOptions {

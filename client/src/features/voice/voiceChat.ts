@@ -5,7 +5,7 @@ import { runDetached } from "../../core/logging";
 import type { Microphone } from "../../ports/WebRtc";
 import { type Account, defineAccountService } from "../../services/account";
 import type { DeviceServices } from "../../services/deviceServices";
-import type { TourSocket } from "../realtime/TourSocket";
+import type { TourSocket } from "../realtime/tourSocket";
 import {
   type InactiveVoiceStatus,
   INITIAL_VOICE_STATE,

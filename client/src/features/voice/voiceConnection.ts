@@ -1,10 +1,10 @@
 import type { ServerFrame, VoiceCloseReason } from "../../api/generated";
+import { calculateBackoffDelayMs } from "../../core/backoff";
+import { DeadlineTimer } from "../../core/deadlineTimer";
 import { logError } from "../../core/logging";
 import type { Adapters } from "../../ports/Adapters";
 import type { AudioTrack, PeerConnectionState } from "../../ports/WebRtc";
-import { calculateBackoffDelayMs } from "../realtime/backoff";
-import { DeadlineTimer } from "../realtime/DeadlineTimer";
-import type { TourSocket } from "../realtime/TourSocket";
+import type { TourSocket } from "../realtime/tourSocket";
 import type { VoiceStatus } from "./core/voiceState";
 import { VoicePeer } from "./voicePeer";
 

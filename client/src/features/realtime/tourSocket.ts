@@ -1,9 +1,9 @@
 import { createStore } from "zustand";
 
 import type { ClientFrame, ServerFrame } from "../../api/generated";
+import { calculateBackoffDelayMs } from "../../core/backoff";
+import { DeadlineTimer } from "../../core/deadlineTimer";
 import type { SocketConnection, SocketTransport } from "../../ports/SocketTransport";
-import { calculateBackoffDelayMs } from "./backoff";
-import { DeadlineTimer } from "./DeadlineTimer";
 
 const REPLY_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 15_000;

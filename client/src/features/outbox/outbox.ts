@@ -1,9 +1,9 @@
 import { createStore } from "zustand";
 
 import { getErrorCode, getErrorMessage, isTransientError } from "../../api/errors";
+import { calculateBackoffDelayMs } from "../../core/backoff";
+import { DeadlineTimer } from "../../core/deadlineTimer";
 import type { KeyValueStorage } from "../../ports/KeyValueStorage";
-import { calculateBackoffDelayMs } from "../realtime/backoff";
-import { DeadlineTimer } from "../realtime/DeadlineTimer";
 import type { OutboxItem } from "./items";
 
 const STORAGE_KEY = "outbox/v1";
