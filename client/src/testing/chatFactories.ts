@@ -1,5 +1,5 @@
 import type { ChatMessageResponse } from "../api/generated";
-import type { MessageItem } from "../features/outbox/items";
+import type { MessageItem } from "../features/outbox/core/items";
 import { buildRider } from "./factories";
 
 /** `text` doubles as the ids. */

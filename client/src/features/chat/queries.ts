@@ -17,8 +17,8 @@ import {
 } from "../../api/generated";
 import { listMessagesQueryKey } from "../../api/generated/@tanstack/react-query.gen";
 import { runDetached } from "../../core/logging";
-import type { MessageItem } from "../outbox/items";
-import { useTourSocket } from "../realtime/useTourSocket";
+import type { MessageItem } from "../outbox/core/items";
+import { useTourSocket } from "../realtime/hooks/useTourSocket";
 import { addMessages, EMPTY_HISTORY, type MessageHistory, refreshHistory } from "./core/history";
 
 function getHistoryKey(tourId: string): QueryKey {

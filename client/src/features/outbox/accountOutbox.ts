@@ -3,7 +3,7 @@ import { logError } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
 import { deliverMessage } from "../chat/queries";
 import { deliverCheckIn } from "../stamps/queries";
-import type { OutboxItem } from "./items";
+import type { OutboxItem } from "./core/items";
 import { Outbox } from "./outbox";
 
 /** The screen that shows `item` may be closed by the time the server answers. */

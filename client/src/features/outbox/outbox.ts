@@ -4,7 +4,7 @@ import { getErrorCode, getErrorMessage, isTransientError } from "../../api/error
 import { calculateBackoffDelayMs } from "../../core/backoff";
 import { DeadlineTimer } from "../../core/deadlineTimer";
 import type { KeyValueStorage } from "../../ports/KeyValueStorage";
-import type { OutboxItem } from "./items";
+import type { OutboxItem } from "./core/items";
 
 const STORAGE_KEY = "outbox/v1";
 

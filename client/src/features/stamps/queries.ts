@@ -20,7 +20,7 @@ import {
 import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
 import { runDetached } from "../../core/logging";
-import type { CheckInItem } from "../outbox/items";
+import type { CheckInItem } from "../outbox/core/items";
 
 export function useStampToursQuery(): UseInfiniteQueryResult<StampTourSummary[]> {
   return useInfiniteQuery({

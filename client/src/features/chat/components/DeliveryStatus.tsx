@@ -11,7 +11,7 @@ import { Text } from "../../../components/Text";
 import { formatTimeOfDay } from "../../../core/dates";
 import { useIsOnline } from "../../../services/useServices";
 import type { ColorName } from "../../../theme/colors";
-import { useOutbox } from "../../outbox/useOutbox";
+import { useOutbox } from "../../outbox/hooks/useOutbox";
 import type { TimelineMessage } from "../core/timeline";
 
 interface StatusLineProps {

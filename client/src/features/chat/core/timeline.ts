@@ -1,7 +1,7 @@
 import { isSameDay } from "date-fns";
 
 import type { ChatMessageResponse, UserSummary } from "../../../api/generated";
-import type { MessageItem } from "../../outbox/items";
+import type { MessageItem } from "../../outbox/core/items";
 import { getMessageTime } from "./history";
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;

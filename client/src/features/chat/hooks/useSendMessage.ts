@@ -1,6 +1,6 @@
 import { useAdapters } from "../../../services/useServices";
-import type { MessageItem } from "../../outbox/items";
-import { useOutbox } from "../../outbox/useOutbox";
+import type { MessageItem } from "../../outbox/core/items";
+import { useOutbox } from "../../outbox/hooks/useOutbox";
 
 export function useSendMessage(tourId: string): (content: MessageItem["content"]) => void {
   const outbox = useOutbox();

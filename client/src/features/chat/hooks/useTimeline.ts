@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useCurrentUser } from "../../../services/useAccount";
-import { useOutboxMessages } from "../../outbox/useOutbox";
+import { useOutboxMessages } from "../../outbox/hooks/useOutbox";
 import { EMPTY_HISTORY, type MessageHistory } from "../core/history";
 import { buildTimeline, type TimelineEntry } from "../core/timeline";
 

@@ -6,7 +6,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { QueryState } from "../../../components/states/QueryState";
 import { Skeleton } from "../../../components/states/Skeleton";
-import { useTourSocket } from "../../realtime/useTourSocket";
+import { useTourSocket } from "../../realtime/hooks/useTourSocket";
 import { useTourQuery } from "../../tours/queries";
 import { ActiveRideView } from "../components/ActiveRideView";
 import { InactiveRideMap } from "../components/InactiveRideMap";

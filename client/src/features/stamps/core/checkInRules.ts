@@ -1,7 +1,7 @@
 import type { StampSpotResponse } from "../../../api/generated";
 import { calculateDistanceMeters } from "../../../core/geometry";
 import type { LocationFix } from "../../../ports/LocationProvider";
-import type { CheckInItem } from "../../outbox/items";
+import type { CheckInItem } from "../../outbox/core/items";
 
 export const MAX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 60_000;

@@ -1,6 +1,6 @@
 import type { StampSpotResponse, StampTourResponse } from "../../../api/generated";
 import { calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
-import type { CheckInItem } from "../../outbox/items";
+import type { CheckInItem } from "../../outbox/core/items";
 
 export interface SpotProgress extends StampSpotResponse {
   /** Null until the rider checks in. A check-in that is still queued counts. */

@@ -1,7 +1,7 @@
 import type { StampSpotResponse } from "../../../api/generated";
 import { useAdapters } from "../../../services/useServices";
-import type { CheckInItem } from "../../outbox/items";
-import { useOutbox } from "../../outbox/useOutbox";
+import type { CheckInItem } from "../../outbox/core/items";
+import { useOutbox } from "../../outbox/hooks/useOutbox";
 
 export function useCheckIn(): (spot: StampSpotResponse, fix: CheckInItem["fix"]) => void {
   const outbox = useOutbox();

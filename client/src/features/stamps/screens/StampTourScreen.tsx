@@ -9,7 +9,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton, Skeleton } from "../../../components/states/Skeleton";
-import { useOutboxCheckIns } from "../../outbox/useOutbox";
+import { useOutboxCheckIns } from "../../outbox/hooks/useOutbox";
 import { StampProgressBar } from "../components/StampProgressBar";
 import { StampTourDetail } from "../components/StampTourDetail";
 import { formatProgress } from "../core/labels";

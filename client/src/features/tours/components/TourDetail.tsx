@@ -8,7 +8,7 @@ import { MapDetailLayout } from "../../../components/map/MapDetailLayout";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { Text } from "../../../components/Text";
 import { useCurrentUser } from "../../../services/useAccount";
-import { useTourSocket } from "../../realtime/useTourSocket";
+import { useTourSocket } from "../../realtime/hooks/useTourSocket";
 import { useShareTour } from "../hooks/useShareTour";
 import { useRefreshTour } from "../queries";
 import { HostRow } from "./HostRow";

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useAccount } from "../../services/useAccount";
-import { getOutbox } from "./accountOutbox";
-import type { CheckInItem, MessageItem } from "./items";
-import type { Outbox } from "./outbox";
+import { useAccount } from "../../../services/useAccount";
+import { getOutbox } from "../accountOutbox";
+import type { CheckInItem, MessageItem } from "../core/items";
+import type { Outbox } from "../outbox";
 
 export function useOutbox(): Outbox {
   return getOutbox(useAccount());

@@ -1,4 +1,4 @@
-import type { ChatMessageRequest, CheckInRequest, StampSpotResponse } from "../../api/generated";
+import type { ChatMessageRequest, CheckInRequest, StampSpotResponse } from "../../../api/generated";
 
 interface ItemBase {
   id: string;

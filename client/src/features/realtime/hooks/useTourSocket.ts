@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 
-import type { ServerFrame } from "../../api/generated";
-import { useAccount } from "../../services/useAccount";
-import type { FrameListener } from "./tourSocket";
-import { getTourSocketPool } from "./tourSockets";
+import type { ServerFrame } from "../../../api/generated";
+import { useAccount } from "../../../services/useAccount";
+import type { FrameListener } from "../tourSocket";
+import { getTourSocketPool } from "../tourSockets";
 
 interface TourSocketOptions {
   /** Only joined members may connect. */
