@@ -14,13 +14,13 @@ interface TestAppOptions {
   user?: CurrentUserResponse | null;
 }
 
-/** The real routes and services on a fake phone. Arrange `api` and `adapters`, then `render`. */
+/** The real routes and services on a fake phone. Arrange `api` and `adapters`, then `renderRoute`. */
 export function createTestApp({ user = buildCurrentUser() }: TestAppOptions = {}) {
   const { api, adapters } = createTestDevice();
   api.onPut("/auth/sessions/current/push-token").reply(204);
   let renderResult: ReturnType<typeof renderRouter>;
 
-  async function render(initialUrl: string) {
+  async function renderRoute(initialUrl: string) {
     if (user) await new CredentialStore(adapters).saveCredentials({ token: "token", user });
     const services = createAppServices(adapters, startAccountServices);
     await jest.advanceTimersByTimeAsync(0);
@@ -32,7 +32,7 @@ export function createTestApp({ user = buildCurrentUser() }: TestAppOptions = {}
     return services;
   }
 
-  return { api, adapters, render, getPathname: () => renderResult.getPathname() };
+  return { api, adapters, renderRoute, getPathname: () => renderResult.getPathname() };
 }
 
 /** Runs the timers and promises that fall due, and renders their results. */

@@ -7,7 +7,7 @@ import { createTestApp } from "../../testing/testApp";
 async function openMenuItem(title: string) {
   const app = createTestApp();
   app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", "none"));
-  await app.render("/riders/jordi");
+  await app.renderRoute("/riders/jordi");
   fireEvent.press(await screen.findByRole("button", { name: "Report or block" }));
   fireEvent.press(await screen.findByText(title));
   return app;
@@ -76,7 +76,7 @@ it("removes an unblocked rider from the list", async () => {
   app.api.onGet("/blocks").replyOnce(200, [buildRider("Jordi")]);
   app.api.onGet("/blocks").replyOnce(200, []);
   app.api.onDelete("/blocks/jordi").reply(204);
-  await app.render("/settings/blocked");
+  await app.renderRoute("/settings/blocked");
 
   fireEvent.press(await screen.findByRole("button", { name: "Unblock Jordi" }));
   fireEvent.press(await screen.findByLabelText("Unblock"));

@@ -6,7 +6,7 @@ import { advanceTime, createTestApp } from "../../../testing/testApp";
 async function renderAsGuest(url = "/") {
   const app = createTestApp({ user: null });
   app.api.onPost("/auth/codes").reply(204);
-  await app.render(url);
+  await app.renderRoute(url);
   return app;
 }
 

@@ -7,11 +7,11 @@ import { serveTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
 async function joinRide() {
-  const { api, adapters, render } = createTestApp();
+  const { api, adapters, renderRoute } = createTestApp();
   serveTour(api, buildLiveTour({ id: "tour" }), RIDE_MEMBERS);
   api.onGet("/tours/tour/messages").reply(200, { items: [], nextCursor: null });
   api.onPost("/tours/tour/messages").reply(acceptMessage);
-  await render("/tours/tour/ride");
+  await renderRoute("/tours/tour/ride");
   await screen.findByText("Garraf bends");
   await pressButton("Join ride");
   act(() => adapters.socketTransport.acceptConnection());

@@ -20,7 +20,7 @@ function createApp(messages: ChatMessageResponse[] = [], status: TourStatus = "l
 }
 
 async function renderChat(app = createApp()) {
-  await app.render("/tours/tour/chat");
+  await app.renderRoute("/tours/tour/chat");
   await advanceTime(100);
   return app;
 }

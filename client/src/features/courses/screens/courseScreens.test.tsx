@@ -11,7 +11,7 @@ describe("Course Detail", () => {
   async function renderCourse(course = buildCourse()) {
     const app = createTestApp();
     app.api.onGet("/courses/ordal").reply(200, course);
-    await app.render("/courses/ordal");
+    await app.renderRoute("/courses/ordal");
     await screen.findByRole("heading", { name: course.name });
     return app;
   }
@@ -89,7 +89,7 @@ describe("Course Detail", () => {
     const app = createTestApp();
     app.api.onGet("/courses/ordal").reply(404, buildErrorBody("not_found"));
 
-    await app.render("/courses/ordal");
+    await app.renderRoute("/courses/ordal");
 
     expect(await screen.findByText("This course isn’t available")).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe("Course Detail", () => {
 it("says that My Records is incomplete when only the local courses load", async () => {
   const app = createTestApp();
   app.api.onGet("/courses/mine").reply(503);
-  const { session } = await app.render("/my-records");
+  const { session } = await app.renderRoute("/my-records");
   const { account } = session.store.getState() as SignedInState;
 
   const recording = { id: "ordal", name: "Ordal pass", startedAt: "2027-01-02T09:00:00Z" };
@@ -113,7 +113,7 @@ describe("GPX import in My Records", () => {
     app.api.onGet("/courses/mine").reply(200, { items: [], nextCursor: null });
     const file = { uri: "file:///ride.gpx", name: "ride.gpx", type: "application/octet-stream" };
     app.adapters.documentPicker.pickDocument.mockResolvedValue({ file, sizeBytes });
-    await app.render("/my-records");
+    await app.renderRoute("/my-records");
     return app;
   }
 

@@ -13,7 +13,7 @@ describe("Friends", () => {
     app.api
       .onGet("/friend-requests")
       .reply(200, { received: [buildRider("Oriol")], sent: [buildRider("Laia")] });
-    await app.render("/friends");
+    await app.renderRoute("/friends");
     await screen.findByText("Oriol");
     return app;
   }
@@ -92,7 +92,7 @@ describe("Rider", () => {
   async function renderRider(friendshipState: FriendshipState) {
     const app = createTestApp();
     app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", friendshipState));
-    await app.render("/riders/jordi");
+    await app.renderRoute("/riders/jordi");
     await screen.findByRole("heading", { name: "Jordi" });
     return app;
   }
@@ -128,7 +128,7 @@ describe("Rider", () => {
     const app = createTestApp();
     app.api.onGet("/riders/jordi").reply(404, buildErrorBody("not_found"));
 
-    await app.render("/riders/jordi");
+    await app.renderRoute("/riders/jordi");
 
     expect(await screen.findByText("This rider isn’t available")).toBeVisible();
   });

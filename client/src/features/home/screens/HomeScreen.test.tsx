@@ -24,7 +24,7 @@ it("shows a tour’s date, title, distance, member count and host on its card", 
     memberCount: 12,
   });
 
-  await createApp({ popular: [tour] }).render("/");
+  await createApp({ popular: [tour] }).renderRoute("/");
 
   expect(await screen.findByRole("button", { name: /Garraf bends/ })).toHaveTextContent(
     /Sat 16 Jan · 09:00.*Garraf bends.*7\.2km.*12 riders.*Hosted by Pau/,
@@ -32,7 +32,7 @@ it("shows a tour’s date, title, distance, member count and host on its card", 
 });
 
 it("lists the tours of friends in their own tab", async () => {
-  await createApp({ friends: [buildTour({ title: "Beach run" })] }).render("/");
+  await createApp({ friends: [buildTour({ title: "Beach run" })] }).renderRoute("/");
 
   fireEvent.press(await screen.findByRole("tab", { name: "Friends’ Tours" }));
 
@@ -41,7 +41,7 @@ it("lists the tours of friends in their own tab", async () => {
 
 it("opens the next ride from its banner", async () => {
   const app = createApp({ upcoming: [buildTour()] });
-  await app.render("/");
+  await app.renderRoute("/");
 
   fireEvent.press(await screen.findByRole("button", { name: /Your next ride/ }));
   await advanceTime(100);
@@ -51,7 +51,7 @@ it("opens the next ride from its banner", async () => {
 
 it("disables tour creation offline", async () => {
   const app = createApp();
-  const { connectivity } = await app.render("/");
+  const { connectivity } = await app.renderRoute("/");
 
   act(() => connectivity.setNetworkAvailable(false));
 
@@ -60,7 +60,7 @@ it("disables tour creation offline", async () => {
 
 it("keeps the list under the Offline banner when the server times out", async () => {
   const app = createApp({ popular: [buildTour()] });
-  await app.render("/");
+  await app.renderRoute("/");
   await screen.findByText("Garraf bends");
   app.api.resetHandlers();
   app.api.onAny().timeout();
@@ -87,7 +87,7 @@ describe("an upcoming tour that was never opened", () => {
   it("opens offline", async () => {
     const app = createApp({ upcoming: [buildTour()] });
     serveTour(app.api, buildTour(), [buildMember("Neus")]);
-    await app.render("/");
+    await app.renderRoute("/");
     await screen.findByText("Garraf bends");
 
     await openNextRideOffline(app);
@@ -98,7 +98,7 @@ describe("an upcoming tour that was never opened", () => {
   it("opens offline although its first download failed", async () => {
     const app = createApp({ upcoming: [buildTour()] });
     app.api.onGet("/tours/garraf").reply(503);
-    await app.render("/");
+    await app.renderRoute("/");
     await screen.findByText("Garraf bends");
     await advanceTime(100);
     serveTour(app.api, buildTour(), [buildMember("Neus")]);

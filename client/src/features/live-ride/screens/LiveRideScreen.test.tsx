@@ -23,7 +23,7 @@ async function openLiveRide({
 } = {}) {
   serveTour(app.api, tour, members);
   app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
-  await app.render(`/tours/garraf/ride${query}`);
+  await app.renderRoute(`/tours/garraf/ride${query}`);
   await screen.findByText("Garraf bends");
   return app;
 }

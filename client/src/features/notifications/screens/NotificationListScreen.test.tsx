@@ -36,14 +36,14 @@ describe("list", () => {
     ["tour_cancelled", "Garraf bends was cancelled"],
     ["chat", "Meet at nine"],
   ] as const)("shows %s as “%s”", async (type, text) => {
-    await createAppWithNotifications(type).render("/notifications");
+    await createAppWithNotifications(type).renderRoute("/notifications");
 
     expect(await screen.findByText(text)).toBeVisible();
   });
 
   it("opens the target of an entry", async () => {
     const app = createAppWithNotifications("chat");
-    await app.render("/notifications");
+    await app.renderRoute("/notifications");
 
     fireEvent.press(await screen.findByText("Meet at nine"));
     await advanceTime(0);
@@ -55,7 +55,7 @@ describe("list", () => {
     const app = createAppWithNotifications("chat");
     const otherPush = { type: "chat", targetId: "ordal" };
     app.adapters.pushNotifications.displayedPushes = [CHAT_PUSH, otherPush];
-    await app.render("/notifications");
+    await app.renderRoute("/notifications");
 
     fireEvent.press(await screen.findByText("Meet at nine"));
     await advanceTime(0);
@@ -70,7 +70,7 @@ describe("list", () => {
     ["chat", "Mark all read", "/notifications/read-all"],
   ] as const)("for %s sends “%s” to the server", async (type, name, url) => {
     const app = createAppWithNotifications(type);
-    await app.render("/notifications");
+    await app.renderRoute("/notifications");
 
     fireEvent.press(await screen.findByRole("button", { name }));
     await advanceTime(0);
@@ -81,7 +81,7 @@ describe("list", () => {
   it("opens the tour of an accepted invitation", async () => {
     const app = createAppWithNotifications("invitation");
     app.api.onPost("/tours/garraf/join").reply(200, buildTour());
-    await app.render("/notifications");
+    await app.renderRoute("/notifications");
 
     fireEvent.press(await screen.findByRole("button", { name: "Accept Jordi’s invitation" }));
 
@@ -91,7 +91,7 @@ describe("list", () => {
   it("requests the permission only from a tap", async () => {
     const app = createAppWithNotifications();
     app.adapters.permissions.statuses.notifications = "undetermined";
-    await app.render("/notifications");
+    await app.renderRoute("/notifications");
     await screen.findByText("You’re all caught up");
     expect(app.adapters.permissions.requestPermission).not.toHaveBeenCalled();
 
@@ -107,7 +107,7 @@ describe("push", () => {
     const app = createAppWithNotifications();
     app.adapters.pushNotifications.launchPush = CHAT_PUSH;
 
-    await app.render("/");
+    await app.renderRoute("/");
 
     expect(app.getPathname()).toBe("/tours/garraf/chat");
   });
@@ -115,7 +115,7 @@ describe("push", () => {
   it("leads back from a tapped chat to its tour", async () => {
     const app = createAppWithNotifications();
     app.adapters.pushNotifications.launchPush = CHAT_PUSH;
-    await app.render("/");
+    await app.renderRoute("/");
 
     await pressButton("Back");
 
@@ -124,7 +124,7 @@ describe("push", () => {
 
   it("opens the list for a tap on a push of an unknown type", async () => {
     const app = createAppWithNotifications();
-    await app.render("/");
+    await app.renderRoute("/");
 
     act(() => app.adapters.pushNotifications.emitTap({ type: "from_a_newer_server" }));
     await advanceTime(0);
@@ -134,7 +134,7 @@ describe("push", () => {
 
   it("updates the bell when a push arrives", async () => {
     const app = createAppWithNotifications();
-    await app.render("/");
+    await app.renderRoute("/");
     app.api.onGet("/notifications/unread-count").reply(200, { count: 1 });
 
     act(() => app.adapters.pushNotifications.emitPush(CHAT_PUSH));
@@ -144,7 +144,7 @@ describe("push", () => {
 
   it("updates the bell within 30 s without a push", async () => {
     const app = createAppWithNotifications();
-    await app.render("/");
+    await app.renderRoute("/");
     app.api.onGet("/notifications/unread-count").reply(200, { count: 1 });
 
     await advanceTime(30_000);
@@ -155,7 +155,7 @@ describe("push", () => {
   it("shows the unread count on the app icon", async () => {
     const app = createAppWithNotifications("chat", "invitation");
 
-    await app.render("/");
+    await app.renderRoute("/");
 
     await waitFor(() => expect(app.adapters.pushNotifications.badgeCount).toBe(2));
   });

@@ -36,7 +36,7 @@ async function enterText(text: string) {
 async function writePostWithTourLink(app: TestApp) {
   const tour = buildTour({ id: "garraf", title: "Garraf bends" });
   app.api.onGet("/tours/upcoming").reply(200, { items: [tour], nextCursor: null });
-  await app.render("/posts/new");
+  await app.renderRoute("/posts/new");
   await enterText("Who’s in?");
   await pressButton("Link a tour or course");
   await pressButton(/Garraf bends/);
@@ -46,7 +46,7 @@ describe("a new post", () => {
   it("appears in the feed", async () => {
     const app = createEditorApp();
     servePosts(app.api, []);
-    await app.render("/feed");
+    await app.renderRoute("/feed");
     await pressButton("New post");
     await enterText("Fresh tarmac.");
     servePosts(app.api, [buildPost({ text: "Fresh tarmac." })]);
@@ -60,7 +60,7 @@ describe("a new post", () => {
     { text: " ", expectedMessage: "Write something or add a photo." },
     { text: "a".repeat(2001), expectedMessage: "Use up to 2,000 characters." },
   ])("is refused with: $expectedMessage", async ({ text, expectedMessage }) => {
-    await createEditorApp().render("/posts/new");
+    await createEditorApp().renderRoute("/posts/new");
     await enterText(text);
 
     await pressButton("Post");
@@ -90,7 +90,7 @@ describe("a new post", () => {
   it("is retried with the same id", async () => {
     const app = createEditorApp();
     app.api.onPost("/posts").timeout();
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await enterText("Fresh tarmac.");
     await pressButton("Post");
 
@@ -103,7 +103,7 @@ describe("a new post", () => {
 
   it("cannot be sent offline", async () => {
     const app = createEditorApp();
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
 
     act(() => app.adapters.network.setAvailable(false));
 
@@ -113,7 +113,7 @@ describe("a new post", () => {
   it("is not published when it is discarded during its upload", async () => {
     const app = createEditorApp();
     app.api.onPost("/media").withDelayInMs(5000).reply(201, { url: "/media/1.jpg" });
-    await app.render("/feed");
+    await app.renderRoute("/feed");
     await pressButton("New post");
     await pressButton("Choose photo");
     await pressButton("Post");
@@ -126,7 +126,7 @@ describe("a new post", () => {
   });
 
   it("is not discarded without a question", async () => {
-    await createEditorApp().render("/feed");
+    await createEditorApp().renderRoute("/feed");
     await pressButton("New post");
     await pressButton("Choose photo");
 
@@ -140,7 +140,7 @@ describe("photos", () => {
   it("are sent in the order in which they were picked", async () => {
     const app = createEditorApp();
     app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg"];
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Choose photo");
 
     await pressButton("Post");
@@ -152,7 +152,7 @@ describe("photos", () => {
 
   it("are limited to five", async () => {
     const app = createEditorApp();
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Take photo");
     app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg", "c.jpg", "d.jpg", "e.jpg"];
 
@@ -168,7 +168,7 @@ describe("photos", () => {
       onUploadProgress?.({ progress: 0.4, loaded: 40, bytes: 40, lengthComputable: true });
       return new Promise(() => {});
     });
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Choose photo");
 
     await pressButton("Post");
@@ -177,7 +177,7 @@ describe("photos", () => {
   });
 
   it("stay in the draft, with its text, after a failed upload", async () => {
-    await createEditorApp({ failingUploadNumber: 1 }).render("/posts/new");
+    await createEditorApp({ failingUploadNumber: 1 }).renderRoute("/posts/new");
     await enterText("Fresh tarmac.");
     await pressButton("Choose photo");
 
@@ -190,7 +190,7 @@ describe("photos", () => {
   it("are not uploaded twice by a retry", async () => {
     const app = createEditorApp({ failingUploadNumber: 2 });
     app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg"];
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Choose photo");
     await pressButton("Post");
 
@@ -204,7 +204,7 @@ describe("photos", () => {
   it("are uploaded again after their upload expired", async () => {
     const app = createEditorApp();
     app.api.onPost("/posts").reply(422, buildErrorBody("photo_unavailable"));
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Choose photo");
     await pressButton("Post");
 
@@ -216,7 +216,7 @@ describe("photos", () => {
   it("over 10 MB are explained", async () => {
     const app = createEditorApp();
     app.api.onPost("/media").reply(413, buildErrorBody("payload_too_large"));
-    await app.render("/posts/new");
+    await app.renderRoute("/posts/new");
     await pressButton("Choose photo");
 
     await pressButton("Post");
@@ -233,7 +233,7 @@ describe("photos", () => {
       const app = createEditorApp();
       app.adapters.permissions.statuses = { [permission]: "undetermined" };
       app.adapters.permissions.dialogAnswer = "denied";
-      await app.render("/posts/new");
+      await app.renderRoute("/posts/new");
 
       await pressButton(hiddenName);
 

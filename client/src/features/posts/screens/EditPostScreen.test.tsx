@@ -11,7 +11,7 @@ describe("an existing post", () => {
     app.api
       .onGet("/posts/own")
       .reply(200, buildPost({ id: "own", photoUrls: ["/media/a.jpg", "/media/b.jpg"] }));
-    await app.render("/posts/own/edit");
+    await app.renderRoute("/posts/own/edit");
     fireEvent.changeText(await screen.findByLabelText("Your story"), "Wet after all.");
     await pressButton("Remove photo 1");
 
@@ -28,7 +28,7 @@ describe("an existing post", () => {
   async function renderPostWithHiddenLink() {
     const app = createTestApp();
     app.api.onGet("/posts/own").reply(200, buildPost({ id: "own", hasHiddenLink: true }));
-    await app.render("/posts/own/edit");
+    await app.renderRoute("/posts/own/edit");
     fireEvent.changeText(await screen.findByLabelText("Your story"), "Wet after all.");
     return app;
   }
@@ -63,7 +63,7 @@ describe("an existing post", () => {
     const app = createTestApp();
     app.api.onGet("/posts/other").reply(status, body);
 
-    await app.render("/posts/other/edit");
+    await app.renderRoute("/posts/other/edit");
 
     expect(await screen.findByText("This post isn’t available")).toBeVisible();
   });

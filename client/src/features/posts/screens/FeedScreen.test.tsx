@@ -10,7 +10,7 @@ import { pressButton } from "../../../testing/userActions";
 async function renderFeed(posts: PostResponse[]) {
   const app = createTestApp();
   servePosts(app.api, posts);
-  await app.render("/feed");
+  await app.renderRoute("/feed");
   await advanceTime(100);
   return app;
 }

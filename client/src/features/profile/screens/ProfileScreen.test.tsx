@@ -19,7 +19,7 @@ function createProfileApp(user = buildCurrentUser()) {
 
 describe("Profile", () => {
   it("shows the riding totals", async () => {
-    await createProfileApp().render("/profile");
+    await createProfileApp().renderRoute("/profile");
 
     expect(await screen.findByLabelText("Distance 1284 km")).toBeVisible();
     expect(screen.getByLabelText("Ride time 26 h")).toBeVisible();
@@ -30,7 +30,7 @@ describe("Profile", () => {
   it("retries totals that failed to load", async () => {
     const app = createProfileApp();
     app.api.onGet("/users/me/totals").reply(503);
-    await app.render("/profile");
+    await app.renderRoute("/profile");
     const retryButton = await screen.findByRole("button", { name: "Retry" });
     app.api.onGet("/users/me/totals").reply(200, TOTALS);
 
@@ -41,7 +41,7 @@ describe("Profile", () => {
 
   it("reloads the totals on a pull", async () => {
     const app = createProfileApp();
-    await app.render("/profile");
+    await app.renderRoute("/profile");
     await screen.findByLabelText("Rides 14");
     app.api.onGet("/users/me/totals").reply(200, { ...TOTALS, courseCount: 15 });
 
@@ -51,7 +51,7 @@ describe("Profile", () => {
   });
 
   it("lists the rider's own posts", async () => {
-    await createProfileApp().render("/profile");
+    await createProfileApp().renderRoute("/profile");
 
     expect(await screen.findByText("Dry roads today.")).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe("Profile", () => {
     const app = createProfileApp();
     app.api.onGet("/users/me").reply(200, buildCurrentUser({ bikeModel: "Ténéré 700" }));
 
-    await app.render("/profile");
+    await app.renderRoute("/profile");
 
     expect(await screen.findByText("Ténéré 700")).toBeOnTheScreen();
   });
@@ -68,7 +68,7 @@ describe("Profile", () => {
 
 describe("Edit Profile", () => {
   async function openEditor(app: ReturnType<typeof createProfileApp>) {
-    await app.render("/profile");
+    await app.renderRoute("/profile");
     fireEvent.press(screen.getByRole("button", { name: "Edit profile" }));
   }
 

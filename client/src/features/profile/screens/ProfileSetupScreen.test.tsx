@@ -16,7 +16,7 @@ function submitNickname(nickname: string) {
 
 it("opens Home after saving", async () => {
   const app = createNewUserApp();
-  await app.render("/profile-setup");
+  await app.renderRoute("/profile-setup");
 
   submitNickname("Marta");
 
@@ -26,7 +26,7 @@ it("opens Home after saving", async () => {
 it("saves the nickname, the bike model and the uploaded picture", async () => {
   const app = createNewUserApp();
   app.api.onPost("/media").reply(201, { url: "/media/first.jpg" });
-  await app.render("/profile-setup");
+  await app.renderRoute("/profile-setup");
   fireEvent.press(screen.getByRole("button", { name: "Add a picture" }));
   fireEvent.press(screen.getByRole("button", { name: "Take photo" }));
   await advanceTime(100);
@@ -46,7 +46,7 @@ it.each([
   { nickname: "M", expectedMessage: "Use at least 2 characters." },
   { nickname: "M".repeat(21), expectedMessage: "Use up to 20 characters." },
 ])("rejects a nickname of $nickname.length characters", async ({ nickname, expectedMessage }) => {
-  await createNewUserApp().render("/profile-setup");
+  await createNewUserApp().renderRoute("/profile-setup");
 
   submitNickname(nickname);
 
@@ -67,7 +67,7 @@ it.each([
 ])("explains the server's $body.code once", async ({ status, body, expectedMessage }) => {
   const app = createNewUserApp();
   app.api.onPatch("/users/me").reply(status, body);
-  await app.render("/profile-setup");
+  await app.renderRoute("/profile-setup");
 
   submitNickname("Marta");
 
@@ -78,14 +78,14 @@ it("hides the picture control when photos and camera are denied", async () => {
   const app = createNewUserApp();
   app.adapters.permissions.statuses = { photos: "denied", camera: "denied" };
 
-  await app.render("/profile-setup");
+  await app.renderRoute("/profile-setup");
 
   expect(screen.queryByRole("button", { name: "Add a picture" })).toBeNull();
   expect(screen.getByRole("button", { name: "Open settings" })).toBeVisible();
 });
 
 it("lets a rider who used the wrong address sign out", async () => {
-  await createNewUserApp().render("/profile-setup");
+  await createNewUserApp().renderRoute("/profile-setup");
 
   fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
 

@@ -10,7 +10,7 @@ import { pressButton } from "../../../testing/userActions";
 async function renderRecordingOf(distanceM: number) {
   const app = createTestApp();
   app.adapters.network.setAvailable(false);
-  await app.render("/record");
+  await app.renderRoute("/record");
   await pressButton("Start recording");
   await act(async () => app.adapters.location.emitFixes(buildRideFixes(distanceM)));
   return app;
@@ -42,7 +42,7 @@ it("stops the time while paused", async () => {
 it("requests location permission only when Start is pressed", async () => {
   const app = createTestApp();
   app.adapters.permissions.statuses.location = "undetermined";
-  await app.render("/record");
+  await app.renderRoute("/record");
   expect(app.adapters.permissions.requestPermission).not.toHaveBeenCalled();
 
   await pressButton("Start recording");
@@ -163,7 +163,7 @@ describe("the toggle in Live Ride", () => {
     const app = createTestApp();
     serveTour(app.api, buildLiveTour(), RIDE_MEMBERS);
     app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
-    await app.render("/tours/garraf/ride");
+    await app.renderRoute("/tours/garraf/ride");
     await screen.findByText("Garraf bends");
     await pressButton("Join ride");
     act(() => app.adapters.socketTransport.acceptConnection());

@@ -19,7 +19,7 @@ describe("permissions", () => {
   ] as const)("opens system settings for a $status permission", async ({ status, rowName }) => {
     const app = createTestApp();
     app.adapters.permissions.statuses = { microphone: status };
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     await pressButton(rowName);
 
@@ -29,7 +29,7 @@ describe("permissions", () => {
   it("requests a permission that was never requested", async () => {
     const app = createTestApp();
     app.adapters.permissions.statuses = { camera: "undetermined" };
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     await pressButton("Camera, Not set");
 
@@ -42,7 +42,7 @@ describe("distances", () => {
     const app = createTestApp();
     Object.assign(app.adapters, { deviceUnitSystem: "imperial" });
 
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     expect(screen.getByRole("radio", { name: "Miles" })).toBeChecked();
   });
@@ -52,7 +52,7 @@ describe("distances", () => {
     app.api
       .onGet("/users/me/totals")
       .reply(200, { distanceM: 160_934, movingTimeS: 0, courseCount: 1, tourCount: 0 });
-    await app.render("/profile");
+    await app.renderRoute("/profile");
     await pressButton("Settings");
 
     fireEvent.press(screen.getByRole("radio", { name: "Miles" }));
@@ -65,7 +65,7 @@ describe("distances", () => {
 describe("sign out", () => {
   it("returns to sign-in and keeps the data on the phone", async () => {
     const app = createAppWithLocalData();
-    await app.render("/settings");
+    await app.renderRoute("/settings");
     await pressButton("Sign out");
 
     await pressButton("Sign out");
@@ -84,7 +84,7 @@ describe("account deletion", () => {
   it("erases the account's data and cached photos from the phone", async () => {
     const app = createAppWithLocalData();
     app.api.onDelete("/users/me").reply(200, buildCurrentUser());
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     await confirmDeletion();
 
@@ -95,7 +95,7 @@ describe("account deletion", () => {
   it("erases the data when a retry finds that the lost first attempt succeeded", async () => {
     const app = createAppWithLocalData();
     app.api.onDelete("/users/me").timeoutOnce().onDelete("/users/me").replyOnce(401);
-    await app.render("/settings");
+    await app.renderRoute("/settings");
     await confirmDeletion();
 
     await pressButton("Delete everything");
@@ -106,7 +106,7 @@ describe("account deletion", () => {
   it("keeps the data when the server fails", async () => {
     const app = createAppWithLocalData();
     app.api.onDelete("/users/me").reply(503);
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     await confirmDeletion();
 
@@ -117,7 +117,7 @@ describe("account deletion", () => {
   it("cannot be dismissed while the request is pending", async () => {
     const app = createTestApp();
     app.api.onDelete("/users/me").reply(() => new Promise(() => {}));
-    await app.render("/settings");
+    await app.renderRoute("/settings");
     await confirmDeletion();
 
     await pressButton("Close");
@@ -128,7 +128,7 @@ describe("account deletion", () => {
   it("is disabled offline", async () => {
     const app = createTestApp();
     app.adapters.network.setAvailable(false);
-    await app.render("/settings");
+    await app.renderRoute("/settings");
 
     await pressButton("Delete my account and data");
 

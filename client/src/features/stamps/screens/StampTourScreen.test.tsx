@@ -26,7 +26,7 @@ function createApp(overrides: Partial<StampTourResponse> = {}) {
 }
 
 async function renderSouthOfGelida({ distanceM = 50, accuracyM = 5, app = createApp() } = {}) {
-  await app.render(PATH);
+  await app.renderRoute(PATH);
   await screen.findByRole("heading", { name: "Hill towns" });
   const fix = buildFix({ ...offsetCoordinate(GELIDA_SPOT, distanceM, 180), accuracyM });
   act(() => app.adapters.location.emitFixes([fix]));
@@ -64,7 +64,7 @@ it("offers system settings when location is denied", async () => {
   const app = createApp();
   app.adapters.permissions.statuses.location = "denied";
 
-  await app.render(PATH);
+  await app.renderRoute(PATH);
 
   expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
 });
@@ -126,7 +126,7 @@ describe("on a weak signal", () => {
     };
     app.api.onGet("/stamp-tours").reply(200, { items: [summary], nextCursor: null });
     app.api.onGet("/users/me/stamps").reply(200, { items: [], nextCursor: null });
-    await app.render("/profile");
+    await app.renderRoute("/profile");
     fireEvent.press(screen.getByRole("tab", { name: "Home" }));
     fireEvent.press(await screen.findByRole("tab", { name: "Stamp Tours" }));
     await screen.findByText("Hill towns");

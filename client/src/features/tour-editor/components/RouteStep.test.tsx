@@ -17,7 +17,7 @@ import { COLORS_BY_THEME } from "../../../theme/colors";
 
 async function renderEditor(...points: { lat: number; lon: number }[]) {
   const app = createEditorApp();
-  await app.render("/tours/new");
+  await app.renderRoute("/tours/new");
   await holdMapAt(...points);
   return app;
 }

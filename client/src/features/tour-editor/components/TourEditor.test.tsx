@@ -25,7 +25,7 @@ beforeEach(() => {
 });
 
 async function renderWithRoute(url: string) {
-  await app.render(url);
+  await app.renderRoute(url);
   await screen.findByText("No highways");
 }
 
@@ -41,7 +41,7 @@ function getSavedTour() {
 
 describe("a new tour", () => {
   beforeEach(async () => {
-    await app.render("/tours/new");
+    await app.renderRoute("/tours/new");
     await holdMapAt(GAVA, BEGUES);
     await pressButton("Next: details");
   });
@@ -153,7 +153,7 @@ describe("editing a tour", () => {
   ])("is refused when $reason", async ({ tour }) => {
     serveTour(app.api, tour);
 
-    await app.render("/tours/garraf/edit");
+    await app.renderRoute("/tours/garraf/edit");
 
     expect(await screen.findByText("This tour can’t be edited")).toBeVisible();
   });

@@ -10,7 +10,7 @@ async function renderWithFriends(members: TourMemberResponse[] = []) {
   serveTour(app.api, buildTour(), members);
   app.api.onGet("/friends").reply(200, ["Jordi", "Neus", "Pau"].map(buildRider));
   app.api.onPost("/tours/garraf/invitations").reply(201, []);
-  await app.render("/tours/garraf/invite");
+  await app.renderRoute("/tours/garraf/invite");
   await screen.findByText("Pau");
   return app;
 }

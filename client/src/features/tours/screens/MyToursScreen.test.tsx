@@ -9,7 +9,7 @@ async function renderWithOnePastTour() {
   app.api
     .onGet("/tours/past")
     .reply(200, { items: [buildTour({ status: "finished" })], nextCursor: null });
-  await app.render("/my-tours");
+  await app.renderRoute("/my-tours");
   return app;
 }
 

@@ -17,7 +17,7 @@ const host = buildRider("Jordi");
 async function renderTour(tour: TourOrPreviewResponse, members: TourMemberResponse[] = []) {
   const app = createTestApp();
   const served = serveTour(app.api, tour, members);
-  const { connectivity } = await app.render(PATH);
+  const { connectivity } = await app.renderRoute(PATH);
   await screen.findByRole("heading", { name: tour.title });
   await advanceTime(100);
 
@@ -189,7 +189,7 @@ it("fetches every page of members", async () => {
     .onGet(`${PATH}/members`, { params: { status: "joined", cursor: "next" } })
     .reply(200, { items: [buildMember("Pau")], nextCursor: null });
 
-  await app.render(PATH);
+  await app.renderRoute(PATH);
 
   expect(await screen.findByRole("heading", { name: "Joined · 2" })).toBeOnTheScreen();
 });
@@ -204,7 +204,7 @@ it.each([
     app.adapters.permissions.statuses.notifications = status;
     serveTour(app.api, buildTour());
 
-    await app.render(PATH);
+    await app.renderRoute(PATH);
     await screen.findByText("Begues");
 
     expect(screen.queryAllByText(/Don’t miss the group’s messages/)).toHaveLength(expectedCount);
