@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import path from "node:path";
 
 import type {
@@ -7,6 +7,7 @@ import type {
   simulator,
 } from "../../dev/preview/simulation/simulator";
 import { REPOSITORY_DIRECTORY } from "./devServer";
+import { scaleText } from "./textScaling";
 
 declare global {
   interface Window {
@@ -14,11 +15,28 @@ declare global {
   }
 }
 
-const SCREEN_SIZES = [
-  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-];
+const SMALL_SCREEN = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
+const LARGE_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const CAPTURE_VARIANTS = [
+  { suffix: "dark.360", screen: SMALL_SCREEN, colorScheme: "dark", fontScale: 1 },
+  { suffix: "light.360", screen: SMALL_SCREEN, colorScheme: "light", fontScale: 1 },
+  { suffix: "large-text.360", screen: SMALL_SCREEN, colorScheme: "light", fontScale: 1.3 },
+  { suffix: "dark.390", screen: LARGE_SCREEN, colorScheme: "dark", fontScale: 1 },
+  { suffix: "light.390", screen: LARGE_SCREEN, colorScheme: "light", fontScale: 1 },
+] as const;
+const CONTROL_ROLES = [
+  "button",
+  "checkbox",
+  "link",
+  "radio",
+  "searchbox",
+  "slider",
+  "switch",
+  "tab",
+  "textbox",
+] as const;
 const LAYOUT_DURATION_MS = 400;
+const TIMEOUT_PER_CAPTURE_MS = 30_000;
 
 /** One simulated phone with the app open on it. */
 export class Phone {
@@ -49,20 +67,33 @@ export class Phone {
     await this.page.getByRole("tab", { name, exact: true }).click();
   }
 
-  /** Writes the current screen to screenshots/, in both themes and both sizes. */
+  /**
+   * Writes the current screen to screenshots/, in both themes and sizes and with large text.
+   * Fails the test if a visible control has no accessible name.
+   */
   async captureScreen(name: string) {
+    test.setTimeout(test.info().timeout + TIMEOUT_PER_CAPTURE_MS);
     const devTools = await this.page.context().newCDPSession(this.page);
-    for (const { insets, ...size } of SCREEN_SIZES) {
+    for (const { suffix, screen, colorScheme, fontScale } of CAPTURE_VARIANTS) {
+      const { insets, ...size } = screen;
       await this.page.setViewportSize(size);
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-      for (const colorScheme of ["dark", "light"] as const) {
-        await this.page.emulateMedia({ colorScheme });
-        await this.page.waitForTimeout(LAYOUT_DURATION_MS);
-        const fileName = `${name}.${colorScheme}.${size.width}.png`;
-        await this.page.screenshot({
-          path: path.join(REPOSITORY_DIRECTORY, "screenshots", fileName),
-        });
-      }
+      await this.page.emulateMedia({ colorScheme });
+      const restoreText = fontScale === 1 ? null : await scaleText(this.page, fontScale);
+      await this.page.waitForTimeout(LAYOUT_DURATION_MS);
+      await this.page.screenshot({
+        path: path.join(REPOSITORY_DIRECTORY, "screenshots", `${name}.${suffix}.png`),
+      });
+      await restoreText?.();
     }
+    expect.soft(await this.findUnnamedControls(), `Unnamed controls on ${name}`).toEqual([]);
+  }
+
+  /** Returns the HTML of each visible control whose accessible name is empty. */
+  private findUnnamedControls() {
+    return CONTROL_ROLES.map((role) => this.page.getByRole(role, { name: /^$/ }))
+      .reduce((union, controls) => union.or(controls))
+      .filter({ visible: true })
+      .evaluateAll((controls) => controls.map((control) => control.outerHTML));
   }
 }
