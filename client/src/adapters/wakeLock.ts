@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { runDetached } from "../core/logging";
@@ -5,7 +6,9 @@ import type { WakeLock } from "../ports/WakeLock";
 
 export const wakeLock: WakeLock = {
   acquireLock() {
-    runDetached("activateKeepAwake", activateKeepAwakeAsync());
-    return () => runDetached("deactivateKeepAwake", deactivateKeepAwake());
+    // A new screen acquires its lock before the covered screen releases its own, so tags must differ.
+    const tag = randomUUID();
+    runDetached("activateKeepAwake", activateKeepAwakeAsync(tag));
+    return () => runDetached("deactivateKeepAwake", deactivateKeepAwake(tag));
   },
 };

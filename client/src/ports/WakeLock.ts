@@ -1,4 +1,4 @@
 export interface WakeLock {
-  /** Keeps the screen on. Returns the function that releases the lock. */
+  /** Keeps the screen on while any lock is held. Returns the function that releases this one. */
   acquireLock(): () => void;
 }
