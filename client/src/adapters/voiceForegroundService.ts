@@ -1,5 +1,7 @@
 import BackgroundService from "react-native-background-actions";
 
+import { TaskQueue } from "../core/taskQueue";
+
 const START_TIMEOUT_MS = 5000;
 
 /** plugins/withVoiceForegroundService.js declares the same types in the manifest. */
@@ -8,15 +10,12 @@ export type ServiceType = "mediaPlayback" | "microphone";
 /** Android's foreground service, without which a locked phone loses its microphone and timers. */
 export class VoiceForegroundService {
   private runningTypes: readonly ServiceType[] = [];
-  private latestChange: Promise<unknown> = Promise.resolve();
+  private readonly changeQueue = new TaskQueue();
 
   /** Restarts the service if its types differ. An empty list stops it. */
   setTypes(types: ServiceType[]): Promise<void> {
-    const applyChange = (): Promise<void> => this.applyTypes(types);
     // Android crashes an app that stops a service while it is starting, so changes are serialized.
-    const change = this.latestChange.then(applyChange, applyChange);
-    this.latestChange = change;
-    return change;
+    return this.changeQueue.enqueueTask(() => this.applyTypes(types));
   }
 
   private async applyTypes(types: ServiceType[]): Promise<void> {

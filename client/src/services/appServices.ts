@@ -42,7 +42,7 @@ export function createAppServices(
   onlineManager.setOnline(connectivity.isOnline);
   connectivity.store.subscribe(({ isOnline }) => onlineManager.setOnline(isOnline));
   adapters.network.subscribe((isAvailable) => connectivity.setNetworkAvailable(isAvailable));
-  location.subscribe("off", () => connectivity.runOverdueProbe());
+  location.subscribe("off", () => connectivity.runOverdueTimer());
   AppState.addEventListener("change", (appState) => {
     focusManager.setFocused(appState === "active");
     if (appState === "active") runDetached("handleForeground", handleForeground(services));

@@ -2,6 +2,7 @@ import { createStore } from "zustand";
 
 import { isConnectionError } from "../api/errors";
 import { getHealth } from "../api/generated";
+import { DeadlineTimer } from "../core/deadlineTimer";
 
 const PROBE_TIMEOUT_MS = 4000;
 const PROBE_INTERVAL_MS = 5000;
@@ -15,8 +16,7 @@ export class Connectivity {
   readonly store = createStore<ConnectivityState>(() => ({ isOnline: true }));
   private isNetworkAvailable = true;
   private runningProbe: Promise<void> | null = null;
-  private nextProbeTime = 0;
-  private probeTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly probeTimer = new DeadlineTimer();
 
   get isOnline(): boolean {
     return this.store.getState().isOnline;
@@ -36,7 +36,7 @@ export class Connectivity {
       return;
     }
     this.isNetworkAvailable = isNetworkAvailable;
-    clearTimeout(this.probeTimer);
+    this.probeTimer.cancelAction();
     this.store.setState({ isOnline: isNetworkAvailable });
   }
 
@@ -47,8 +47,12 @@ export class Connectivity {
     await this.runningProbe;
   }
 
+  runOverdueTimer(): void {
+    this.probeTimer.runIfOverdue();
+  }
+
   private async runProbe(): Promise<void> {
-    clearTimeout(this.probeTimer);
+    this.probeTimer.cancelAction();
     const isReachable = await getHealth({ timeout: PROBE_TIMEOUT_MS }).then(
       () => true,
       (error: unknown) => !isConnectionError(error),
@@ -56,12 +60,6 @@ export class Connectivity {
     this.runningProbe = null;
     this.store.setState({ isOnline: isReachable && this.isNetworkAvailable });
     if (isReachable) return;
-    this.nextProbeTime = Date.now() + PROBE_INTERVAL_MS;
-    this.probeTimer = setTimeout(() => void this.probeServer(), PROBE_INTERVAL_MS);
-  }
-
-  /** Android pauses timers in the background, so location fixes drive the probe as well. */
-  runOverdueProbe(): void {
-    if (!this.isOnline && Date.now() >= this.nextProbeTime) void this.probeServer();
+    this.probeTimer.scheduleAction(PROBE_INTERVAL_MS, () => void this.probeServer());
   }
 }

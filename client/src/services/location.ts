@@ -1,4 +1,5 @@
-import { logError } from "../core/logging";
+import { logError, runDetached } from "../core/logging";
+import { TaskQueue } from "../core/taskQueue";
 import type {
   FixListener,
   LocationFix,
@@ -21,7 +22,7 @@ export class LocationService {
   private isStarted = false;
   /** Null when unknown: at launch, since a task outlives the process, and after a failure. */
   private appliedMode: TrackingMode | null = null;
-  private pendingUpdate = Promise.resolve();
+  private readonly updateQueue = new TaskQueue();
 
   constructor(
     private readonly provider: LocationProvider,
@@ -83,9 +84,8 @@ export class LocationService {
   }
 
   private scheduleModeUpdate(): void {
-    this.pendingUpdate = this.pendingUpdate
-      .then(() => this.applyRequiredMode())
-      .catch((error: unknown) => logError("setTrackingMode", error));
+    const update = this.updateQueue.enqueueTask(() => this.applyRequiredMode());
+    runDetached("setTrackingMode", update);
   }
 
   private async applyRequiredMode(): Promise<void> {

@@ -2,6 +2,7 @@ import { isConnectionError } from "../../api/errors";
 import { type CourseResponse, uploadCourse } from "../../api/generated";
 import { DeadlineTimer } from "../../core/deadlineTimer";
 import { logError, runDetached } from "../../core/logging";
+import { TaskQueue } from "../../core/taskQueue";
 import { type Account, defineAccountService } from "../../services/account";
 import type { LocalCourse } from "./core/course";
 import { BYTES_PER_POINT, calculateTransferTimeoutMs } from "./core/transfers";
@@ -20,7 +21,7 @@ const RETRY_DELAY_MS = 15_000;
 export class CourseSync {
   private readonly localCourses: LocalCourses;
   private readonly retryTimer = new DeadlineTimer();
-  private currentRun = Promise.resolve();
+  private readonly syncQueue = new TaskQueue();
   private isStopped = false;
 
   constructor(private readonly account: Account) {
@@ -39,7 +40,8 @@ export class CourseSync {
   }
 
   requestSync(): void {
-    this.currentRun = this.currentRun.then(() => this.syncCourses());
+    const sync = this.syncQueue.enqueueTask(() => this.syncCourses());
+    runDetached("syncCourses", sync);
   }
 
   retryUpload(courseId: string): void {

@@ -33,6 +33,7 @@ export class LocalCourses {
   /** Precedes a write too: after a failed read at launch, writing would erase the stored list. */
   async restoreCourses(): Promise<void> {
     if (this.isRestored) return;
+    // Only setCourses writes this key, whose name has the format's version.
     const courses = JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? "[]") as LocalCourse[];
     this.store.setState({
       courses: courses.map((course) =>

@@ -36,6 +36,6 @@ export async function startOutbox(account: Account): Promise<void> {
   const outbox = getOutbox(account);
   account.onClose(() => outbox.stop());
   account.onClose(connectivity.onReconnect(() => void outbox.flushItems()));
-  account.onClose(location.subscribe("off", () => outbox.runOverdueRetry()));
+  account.onClose(location.subscribe("off", () => outbox.runOverdueTimer()));
   await outbox.start();
 }

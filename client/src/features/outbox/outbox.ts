@@ -82,7 +82,7 @@ export class Outbox {
     }
   }
 
-  runOverdueRetry(): void {
+  runOverdueTimer(): void {
     this.retryTimer.runIfOverdue();
   }
 

@@ -1,3 +1,4 @@
+import { TaskQueue } from "../../core/taskQueue";
 import type { KeyValueStorage } from "../../ports/KeyValueStorage";
 import type { TrackPoint, TrackStorage } from "../../ports/TrackStorage";
 import type { RecordingHeader } from "./core/recording";
@@ -8,7 +9,7 @@ const HEADER_KEY = "recording/v1";
 export class RecordingStorage {
   private storedHeader: RecordingHeader | null = null;
   private unstoredPoints: readonly TrackPoint[] = [];
-  private latestWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new TaskQueue();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -18,12 +19,13 @@ export class RecordingStorage {
   async readRecording(): Promise<{ header: RecordingHeader; points: TrackPoint[] } | null> {
     const headerJson = await this.storage.getItem(HEADER_KEY);
     if (headerJson === null) return null;
+    // Only writeChanges writes this key, whose name has the format's version.
     const header = JSON.parse(headerJson) as RecordingHeader;
     return { header, points: await this.tracks.readPoints(header.id) };
   }
 
   writeChanges(header: RecordingHeader, newPoints: readonly TrackPoint[]): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.writeQueue.enqueueTask(async () => {
       this.unstoredPoints = [...this.unstoredPoints, ...newPoints];
       if (header !== this.storedHeader) {
         await this.storage.setItem(HEADER_KEY, JSON.stringify(header));
@@ -38,20 +40,14 @@ export class RecordingStorage {
 
   /** Leaves the points, which then belong to the saved course. */
   deleteHeader(): Promise<void> {
-    return this.enqueueWrite(() => this.storage.removeItem(HEADER_KEY));
+    return this.writeQueue.enqueueTask(() => this.storage.removeItem(HEADER_KEY));
   }
 
   deleteRecording(recordingId: string): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.writeQueue.enqueueTask(async () => {
       this.unstoredPoints = [];
       await this.tracks.deleteTrack(recordingId);
       await this.storage.removeItem(HEADER_KEY);
     });
-  }
-
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.latestWrite.then(write, write);
-    this.latestWrite = result;
-    return result;
   }
 }
