@@ -15,7 +15,9 @@ export interface Bounds {
 }
 
 /** The server's value. Turf's own differs, so distances are requested in radians. */
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const POLYLINE_PRECISION = 6;
 
 export function calculateDistanceMeters(from: Coordinate, to: Coordinate): number {
@@ -42,14 +44,10 @@ export function offsetCoordinate(
   distanceM: number,
   directionDegrees: number,
 ): Coordinate {
-  const point = destination(
-    [origin.lon, origin.lat],
-    distanceM / EARTH_RADIUS_M,
-    directionDegrees,
-    {
-      units: "radians",
-    },
-  );
+  const distanceRadians = distanceM / EARTH_RADIUS_M;
+  const point = destination([origin.lon, origin.lat], distanceRadians, directionDegrees, {
+    units: "radians",
+  });
   const [lon = origin.lon, lat = origin.lat] = point.geometry.coordinates;
   return { lat, lon };
 }
@@ -64,6 +62,14 @@ export function calculateBounds(coordinates: readonly Coordinate[]): Bounds | nu
     bounds.east = Math.max(bounds.east, lon);
   }
   return bounds;
+}
+
+export function calculateDiagonalMeters({ south, west, north, east }: Bounds): number {
+  return calculateDistanceMeters({ lat: south, lon: west }, { lat: north, lon: east });
+}
+
+export function isWithinBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
 }
 
 export function decodePolyline(polyline: string): Coordinate[] {

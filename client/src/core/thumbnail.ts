@@ -1,4 +1,4 @@
-import { calculateBounds, type Coordinate } from "./geometry";
+import { calculateBounds, type Coordinate, RADIANS_PER_DEGREE } from "./geometry";
 
 export interface ThumbnailPoint {
   x: number;
@@ -15,7 +15,7 @@ export function projectSegmentsToSquare(
   if (bounds === null) return [];
   const centerLat = (bounds.north + bounds.south) / 2;
   const centerLon = (bounds.east + bounds.west) / 2;
-  const longitudeScale = Math.cos((centerLat * Math.PI) / 180);
+  const longitudeScale = Math.cos(centerLat * RADIANS_PER_DEGREE);
   const extent = Math.max(
     bounds.north - bounds.south,
     (bounds.east - bounds.west) * longitudeScale,

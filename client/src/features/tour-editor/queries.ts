@@ -10,7 +10,6 @@ import {
 
 import {
   computeRoute,
-  type CoveredRegionResponse,
   createTour,
   getNearestPlace,
   type PlaceResponse,
@@ -19,11 +18,7 @@ import {
   type TourResponse,
   updateTour,
 } from "../../api/generated";
-import {
-  getCoveredRegionOptions,
-  getTourOptions,
-  searchPlacesOptions,
-} from "../../api/generated/@tanstack/react-query.gen";
+import { getTourOptions, searchPlacesOptions } from "../../api/generated/@tanstack/react-query.gen";
 import { invalidateTags } from "../../api/queryClient";
 import type { Coordinate } from "../../core/geometry";
 import { buildPointName, type DraftWaypoint, type NamedWaypoint } from "./core/waypoints";
@@ -40,10 +35,6 @@ export function useRouteQuery(waypoints: readonly Coordinate[]): UseQueryResult<
     queryFn: async ({ signal }) => (await computeRoute({ body: { points }, signal })).data,
     enabled: points.length >= 2,
   });
-}
-
-export function useCoveredRegionQuery(): UseQueryResult<CoveredRegionResponse> {
-  return useQuery(getCoveredRegionOptions());
 }
 
 export function usePlaceSearchQuery(

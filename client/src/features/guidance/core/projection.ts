@@ -1,7 +1,5 @@
-import { type Coordinate, EARTH_RADIUS_M } from "../../../core/geometry";
+import { type Coordinate, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../../core/geometry";
 import type { GuidanceRoute, RouteSegment } from "./guidanceRoute";
-
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** The point of one segment that is nearest to a rider. */
 export interface Projection {
@@ -17,7 +15,7 @@ export interface Projection {
  */
 function convertToPlane(origin: Coordinate, { lat, lon }: Coordinate): { x: number; y: number } {
   return {
-    x: (lon - origin.lon) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    x: (lon - origin.lon) * METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
     y: (lat - origin.lat) * METERS_PER_DEGREE,
   };
 }
@@ -55,5 +53,7 @@ export function projectOntoNearbySegments(
   const searchRadiusM = Math.max(radiusM, nearestSectionM);
   return measuredSections
     .filter(({ section, distanceM }) => distanceM - section.lengthM <= searchRadiusM)
-    .flatMap(({ section }) => section.segments.map((each) => projectOntoSegment(origin, each)));
+    .flatMap(({ section }) =>
+      section.segments.map((segment) => projectOntoSegment(origin, segment)),
+    );
 }

@@ -2,6 +2,7 @@ import {
   calculateDistanceMeters,
   calculateRotationDegrees,
   type Coordinate,
+  RADIANS_PER_DEGREE,
 } from "../../../core/geometry";
 import type { GuidanceRoute } from "./guidanceRoute";
 import { type Projection, projectOntoNearbySegments } from "./projection";
@@ -43,7 +44,7 @@ function calculateDeviationDegrees(projection: Projection, heading: number | nul
 }
 
 function calculateCost(projection: Projection, heading: number | null, progressM: number): number {
-  const deviationRadians = (calculateDeviationDegrees(projection, heading) * Math.PI) / 180;
+  const deviationRadians = calculateDeviationDegrees(projection, heading) * RADIANS_PER_DEGREE;
   const opposition = (1 - Math.cos(deviationRadians)) / 2;
   const advanceM = projection.progressM - progressM;
   const jumpM = advanceM >= 0 ? advanceM : -advanceM * BACKWARD_JUMP_FACTOR;
@@ -59,7 +60,9 @@ function findCheapest(
   getCost: (projection: Projection) => number,
 ): Projection | null {
   if (projections.length === 0) return null;
-  return projections.reduce((best, each) => (getCost(each) < getCost(best) ? each : best));
+  return projections.reduce((best, projection) =>
+    getCost(projection) < getCost(best) ? projection : best,
+  );
 }
 
 /**
@@ -82,17 +85,17 @@ export function matchToRoute(
   // On the way to the meeting point, a rider may cross the route or ride it backwards.
   const maxDeviationDegrees = progressM === null && !isAtStart ? MAX_FIRST_DEVIATION_DEGREES : 180;
   const candidates = projections.filter(
-    (each) =>
-      each.offsetM <= maxOffsetM &&
-      each.progressM <= maxProgressM &&
-      calculateDeviationDegrees(each, position.heading) <= maxDeviationDegrees,
+    (projection) =>
+      projection.offsetM <= maxOffsetM &&
+      projection.progressM <= maxProgressM &&
+      calculateDeviationDegrees(projection, position.heading) <= maxDeviationDegrees,
   );
 
-  const best = findCheapest(candidates, (each) =>
-    calculateCost(each, position.heading, progressM ?? 0),
+  const best = findCheapest(candidates, (projection) =>
+    calculateCost(projection, position.heading, progressM ?? 0),
   );
   if (best === null) {
-    const nearest = findCheapest(projections, (each) => each.offsetM);
+    const nearest = findCheapest(projections, (projection) => projection.offsetM);
     const nearestCoordinate = nearest?.coordinate ?? route.start;
     return { isOnRoute: false, isWrongWay: false, progressM, nearestCoordinate, hasDeparted };
   }

@@ -1,4 +1,9 @@
-import { calculateBounds, calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
+import {
+  calculateBounds,
+  calculateDiagonalMeters,
+  calculateDistanceMeters,
+  type Coordinate,
+} from "../../../core/geometry";
 import type { MapFocus } from "./mapFocus";
 import { isPositionStale, type RidersById, sortInRouteOrder, type TrackedRider } from "./riders";
 
@@ -38,9 +43,7 @@ export function selectMarkerUserIds(riders: RidersById, focusedUserId: string): 
 function calculateLabelSpacingM(riders: readonly TrackedRider[], focus: MapFocus): number {
   const bounds = calculateBounds(riders.map(({ position }) => position));
   if (focus.kind !== "group" || bounds === null) return LABEL_WIDTH_M;
-  const { south, west, north, east } = bounds;
-  const diagonalM = calculateDistanceMeters({ lat: south, lon: west }, { lat: north, lon: east });
-  return Math.max(LABEL_WIDTH_M, diagonalM / LABELS_ACROSS_SCREEN);
+  return Math.max(LABEL_WIDTH_M, calculateDiagonalMeters(bounds) / LABELS_ACROSS_SCREEN);
 }
 
 /**

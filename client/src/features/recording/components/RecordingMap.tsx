@@ -3,13 +3,13 @@ import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "../../../components/IconButton";
+import { createOpeningCamera } from "../../../components/map/camera";
 import { MapView } from "../../../components/map/MapView";
 import { OwnPositionDot } from "../../../components/map/OwnPositionDot";
 import { RouteLine } from "../../../components/map/RouteLine";
+import { useCoveredBounds } from "../../../hooks/useCoveredBounds";
 import type { LocationFix } from "../../../ports/LocationProvider";
 import type { MapPadding } from "../../../ports/Map";
-import { createOpeningCamera } from "../../tour-editor/core/editorCamera";
-import { useCoveredRegionQuery } from "../../tour-editor/queries";
 import type { LiveTrack } from "../core/liveTrack";
 
 const POSITION_ZOOM = 14;
@@ -24,10 +24,10 @@ export function RecordingMap({ liveTrack, fix, padding }: RecordingMapProps): Re
   const { completedLines, currentLine, bounds } = liveTrack;
   const [isFollowing, setIsFollowing] = useState(true);
   const trackCamera = useMemo(() => bounds && { bounds }, [bounds]);
-  const region = useCoveredRegionQuery().data;
+  const coveredBounds = useCoveredBounds();
   const idleCamera = useMemo(
-    () => (fix ? { center: fix, zoom: POSITION_ZOOM } : createOpeningCamera(null, region)),
-    [fix, region],
+    () => (fix ? { center: fix, zoom: POSITION_ZOOM } : createOpeningCamera(null, coveredBounds)),
+    [fix, coveredBounds],
   );
   // Memoized, so that a fix renders only the current line however long the ride is.
   const completedRouteLines = useMemo(

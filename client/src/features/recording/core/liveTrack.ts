@@ -1,4 +1,9 @@
-import { type Bounds, type Coordinate, offsetCoordinate } from "../../../core/geometry";
+import {
+  type Bounds,
+  type Coordinate,
+  isWithinBounds,
+  offsetCoordinate,
+} from "../../../core/geometry";
 import type { TrackPoint } from "../../../ports/TrackStorage";
 import { simplifyLine } from "../../courses/core/trackLines";
 
@@ -16,10 +21,6 @@ export interface LiveTrack {
 }
 
 export const EMPTY_LIVE_TRACK: LiveTrack = { completedLines: [], currentLine: [], bounds: null };
-
-function isWithinBounds({ lat, lon }: Coordinate, { south, west, north, east }: Bounds): boolean {
-  return lat >= south && lat <= north && lon >= west && lon <= east;
-}
 
 function extendBounds(bounds: Bounds | null, point: Coordinate): Bounds {
   if (bounds !== null && isWithinBounds(point, bounds)) return bounds;

@@ -1,10 +1,8 @@
 import simplify from "simplify-js";
 
-import { type Coordinate, EARTH_RADIUS_M } from "../../../core/geometry";
+import { type Coordinate, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../../core/geometry";
 import { MAX_WAYPOINT_COUNT } from "./waypoints";
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 // A smaller deviation is a bend of the same road, which the router follows without a waypoint.
 const MIN_TOLERANCE_M = 200;
 const TOLERANCE_GROWTH_FACTOR = 1.05;

@@ -1,10 +1,13 @@
 import { useMemo, useState } from "react";
 
-import { createFittingCamera } from "../../../components/map/camera";
+import {
+  createFittingCamera,
+  createOpeningCamera,
+  PLANNING_ZOOM,
+} from "../../../components/map/camera";
 import type { Coordinate } from "../../../core/geometry";
+import { useCoveredBounds } from "../../../hooks/useCoveredBounds";
 import type { MapCamera } from "../../../ports/Map";
-import { createOpeningCamera, PLANNING_ZOOM } from "../core/editorCamera";
-import { useCoveredRegionQuery } from "../queries";
 
 /** A camera that shows all that has been planned so far. */
 export function useEditorCamera(
@@ -12,15 +15,15 @@ export function useEditorCamera(
   routePath: readonly Coordinate[],
   position: Coordinate | null,
 ): MapCamera | null {
-  const region = useCoveredRegionQuery().data;
+  const coveredBounds = useCoveredBounds();
   // Later fixes would keep moving the map while the rider looks for a place on it.
   const [firstPosition, setFirstPosition] = useState(position);
   if (firstPosition === null && position !== null) setFirstPosition(position);
 
   return useMemo(() => {
     const [start] = waypoints;
-    if (!start) return createOpeningCamera(firstPosition, region);
+    if (!start) return createOpeningCamera(firstPosition, coveredBounds);
     if (waypoints.length === 1) return { center: start, zoom: PLANNING_ZOOM };
     return createFittingCamera([...waypoints, ...routePath]);
-  }, [waypoints, routePath, firstPosition, region]);
+  }, [waypoints, routePath, firstPosition, coveredBounds]);
 }

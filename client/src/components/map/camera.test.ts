@@ -1,17 +1,15 @@
-import { createOpeningCamera } from "./editorCamera";
+import { createOpeningCamera } from "./camera";
 
-const REGION = { minLat: 41.2, minLon: 1.7, maxLat: 41.6, maxLon: 2.1 };
+const COVERED_BOUNDS = { south: 41.2, west: 1.7, north: 41.6, east: 2.1 };
 const GAVA = { lat: 41.305, lon: 2.006 };
 const TOKYO = { lat: 35.68, lon: 139.76 };
 
 it("centers on a rider inside the covered region", () => {
-  expect(createOpeningCamera(GAVA, REGION)).toEqual({ center: GAVA, zoom: 11 });
+  expect(createOpeningCamera(GAVA, COVERED_BOUNDS)).toEqual({ center: GAVA, zoom: 11 });
 });
 
 it.each([TOKYO, null])("shows the covered region for position %j", (position) => {
-  expect(createOpeningCamera(position, REGION)).toEqual({
-    bounds: { south: 41.2, west: 1.7, north: 41.6, east: 2.1 },
-  });
+  expect(createOpeningCamera(position, COVERED_BOUNDS)).toEqual({ bounds: COVERED_BOUNDS });
 });
 
 it("centers on the rider while the region is unknown", () => {
