@@ -21,6 +21,11 @@ export function countCharacters(text: string): number {
   return Array.from(normalizeText(text)).length;
 }
 
+/** Unlike `String.slice`, never splits a surrogate pair. */
+export function truncateText(text: string, maxCharacterCount: number): string {
+  return Array.from(text).slice(0, maxCharacterCount).join("");
+}
+
 export function getInitial(name: string): string {
   const [firstCharacter = ""] = name;
   return firstCharacter.toUpperCase();
