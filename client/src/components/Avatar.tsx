@@ -3,21 +3,19 @@ import { View } from "react-native";
 
 import type { UserSummary } from "../api/generated";
 import { getInitial } from "../core/text";
-import { getDefaultRiderColor, getRiderColor } from "../theme/riderColors";
+import { selectRiderColor } from "../theme/riderColors";
 import { Photo } from "./Photo";
 import { Text } from "./Text";
 
-export type AvatarRider = Pick<UserSummary, "id" | "nickname" | "photoUrl">;
-
 interface AvatarProps {
-  rider: AvatarRider;
+  rider: Pick<UserSummary, "id" | "nickname" | "photoUrl">;
   size?: number;
   /** The rider's position in a tour's join order, which then selects the color. */
-  joinIndex?: number;
+  joinOrder?: number | null;
 }
 
-export function Avatar({ rider, size = 40, joinIndex }: AvatarProps): ReactNode {
-  const color = joinIndex === undefined ? getDefaultRiderColor(rider.id) : getRiderColor(joinIndex);
+export function Avatar({ rider, size = 40, joinOrder = null }: AvatarProps): ReactNode {
+  const color = selectRiderColor(rider.id, joinOrder);
   return (
     <View
       aria-hidden

@@ -27,12 +27,13 @@ const RIDER_COLORS = [
 ] as const;
 
 /** Within a tour, colors follow the join order, so that a small group has no duplicates. */
-export function getRiderColor(joinIndex: number): RiderColor {
-  return RIDER_COLORS[joinIndex % RIDER_COLORS.length] ?? RIDER_COLORS[0];
+export function getRiderColor(joinOrder: number): RiderColor {
+  return RIDER_COLORS[joinOrder % RIDER_COLORS.length] ?? RIDER_COLORS[0];
 }
 
-/** Outside a tour, a rider's color is derived from their id. */
-export function getDefaultRiderColor(riderId: string): RiderColor {
+/** Without a `joinOrder`, as outside a tour, the color is derived from the rider's id. */
+export function selectRiderColor(riderId: string, joinOrder: number | null): RiderColor {
+  if (joinOrder !== null) return getRiderColor(joinOrder);
   const characterCodes = Array.from(riderId, (character) => character.charCodeAt(0));
   return getRiderColor(characterCodes.reduce((sum, code) => sum + code, 0));
 }

@@ -5,26 +5,25 @@ import { Avatar } from "../../../components/Avatar";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatTimeOfDay } from "../../../core/dates";
-import { getDefaultRiderColor, getRiderColor } from "../../../theme/riderColors";
+import { selectRiderColor } from "../../../theme/riderColors";
 import { useThemeName } from "../../../theme/useThemeColors";
 import type { TimelineEntry } from "../core/timeline";
 
 interface MemberMessageBubbleProps {
   entry: TimelineEntry;
-  /** Undefined once the sender has left the tour. */
-  joinIndex: number | undefined;
+  /** Null once the sender has left the tour. */
+  joinOrder: number | null;
   onShowRider: (riderId: string) => void;
 }
 
 export function MemberMessageBubble({
   entry,
-  joinIndex,
+  joinOrder,
   onShowRider,
 }: MemberMessageBubbleProps): ReactNode {
   const themeName = useThemeName();
   const { sender } = entry;
-  const color =
-    joinIndex === undefined ? getDefaultRiderColor(sender.id) : getRiderColor(joinIndex);
+  const color = selectRiderColor(sender.id, joinOrder);
 
   return (
     <View className="max-w-[88%] self-start pl-10">
@@ -45,7 +44,7 @@ export function MemberMessageBubble({
           className="absolute bottom-0 left-0 h-11 w-11 justify-end"
           onPress={() => onShowRider(sender.id)}
         >
-          <Avatar rider={sender} size={32} joinIndex={joinIndex} />
+          <Avatar rider={sender} size={32} joinOrder={joinOrder} />
         </Touchable>
       )}
     </View>

@@ -48,9 +48,7 @@ export function MessageList({
       renderItem={({ item }) => (
         <MessageRow
           entry={item}
-          joinIndex={
-            members?.find(({ userId }) => userId === item.sender.id)?.joinOrder ?? undefined
-          }
+          joinOrder={members?.find(({ userId }) => userId === item.sender.id)?.joinOrder ?? null}
           {...actions}
         />
       )}

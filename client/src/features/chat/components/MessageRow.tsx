@@ -20,7 +20,7 @@ export interface MessageActions {
 
 interface MessageRowProps extends MessageActions {
   entry: TimelineEntry;
-  joinIndex: number | undefined;
+  joinOrder: number | null;
 }
 
 function DaySeparator({ date }: { date: string }): ReactNode {
@@ -34,14 +34,14 @@ function DaySeparator({ date }: { date: string }): ReactNode {
 
 function MessageBody({
   entry,
-  joinIndex,
+  joinOrder,
   onShowPosition,
   onShowRider,
 }: MessageRowProps): ReactNode {
   if (entry.kind !== "text")
     return <SignalCard kind={entry.kind} message={entry} onShowPosition={onShowPosition} />;
   if (entry.isOwn) return <OwnMessageBubble entry={entry} />;
-  return <MemberMessageBubble entry={entry} joinIndex={joinIndex} onShowRider={onShowRider} />;
+  return <MemberMessageBubble entry={entry} joinOrder={joinOrder} onShowRider={onShowRider} />;
 }
 
 export function MessageRow(props: MessageRowProps): ReactNode {

@@ -73,7 +73,7 @@ export const RosterRow = memo(function RosterRow({
         onPress={() => onShowRider(userId)}
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2"
       >
-        <Avatar rider={user} joinIndex={joinOrder ?? undefined} />
+        <Avatar rider={user} joinOrder={joinOrder} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text

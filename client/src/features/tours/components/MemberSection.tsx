@@ -29,7 +29,7 @@ function MemberRow({
   const actions = tour.hostId === viewerId && <MemberActions tourId={tour.id} member={member} />;
   return (
     <ListRow
-      leading={<Avatar rider={user} joinIndex={member.joinOrder ?? undefined} />}
+      leading={<Avatar rider={user} joinOrder={member.joinOrder} />}
       title={user.id === viewerId ? `${user.nickname} (you)` : user.nickname}
       subtitle={user.bikeModel}
       trailing={member.role === "host" ? <Badge label="Host" /> : actions}
