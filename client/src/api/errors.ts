@@ -30,6 +30,11 @@ export function getErrorCode(error: unknown): ErrorCode | null {
   return getErrorResponse(error)?.code ?? null;
 }
 
+/** The target is deleted or hidden from the rider, so its cached data must not be shown. */
+export function isNotFoundError(error: unknown): boolean {
+  return getErrorCode(error) === "not_found";
+}
+
 /** The rider's text for `error`. `overrides` holds text that is specific to one screen. */
 export function getErrorMessage(
   error: unknown,

@@ -8,7 +8,7 @@ import {
 
 import { logError } from "../core/logging";
 import type { KeyValueStorage } from "../ports/KeyValueStorage";
-import { getErrorCode } from "./errors";
+import { isNotFoundError } from "./errors";
 
 // Android cannot read an AsyncStorage value over 2 MB.
 const MAX_CACHE_BYTES = 1_800_000;
@@ -19,11 +19,7 @@ const CACHE_VERSION = "1";
 
 /** Unlike the library's default, keeps the data of a query whose latest refetch failed. */
 function shouldPersistQuery({ state, meta }: Query): boolean {
-  return (
-    state.data !== undefined &&
-    meta?.isPersisted !== false &&
-    getErrorCode(state.error) !== "not_found"
-  );
+  return state.data !== undefined && meta?.isPersisted !== false && !isNotFoundError(state.error);
 }
 
 /** Keeps the most recently fetched queries that fit in MAX_CACHE_BYTES. */

@@ -4,7 +4,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { getErrorCode, getErrorMessage } from "../../api/errors";
+import { getErrorMessage, isNotFoundError } from "../../api/errors";
 import { useIsOnline } from "../../services/useServices";
 import { StateMessage } from "./StateMessage";
 import { UnavailableState } from "./UnavailableState";
@@ -28,7 +28,7 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): ReactNode {
   const isOnline = useIsOnline();
 
-  if (getErrorCode(query.error) === "not_found") return <UnavailableState subject={subject} />;
+  if (isNotFoundError(query.error)) return <UnavailableState subject={subject} />;
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) {
     return (

@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { getErrorCode } from "../../api/errors";
+import { isNotFoundError } from "../../api/errors";
 import {
   type CourseResponse,
   type CourseSummary,
@@ -45,12 +45,12 @@ const AFFECTED_TAGS = ["courses", "users", "posts"];
 
 export type TrackRendering = Pick<CourseResponse, "polylines" | "elevationProfileM">;
 
-function buildCourseOptions(courseId: string): ReturnType<typeof getCourseOptions> {
+function buildCourseQueryOptions(courseId: string): ReturnType<typeof getCourseOptions> {
   return getCourseOptions({ path: { course_id: courseId }, query: WITHOUT_POINTS });
 }
 
 export function cacheCourse(queryClient: QueryClient, course: CourseResponse): void {
-  queryClient.setQueryData(buildCourseOptions(course.id).queryKey, course);
+  queryClient.setQueryData(buildCourseQueryOptions(course.id).queryKey, course);
   void invalidateTags(queryClient, ...AFFECTED_TAGS);
 }
 
@@ -79,7 +79,7 @@ export function useCourseQuery(
   courseId: string,
   { isEnabled = true } = {},
 ): UseQueryResult<CourseResponse> {
-  return useQuery({ ...buildCourseOptions(courseId), enabled: isEnabled });
+  return useQuery({ ...buildCourseQueryOptions(courseId), enabled: isEnabled });
 }
 
 export function useLocalTrackQuery(
@@ -142,7 +142,7 @@ export async function deleteServerCourse(
   try {
     await deleteCourse({ path: { course_id: courseId } });
   } catch (error) {
-    if (getErrorCode(error) !== "not_found") throw error;
+    if (!isNotFoundError(error)) throw error;
   }
   void invalidateTags(queryClient, ...AFFECTED_TAGS);
 }

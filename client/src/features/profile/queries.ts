@@ -42,7 +42,7 @@ export function useRidingTotalsQuery(): UseQueryResult<RidingTotalsResponse> {
 }
 
 /** Returns a function that refetches everything that the Profile tab shows. */
-export function useProfileRefresh(): () => Promise<void> {
+export function useRefreshProfile(): () => Promise<void> {
   const queryClient = useQueryClient();
   return () => invalidateTags(queryClient, "users", "stamps", "posts");
 }

@@ -4,8 +4,8 @@ import {
   getTourOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
 import { invalidateTags } from "../../api/queryClient";
-import { runDetached } from "../../core/logging";
 import { type Account, defineAccountService } from "../../services/account";
+import { invalidateTour } from "../tours/queries";
 import { TourSocket } from "./tourSocket";
 
 export interface TourSocketHandle {
@@ -80,12 +80,11 @@ class TourSocketPool {
 
   /** Joins and reconnections are frequent during a ride, and riders pay for the data. */
   private refreshTour(tourId: string): void {
-    const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
-    runDetached("invalidateQueries", this.account.queryClient.invalidateQueries({ queryKey }));
+    void invalidateTour(this.account.queryClient, tourId);
   }
 
   private refreshAllTours(): void {
-    runDetached("invalidateTags", invalidateTags(this.account.queryClient, "tours"));
+    void invalidateTags(this.account.queryClient, "tours");
   }
 
   /** If the session has ended, this request's 401 signs the rider out. */

@@ -19,7 +19,6 @@ import {
 } from "../../api/generated/@tanstack/react-query.gen";
 import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
-import { runDetached } from "../../core/logging";
 import type { CheckInItem } from "../outbox/core/items";
 
 export function useStampToursQuery(): UseInfiniteQueryResult<StampTourSummary[]> {
@@ -91,5 +90,5 @@ export async function deliverCheckIn(queryClient: QueryClient, item: CheckInItem
   addStampToDetail(queryClient, stamp);
   addStampToList(queryClient, stamp);
   addStampToCollection(queryClient, stamp);
-  runDetached("invalidateTags", invalidateTags(queryClient, "stamps"));
+  void invalidateTags(queryClient, "stamps");
 }

@@ -191,9 +191,13 @@ export function useInviteFriendsMutation(
   });
 }
 
-/** Refetches one tour and its members. */
+/** Invalidates one tour and its members. */
+export function invalidateTour(queryClient: QueryClient, tourId: string): Promise<void> {
+  const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
+  return queryClient.invalidateQueries({ queryKey });
+}
+
 export function useRefreshTour(tourId: string): () => Promise<void> {
   const queryClient = useQueryClient();
-  const queryKey = [{ tags: ["tours"], path: { tour_id: tourId } }];
-  return () => queryClient.invalidateQueries({ queryKey });
+  return () => invalidateTour(queryClient, tourId);
 }

@@ -2,7 +2,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { getErrorCode } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryState } from "../../../components/states/QueryState";
 import { Skeleton } from "../../../components/states/Skeleton";
@@ -38,7 +38,7 @@ export function Conversation({ tourId, isLive, ...actions }: ConversationProps):
   const entries = useTimeline(tourId, historyQuery.data);
   useMarkChatRead(tourId, entries.find((entry) => !entry.isOwn)?.clientId);
 
-  if (getErrorCode(historyQuery.error) === "not_found") return <UnavailableState subject="chat" />;
+  if (isNotFoundError(historyQuery.error)) return <UnavailableState subject="chat" />;
 
   return (
     <View className="flex-1 border-t border-border">

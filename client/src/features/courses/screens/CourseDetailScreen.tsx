@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { getErrorCode } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -29,7 +29,7 @@ export function CourseDetailScreen(): ReactNode {
     );
   }
   // The cache still holds a course after its owner has deleted it or made it private.
-  if (serverQuery.data && getErrorCode(serverQuery.error) !== "not_found") {
+  if (serverQuery.data && !isNotFoundError(serverQuery.error)) {
     return <CourseDetail course={serverQuery.data} onRefresh={serverQuery.refetch} />;
   }
   return (

@@ -3,7 +3,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { type ReactNode, useState } from "react";
 
-import { getErrorCode } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -21,7 +21,7 @@ export function RiderScreen(): ReactNode {
   const { riderId } = useLocalSearchParams<{ riderId: string }>();
   const profileQuery = useRiderProfileQuery(riderId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const profile = getErrorCode(profileQuery.error) === "not_found" ? undefined : profileQuery.data;
+  const profile = isNotFoundError(profileQuery.error) ? undefined : profileQuery.data;
   const hasMenu = profile !== undefined && profile.friendshipState !== "self";
 
   return (

@@ -12,11 +12,11 @@ import { TabHeader } from "../../../components/TabHeader";
 import { useAccount } from "../../../services/useAccount";
 import { PostList } from "../../posts/components/PostList";
 import { ProfileOverview } from "../components/ProfileOverview";
-import { useCurrentUserSync, useProfileRefresh } from "../queries";
+import { useCurrentUserSync, useRefreshProfile } from "../queries";
 
 export function ProfileScreen(): ReactNode {
   const { userId } = useAccount();
-  const refreshProfile = useProfileRefresh();
+  const refreshProfile = useRefreshProfile();
   useCurrentUserSync();
 
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { getErrorCode } from "../../../api/errors";
+import { isNotFoundError } from "../../../api/errors";
 import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -15,7 +15,7 @@ export function TourDetailScreen(): ReactNode {
   const query = useTourQuery(tourId);
 
   // The cache still holds the tour after the rider has lost access to it.
-  if (query.data?.access === "full" && getErrorCode(query.error) !== "not_found") {
+  if (query.data?.access === "full" && !isNotFoundError(query.error)) {
     return <TourDetail tour={query.data} />;
   }
   return (
