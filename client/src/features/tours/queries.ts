@@ -1,5 +1,6 @@
 import {
   type DataTag,
+  type QueryClient,
   type QueryKey,
   queryOptions,
   useInfiniteQuery,
