@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
 import type { LocationFix } from "../ports/LocationProvider";
-import { usePermissionStatus, useServices } from "../services/useServices";
+import { useIsLocationGranted, useServices } from "../services/useServices";
 
 /** The latest fix while the screen is focused. Null before the first, and without permission. */
 export function useCurrentFix(): LocationFix | null {
@@ -14,5 +14,5 @@ export function useCurrentFix(): LocationFix | null {
       [location],
     ),
   );
-  return usePermissionStatus("location") === "granted" ? fix : null;
+  return useIsLocationGranted() ? fix : null;
 }

@@ -26,6 +26,10 @@ export function usePermissionStatus(name: PermissionName): PermissionStatus {
   return useStore(useServices().permissions.store, (statuses) => statuses[name]);
 }
 
+export function useIsLocationGranted(): boolean {
+  return usePermissionStatus("location") === "granted";
+}
+
 export function useUnitSystem(): UnitSystem {
   const { preferences, adapters } = useServices();
   return useStore(preferences, (state) => state.unitSystem) ?? adapters.deviceUnitSystem;

@@ -6,7 +6,7 @@ import { Sheet } from "../../../components/overlays/Sheet";
 import { Text } from "../../../components/Text";
 import { TONES } from "../../../components/tones";
 import { Touchable } from "../../../components/Touchable";
-import { usePermissionStatus } from "../../../services/useServices";
+import { useIsLocationGranted } from "../../../services/useServices";
 import { EMERGENCY_NOTE, type Signal, SIGNAL_KINDS, SIGNALS } from "../core/signals";
 import { useSendSignal } from "../hooks/useSendSignal";
 import { SignalDeliveryBanner } from "./SignalDeliveryBanner";
@@ -35,7 +35,7 @@ interface SignalSheetProps {
 /** Closes on the tap, so that a signal costs the rider no second one. */
 export function SignalSheet({ tourId, onClose }: SignalSheetProps): ReactNode {
   const sendSignal = useSendSignal(tourId);
-  const hasLocationPermission = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   return (
     <Sheet title="Signal the group" onClose={onClose}>
       <ScrollView contentContainerClassName="gap-3 px-4">
@@ -53,7 +53,7 @@ export function SignalSheet({ tourId, onClose }: SignalSheetProps): ReactNode {
           ))}
         </View>
         <Text variant="secondary" color="muted" className="text-center">
-          {hasLocationPermission
+          {isLocationGranted
             ? "A signal includes your position."
             : "Location is off, so a signal has no position."}{" "}
           {EMERGENCY_NOTE}

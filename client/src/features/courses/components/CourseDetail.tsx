@@ -10,7 +10,7 @@ import { IconButton } from "../../../components/IconButton";
 import { ListRow } from "../../../components/ListRow";
 import { MapDetailLayout } from "../../../components/map/MapDetailLayout";
 import { Text } from "../../../components/Text";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { formatCourseDate, type LocalCourse } from "../core/course";
 import { describePopularity } from "../core/popularity";
@@ -43,7 +43,7 @@ interface CourseDetailProps {
 }
 
 export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNode {
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   const isOnline = useIsOnline();
   const { exportGpx, isExporting } = useGpxExport("course", course.id, course.name);
   const isLocal = "syncState" in course;

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { navigateBack } from "../../../navigation/navigateBack";
 import { useAccount } from "../../../services/useAccount";
-import { usePermissionStatus } from "../../../services/useServices";
+import { useIsLocationGranted } from "../../../services/useServices";
 import type { MapFocus } from "../core/mapFocus";
 
 interface MapControlsProps {
@@ -21,12 +21,12 @@ interface MapControlsProps {
 /** One button alternates between the rider and the group, so that a glove has one target. */
 export function MapControls({ tourId, focus, bottom, onFocusChange }: MapControlsProps): ReactNode {
   const { userId } = useAccount();
-  const hasLocation = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   const isFollowingSelf = focus.kind === "rider" && focus.userId === userId;
   return (
     <>
       <View className="absolute left-4" style={{ bottom }}>
-        {hasLocation && !isFollowingSelf ? (
+        {isLocationGranted && !isFollowingSelf ? (
           <IconButton
             icon={LocateFixed}
             size="glove"

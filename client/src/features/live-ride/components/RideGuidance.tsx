@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { useAccount } from "../../../services/useAccount";
-import { usePermissionStatus } from "../../../services/useServices";
+import { useIsLocationGranted } from "../../../services/useServices";
 import { GuidanceBanner } from "../../guidance/components/GuidanceBanner";
 import type { ActiveRide } from "../activeRide";
 
@@ -16,7 +16,7 @@ export function RideGuidance({ ride }: { ride: ActiveRide }): ReactNode {
     ({ riders }) => riders.get(userId)?.position.heading,
   );
 
-  if (usePermissionStatus("location") !== "granted") {
+  if (!useIsLocationGranted()) {
     return (
       <PermissionPrompt
         permission="location"

@@ -1,19 +1,19 @@
 import { useMemo, useState } from "react";
 
 import { useAccount } from "../../../services/useAccount";
-import { usePermissionStatus } from "../../../services/useServices";
+import { useIsLocationGranted } from "../../../services/useServices";
 import type { MapFocus } from "../core/mapFocus";
 import { useLinkedCoordinate } from "./useLinkedCoordinate";
 
 function useDefaultFocus(): MapFocus {
   const coordinate = useLinkedCoordinate();
   const { userId } = useAccount();
-  const hasLocation = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
 
   return useMemo(() => {
     if (coordinate) return { kind: "signal", coordinate };
-    return hasLocation ? { kind: "rider", userId } : { kind: "group" };
-  }, [coordinate, userId, hasLocation]);
+    return isLocationGranted ? { kind: "rider", userId } : { kind: "group" };
+  }, [coordinate, userId, isLocationGranted]);
 }
 
 /** The rider's choice lasts until a new link, or a change of permission, changes the default. */

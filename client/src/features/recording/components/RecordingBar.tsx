@@ -8,13 +8,13 @@ import type { ReactNode } from "react";
 
 import { ActivityBar } from "../../../components/ActivityBar";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
-import { usePermissionStatus, useUnitSystem } from "../../../services/useServices";
+import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
 import { useRecorderState } from "../hooks/useRecorder";
 
 function useRecordingStatus(): { icon: LucideIcon; title: string } {
   const hasStorageError = useRecorderState((state) => state.hasStorageError);
   const isPaused = useRecorderState((state) => state.recording?.header.isPaused);
-  const isLocationGranted = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   if (hasStorageError) return { icon: CircleAlert, title: "Recording can’t be saved" };
   if (isPaused) return { icon: CirclePause, title: "Recording paused" };
   if (!isLocationGranted) return { icon: MapPinOff, title: "Recording needs location" };

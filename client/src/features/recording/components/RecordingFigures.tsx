@@ -6,7 +6,7 @@ import { Text } from "../../../components/Text";
 import { formatDistance, formatSpeed, formatStopwatchTime } from "../../../core/quantities";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import type { LocationFix } from "../../../ports/LocationProvider";
-import { usePermissionStatus, useUnitSystem } from "../../../services/useServices";
+import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
 import { calculateAverageSpeedMps, EMPTY_TOTALS } from "../../courses/core/trackStatistics";
 import { calculateElapsedTimeS, type Recording } from "../core/recording";
 import { getSignalQuality, type SignalQuality } from "../core/signalQuality";
@@ -34,7 +34,7 @@ interface RecordingFiguresProps {
 export function RecordingFigures({ recording, fix }: RecordingFiguresProps): ReactNode {
   const unitSystem = useUnitSystem();
   const currentTime = useCurrentTime(1000);
-  const isLocationGranted = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
   const status = getStatusAppearance(recording);
   const signalLabel = isLocationGranted

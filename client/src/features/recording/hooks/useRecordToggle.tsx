@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { showToast } from "../../../components/overlays/toasts";
 import { logError } from "../../../core/logging";
-import { usePermissionStatus, useServices } from "../../../services/useServices";
+import { useIsLocationGranted, useServices } from "../../../services/useServices";
 import { LocationPrompt } from "../components/LocationPrompt";
 import { StopRecordingSheet } from "../components/StopRecordingSheet";
 import { useRecorder, useRecorderState } from "./useRecorder";
@@ -33,7 +33,7 @@ export function useRecordToggle(
   const { permissions, adapters } = useServices();
   const recorder = useRecorder();
   const recording = useRecorderState((state) => state.recording);
-  const isLocationGranted = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   const [openDialog, setOpenDialog] = useState<"stop" | "permission" | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 

@@ -10,7 +10,7 @@ import { Text } from "../../../components/Text";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import type { LocationFix } from "../../../ports/LocationProvider";
-import { usePermissionStatus, useUnitSystem } from "../../../services/useServices";
+import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
 import type { CheckInItem } from "../../outbox/core/items";
 import { useOutbox } from "../../outbox/hooks/useOutbox";
 import { getCheckInEligibility, MAX_ACCURACY_M } from "../core/checkInRules";
@@ -28,7 +28,7 @@ interface CheckInControlProps {
 export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): ReactNode {
   const outbox = useOutbox();
   const unitSystem = useUnitSystem();
-  const hasPermission = usePermissionStatus("location") === "granted";
+  const isLocationGranted = useIsLocationGranted();
   const eligibility = getCheckInEligibility(spot, fix, useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS));
 
   if (spot.isQueued) {
@@ -46,7 +46,7 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   const radius = joinQuantity(formatDistance(spot.radiusM, unitSystem));
   const maxAccuracy = joinQuantity(formatDistance(MAX_ACCURACY_M, unitSystem));
   const hintByStatus = {
-    noFix: hasPermission ? "Waiting for a GPS signal…" : "Location is off.",
+    noFix: isLocationGranted ? "Waiting for a GPS signal…" : "Location is off.",
     outOfRange: `Get within ${radius} to collect this stamp.`,
     inaccurate: `GPS must be accurate to ${maxAccuracy}. Move under open sky, and turn on precise location.`,
     eligible: "Park safely, then collect your stamp.",

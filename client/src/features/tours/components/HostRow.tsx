@@ -5,14 +5,14 @@ import type { ReactNode } from "react";
 import type { TourResponse } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { ListRow } from "../../../components/ListRow";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { describeHost } from "../core/labels";
 import { hasEnded } from "../core/schedule";
 import { useMembersQuery } from "../queries";
 import { MemberAvatars } from "./MemberAvatars";
 
 export function HostRow({ tour }: { tour: TourResponse }): ReactNode {
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   const invitedCount = useMembersQuery(tour.id, "invited").data?.length ?? 0;
   const isHosting = tour.hostId === viewerId && !hasEnded(tour);
   return (

@@ -10,7 +10,7 @@ import { ListRow } from "../../../components/ListRow";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useMembersQuery } from "../queries";
 import { MemberActions } from "./MemberActions";
 
@@ -24,7 +24,7 @@ function MemberRow({
   tour: TourResponse;
   member: TourMemberResponse;
 }): ReactNode {
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   const { user } = member;
   const actions = tour.hostId === viewerId && <MemberActions tourId={tour.id} member={member} />;
   return (

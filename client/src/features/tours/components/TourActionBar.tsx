@@ -12,7 +12,7 @@ import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { Text } from "../../../components/Text";
 import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { useRideControls } from "../../live-ride/hooks/useRide";
 import { getActionHint, getOfflineDetail } from "../core/labels";
@@ -26,7 +26,7 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
   const mutation = useTourMutation(tour.id);
   const getActionProps = useActionButtonProps(mutation);
   const { isRiding, joinRide } = useRideControls(tour.id);
-  const action = getPrimaryAction(tour, useCurrentUser().id, useCurrentTime(CLOCK_INTERVAL_MS));
+  const action = getPrimaryAction(tour, useAccount().userId, useCurrentTime(CLOCK_INTERVAL_MS));
   const hint = getActionHint(tour, action);
 
   function openRide(liveTour: TourOrPreviewResponse): void {

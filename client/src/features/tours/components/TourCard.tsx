@@ -12,7 +12,7 @@ import { RouteThumbnail } from "../../../components/RouteThumbnail";
 import { Text } from "../../../components/Text";
 import { formatDayAndTime } from "../../../core/dates";
 import { formatCount, formatDistance, formatRideTime } from "../../../core/quantities";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useUnitSystem } from "../../../services/useServices";
 import { getCardBadge } from "../core/badges";
 import { describeHost } from "../core/labels";
@@ -33,7 +33,7 @@ function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
 }
 
 export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   const unitSystem = useUnitSystem();
   const polylines = useMemo(() => [tour.thumbnailPolyline], [tour.thumbnailPolyline]);
   const badge = getCardBadge(tour, viewerId);

@@ -7,7 +7,7 @@ import { IconButton } from "../../../components/IconButton";
 import { MapDetailLayout } from "../../../components/map/MapDetailLayout";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { Text } from "../../../components/Text";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useTourSocket } from "../../realtime/hooks/useTourSocket";
 import { useShareTour } from "../hooks/useShareTour";
 import { useRefreshTour } from "../queries";
@@ -22,7 +22,7 @@ import { TourMenu } from "./TourMenu";
 import { WaypointSchedule } from "./WaypointSchedule";
 
 export function TourDetail({ tour }: { tour: TourResponse }): ReactNode {
-  const isHost = tour.hostId === useCurrentUser().id;
+  const isHost = tour.hostId === useAccount().userId;
   const refreshTour = useRefreshTour(tour.id);
   const shareTour = useShareTour(tour);
   useTourSocket(tour.id, {

@@ -12,7 +12,7 @@ import type { TourResponse } from "../../../api/generated";
 import { IconButton } from "../../../components/IconButton";
 import { ActionSheet, type SheetAction } from "../../../components/overlays/ActionSheet";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { useGpxExport } from "../../courses/hooks/useGpxExport";
 import { CONFIRMATION_BY_ACTION } from "../core/confirmations";
@@ -21,7 +21,7 @@ import { useTourMutation } from "../queries";
 
 export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   const disabledReason = useIsOnline() ? undefined : "Needs a connection";
   const requestConfirmation = useConfirmation();
   const mutation = useTourMutation(tour.id);

@@ -7,14 +7,14 @@ import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { UnavailableState } from "../../../components/states/UnavailableState";
-import { useCurrentUser } from "../../../services/useAccount";
+import { useAccount } from "../../../services/useAccount";
 import { InviteForm } from "../components/InviteForm";
 import { useFullTourQuery } from "../queries";
 
 export function InviteFriendsScreen(): ReactNode {
   const { tourId } = useLocalSearchParams<{ tourId: string }>();
   const query = useFullTourQuery(tourId);
-  const viewerId = useCurrentUser().id;
+  const { userId: viewerId } = useAccount();
   return (
     <Screen>
       <ScreenHeader
