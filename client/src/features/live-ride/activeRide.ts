@@ -14,7 +14,7 @@ import { buildGuidanceRoute } from "../guidance/core/guidanceRoute";
 import type { TourSocket } from "../realtime/tourSocket";
 import { buildMembersQueryOptions } from "../tours/queries";
 import { GapDetector } from "./core/gapDetector";
-import { convertFixToPosition, isFixUsable } from "./core/positionReports";
+import { convertFixToPosition, isFixReportable } from "./core/positionReports";
 import { PositionReporter } from "./positionReporter";
 import { RideNotices } from "./rideNotices";
 import { RideSpeaker } from "./rideSpeaker";
@@ -64,7 +64,7 @@ export class ActiveRide {
 
   private handleFixes(fixes: readonly LocationFix[]): void {
     const positions = fixes
-      .filter((fix) => isFixUsable(fix, this.tracker.ownPosition))
+      .filter((fix) => isFixReportable(fix, this.tracker.ownPosition))
       .map(convertFixToPosition);
     for (const position of positions) this.tracker.setOwnPosition(position);
 
@@ -89,7 +89,7 @@ export class ActiveRide {
     const { queryClient, userId: ownUserId } = this.account;
     for (const userId of this.gapDetector.detectNewGaps(riders, now)) {
       const members = queryClient.getQueryData(buildMembersQueryOptions(this.tour.id).queryKey);
-      const member = members?.find((each) => each.userId === userId);
+      const member = members?.find(({ user }) => user.id === userId);
       if (member) this.notices.addGap(member.user, userId === ownUserId);
     }
   }
@@ -115,7 +115,10 @@ export class ActiveRide {
       this.tracker.removeMembers((userId) => !userIds.has(userId));
     }
     this.tracker.setMemberPositions(
-      positions.map((each) => ({ ...each, ts: this.socket.convertToDeviceTime(each.ts) })),
+      positions.map((position) => ({
+        ...position,
+        ts: this.socket.convertToDeviceTime(position.ts),
+      })),
     );
   }
 

@@ -42,7 +42,7 @@ export class RideNotices {
   }
 
   dismissNotice(notice: RideNotice): void {
-    this.removeNotices((each) => each === notice);
+    this.removeNotices((candidate) => candidate === notice);
   }
 
   removeExpiredNotices(): void {

@@ -25,7 +25,9 @@ class TourSocketPool {
 
   constructor(private readonly account: Account) {
     const { adapters, connectivity, location } = account.device;
-    account.onClose(adapters.network.subscribe((isUp) => this.handleNetworkChange(isUp)));
+    account.onClose(
+      adapters.network.subscribe((isAvailable) => this.handleNetworkChange(isAvailable)),
+    );
     account.onClose(connectivity.onReconnect(() => this.handleNetworkChange(true)));
     account.onClose(
       location.subscribe("off", () => this.forEachSocket((socket) => socket.runOverdueTimer())),

@@ -122,7 +122,9 @@ export class VoiceChat {
   }
 
   private setParticipants(participants: readonly VoiceParticipant[]): void {
-    const participantByUserId = new Map(participants.map((each) => [each.userId, each]));
+    const participantByUserId = new Map(
+      participants.map((participant) => [participant.userId, participant]),
+    );
     // A rider who is reconnecting is not listed, but the host's mute still applies.
     const { isMutedByHost } = participantByUserId.get(this.account.userId) ?? this.store.getState();
     this.store.setState({ participantByUserId, isMutedByHost });

@@ -22,11 +22,11 @@ interface CodeStepProps {
 
 export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const [code, setCode] = useState("");
-  const signIn = useSignInMutation();
+  const signInMutation = useSignInMutation();
   useAndroidBackButton(onBack);
 
   function submitCode(completeCode: string): void {
-    signIn.mutate(
+    signInMutation.mutate(
       { email, code: completeCode },
       {
         // A refused code makes room for the next. After a connection failure it can be sent again.
@@ -38,7 +38,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   }
 
   function handleCodeChange(nextCode: string): void {
-    if (signIn.isPending || nextCode === code) return;
+    if (signInMutation.isPending || nextCode === code) return;
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
   }
@@ -52,7 +52,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
         footer={
           <Button
             label="Sign in"
-            isBusy={signIn.isPending}
+            isBusy={signInMutation.isPending}
             isDisabled={code.length < CODE_LENGTH}
             onPress={() => submitCode(code)}
           />
@@ -68,7 +68,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
           </Text>
         </View>
         <CodeInput code={code} onChange={handleCodeChange} />
-        <ErrorBanner error={signIn.error} />
+        <ErrorBanner error={signInMutation.error} />
         <ResendCodeButton email={email} />
       </FormLayout>
     </Screen>

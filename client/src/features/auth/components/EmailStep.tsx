@@ -25,13 +25,13 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const codeRequest = useRequestCodeMutation();
+  const codeMutation = useRequestCodeMutation();
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const submitForm = form.handleSubmit(({ email }) => {
-    if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (!codeMutation.isPending) codeMutation.mutate(email, { onSuccess: () => onCodeSent(email) });
   });
 
   return (
@@ -67,8 +67,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           enterKeyHint="send"
           onSubmitEditing={submitForm}
         />
-        <ErrorBanner error={codeRequest.error} />
-        <Button label="Email me a code" isBusy={codeRequest.isPending} onPress={submitForm} />
+        <ErrorBanner error={codeMutation.error} />
+        <Button label="Email me a code" isBusy={codeMutation.isPending} onPress={submitForm} />
         <Text variant="secondary" color="muted" className="text-center">
           No password. We send a {CODE_LENGTH}-digit code.
         </Text>

@@ -10,13 +10,13 @@ import { useRequestCodeMutation } from "../queries";
 const RESEND_DELAY_S = 30;
 
 export function ResendCodeButton({ email }: { email: string }): ReactNode {
-  const currentTime = useCurrentTime(1000);
-  const [sentTime, setSentTime] = useState(currentTime);
-  const codeRequest = useRequestCodeMutation();
-  const remainingS = RESEND_DELAY_S - Math.max(0, Math.round((currentTime - sentTime) / 1000));
+  const now = useCurrentTime(1000);
+  const [sentTime, setSentTime] = useState(now);
+  const codeMutation = useRequestCodeMutation();
+  const remainingS = RESEND_DELAY_S - Math.max(0, Math.round((now - sentTime) / 1000));
 
   function resendCode(): void {
-    codeRequest.mutate(email, {
+    codeMutation.mutate(email, {
       onSuccess: () => {
         setSentTime(Date.now());
         showToast("success", "A new code is on its way.");
@@ -36,7 +36,7 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
     <Button
       label="Send a new code"
       variant="plain"
-      isBusy={codeRequest.isPending}
+      isBusy={codeMutation.isPending}
       onPress={resendCode}
     />
   );

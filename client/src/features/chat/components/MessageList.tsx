@@ -26,7 +26,7 @@ export function MessageList({
   const listRef = useRef<FlatList<TimelineEntry>>(null);
   const isOnline = useIsOnline();
   const members = useMembersQuery(tourId).data;
-  const olderMessages = useLoadOlderMessagesMutation(tourId);
+  const loadMutation = useLoadOlderMessagesMutation(tourId);
 
   const newestOwnClientId = entries[0]?.isOwn ? entries[0].clientId : null;
   useEffect(() => {
@@ -35,7 +35,7 @@ export function MessageList({
 
   const canLoadOlder = nextCursor !== null && isOnline;
   function loadOlderMessages(): void {
-    if (canLoadOlder && !olderMessages.isPending) olderMessages.mutate(nextCursor);
+    if (canLoadOlder && !loadMutation.isPending) loadMutation.mutate(nextCursor);
   }
 
   // An inverted list keeps the newest message in view as the keyboard opens. FlashList 2.0 has none.
@@ -65,10 +65,10 @@ export function MessageList({
       ListFooterComponent={
         canLoadOlder ? (
           <Button
-            label={olderMessages.isError ? "Retry loading earlier messages" : "Earlier messages"}
+            label={loadMutation.isError ? "Retry loading earlier messages" : "Earlier messages"}
             variant="plain"
             size="small"
-            isBusy={olderMessages.isPending}
+            isBusy={loadMutation.isPending}
             onPress={loadOlderMessages}
           />
         ) : undefined

@@ -1,6 +1,6 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -15,16 +15,16 @@ import { useUpdateCourseMutation } from "../queries";
 import { CourseNameForm } from "./CourseNameForm";
 
 function RenameSheet({ course, onClose }: { course: OwnCourse; onClose: () => void }): ReactNode {
-  const update = useUpdateCourseMutation(course.id);
+  const updateMutation = useUpdateCourseMutation(course.id);
   return (
     <Sheet title="Rename course" onClose={onClose}>
       <View className="px-4">
         <CourseNameForm
           initialName={course.name}
           submitLabel="Save name"
-          isSubmitting={update.isPending}
-          errorMessage={update.error && getErrorMessage(update.error)}
-          onSubmit={(name) => update.mutate({ name }, { onSuccess: onClose })}
+          isSubmitting={updateMutation.isPending}
+          errorMessage={updateMutation.error && getErrorMessage(updateMutation.error)}
+          onSubmit={(name) => updateMutation.mutate({ name }, { onSuccess: onClose })}
         />
       </View>
     </Sheet>
@@ -43,7 +43,7 @@ export function OwnCourseMenu({ course }: { course: OwnCourse }): ReactNode {
       disabledReason: course.syncState === "synced" ? undefined : "Available once it’s uploaded",
       onPress: () => setOpenSheet("rename"),
     },
-    { title: "Delete", icon: Trash2, isDestructive: true, onPress: () => requestDeletion(course) },
+    { title: "Delete", icon: Trash, isDestructive: true, onPress: () => requestDeletion(course) },
   ];
 
   return (

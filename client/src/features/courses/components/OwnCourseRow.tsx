@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -35,7 +35,7 @@ export function OwnCourseRow({ course, onDelete }: OwnCourseRowProps): ReactNode
           onDelete(course);
         }}
       >
-        <Icon icon={Trash2} color="on-dark" size={24} />
+        <Icon icon={Trash} color="on-dark" size={24} />
         <Text variant="secondary" weight="bold" color="on-dark">
           Delete
         </Text>

@@ -14,7 +14,7 @@ const MAX_TRIM_RATIO = 1 / 4;
 
 export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
   const isOnline = useIsOnline();
-  const update = useUpdateCourseMutation(course.id);
+  const updateMutation = useUpdateCourseMutation(course.id);
   const trimDistanceM = Math.min(TRIM_DISTANCE_M, course.distanceM * MAX_TRIM_RATIO);
   const trimDistance = joinQuantity(formatDistance(trimDistanceM, useUnitSystem()));
   const isSynced = course.syncState === "synced";
@@ -28,9 +28,13 @@ export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
             ? `They get the blue track: no timestamps, and ${trimDistance} hidden at each end.`
             : "You can share it once it’s uploaded."
         }
-        value={update.isPending ? Boolean(update.variables.isPublic) : course.isPublic}
-        isDisabled={!isSynced || !isOnline || update.isPending}
-        onValueChange={(isPublic) => update.mutate({ isPublic }, { onError: showErrorToast })}
+        value={
+          updateMutation.isPending ? Boolean(updateMutation.variables.isPublic) : course.isPublic
+        }
+        isDisabled={!isSynced || !isOnline || updateMutation.isPending}
+        onValueChange={(isPublic) =>
+          updateMutation.mutate({ isPublic }, { onError: showErrorToast })
+        }
       />
     </Card>
   );

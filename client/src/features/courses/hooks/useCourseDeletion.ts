@@ -8,7 +8,7 @@ import { useDeleteCourseMutation } from "../queries";
 export function useCourseDeletion(onDeleted?: () => void): (course: OwnCourse) => void {
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
-  const deletion = useDeleteCourseMutation(onDeleted);
+  const deleteMutation = useDeleteCourseMutation(onDeleted);
 
   return (course) => {
     const isSynced = course.syncState === "synced";
@@ -22,7 +22,7 @@ export function useCourseDeletion(onDeleted?: () => void): (course: OwnCourse) =
         ? "Its track is removed for you and for everyone else. This can’t be undone."
         : "This ride is only on this phone, so it will be lost for good.",
       confirmLabel: "Delete course",
-      onConfirm: () => deletion.mutate(course),
+      onConfirm: () => deleteMutation.mutate(course),
     });
   };
 }

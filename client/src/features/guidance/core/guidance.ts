@@ -36,7 +36,7 @@ export function calculateGuidance(
   position: Coordinate,
   { isOnRoute, isWrongWay, progressM, nearestCoordinate }: RouteMatch,
 ): Guidance {
-  function pointAt(phase: "beforeStart" | "offRoute", target: Coordinate): Guidance {
+  function buildBearingGuidance(phase: "beforeStart" | "offRoute", target: Coordinate): Guidance {
     const distanceM = calculateDistanceMeters(position, target);
     return {
       phase,
@@ -45,12 +45,12 @@ export function calculateGuidance(
     };
   }
 
-  if (progressM === null) return pointAt("beforeStart", route.start);
+  if (progressM === null) return buildBearingGuidance("beforeStart", route.start);
   const turn = findCurrentTurn(route.turns, progressM);
   if (turn === undefined || route.lengthM - progressM <= ARRIVAL_DISTANCE_M) {
     return { phase: "arrived" };
   }
-  if (!isOnRoute) return pointAt("offRoute", nearestCoordinate);
+  if (!isOnRoute) return buildBearingGuidance("offRoute", nearestCoordinate);
   if (isWrongWay) return { phase: "wrongWay" };
   return { phase: "onRoute", turn, distanceM: Math.max(turn.progressM - progressM, 0) };
 }

@@ -55,7 +55,7 @@ function calculateCost(projection: Projection, heading: number | null, progressM
   );
 }
 
-function findCheapest(
+function findMinCostProjection(
   projections: Projection[],
   getCost: (projection: Projection) => number,
 ): Projection | null {
@@ -91,11 +91,11 @@ export function matchToRoute(
       calculateDeviationDegrees(projection, position.heading) <= maxDeviationDegrees,
   );
 
-  const best = findCheapest(candidates, (projection) =>
+  const best = findMinCostProjection(candidates, (projection) =>
     calculateCost(projection, position.heading, progressM ?? 0),
   );
   if (best === null) {
-    const nearest = findCheapest(projections, (projection) => projection.offsetM);
+    const nearest = findMinCostProjection(projections, (projection) => projection.offsetM);
     const nearestCoordinate = nearest?.coordinate ?? route.start;
     return { isOnRoute: false, isWrongWay: false, progressM, nearestCoordinate, hasDeparted };
   }

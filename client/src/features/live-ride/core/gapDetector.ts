@@ -41,7 +41,7 @@ export class GapDetector {
       const distanceM = riderAhead.progressM - progressM;
       // When riders behind a gap overtake each other, it is still the same gap.
       const isReported = trailingRiders.some(
-        (each) => Math.abs(each.progressM - progressM) <= SAME_GROUP_DISTANCE_M,
+        (rider) => Math.abs(rider.progressM - progressM) <= SAME_GROUP_DISTANCE_M,
       );
       const isOpen = distanceM > (isReported ? GAP_CLOSE_DISTANCE_M : GAP_OPEN_DISTANCE_M);
       if (isOpen) this.trailingUserIds.add(userId);

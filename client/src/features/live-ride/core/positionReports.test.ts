@@ -1,6 +1,6 @@
 import { buildFix } from "../../../testing/factories";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
-import { convertFixToPosition, isFixUsable, isReportDue } from "./positionReports";
+import { convertFixToPosition, isFixReportable, isReportDue } from "./positionReports";
 import type { RiderPosition } from "./riders";
 
 function buildPosition(ts: number, speedMps: number | null, northM = 0): RiderPosition {
@@ -44,5 +44,5 @@ it.each([
   [900, 1000, false],
   [900, 45_000, true],
 ])("uses a fix accurate to %i m, %i ms after the last: %s", (accuracyM, ts, expected) => {
-  expect(isFixUsable(buildFix({ accuracyM, ts }), buildPosition(0, 20))).toBe(expected);
+  expect(isFixReportable(buildFix({ accuracyM, ts }), buildPosition(0, 20))).toBe(expected);
 });

@@ -16,7 +16,10 @@ const MAX_ACCURACY_M = 80;
 const COARSE_FIX_INTERVAL_MS = 45_000;
 
 /** A coarse fix, such as a cell tower's in a tunnel, is used only when there is nothing recent. */
-export function isFixUsable(fix: LocationFix, latestPosition: RiderPosition | undefined): boolean {
+export function isFixReportable(
+  fix: LocationFix,
+  latestPosition: RiderPosition | undefined,
+): boolean {
   // Some receivers report (0, 0) while they have no solution.
   if (fix.lat === 0 && fix.lon === 0) return false;
   if ((fix.accuracyM ?? 0) <= MAX_ACCURACY_M || latestPosition === undefined) return true;

@@ -91,7 +91,7 @@ export function ReportFormSheet({
           label="Send report"
           isBusy={reportMutation.isPending}
           isDisabled={!reasonField.value || !isOnline}
-          onPress={() => void submitForm()}
+          onPress={submitForm}
         />
       </View>
     </Sheet>

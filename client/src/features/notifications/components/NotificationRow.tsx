@@ -11,18 +11,14 @@ import { NotificationAvatar } from "./NotificationAvatar";
 
 interface NotificationRowProps {
   notification: NotificationResponse;
-  currentTime: number;
+  now: number;
   onPress: () => void;
 }
 
-export function NotificationRow({
-  notification,
-  currentTime,
-  onPress,
-}: NotificationRowProps): ReactNode {
+export function NotificationRow({ notification, now, onPress }: NotificationRowProps): ReactNode {
   const { id, type, actor, read, messageText, createdAt } = notification;
   const { subject, action, object } = buildSentence(notification);
-  const age = formatAge(createdAt, currentTime);
+  const age = formatAge(createdAt, now);
   const sentence = [subject, action, object].filter(Boolean).join(" ");
 
   return (

@@ -30,7 +30,7 @@ export function NotificationListScreen(): ReactNode {
   const unreadCount = useUnreadCount();
   const markReadMutation = useMarkReadMutation();
   const markAllReadMutation = useMarkAllReadMutation();
-  const currentTime = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
+  const now = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
   const isOnline = useIsOnline();
 
   function openTarget(notification: NotificationResponse): void {
@@ -71,7 +71,7 @@ export function NotificationListScreen(): ReactNode {
         renderItem={(notification) => (
           <NotificationRow
             notification={notification}
-            currentTime={currentTime}
+            now={now}
             onPress={() => openTarget(notification)}
           />
         )}

@@ -55,7 +55,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
           isSaving={saveMutation.isPending}
           error={saveMutation.error}
           errorMessages={saveMutation.variables?.link ? LINK_ERROR_MESSAGES : undefined}
-          onSubmit={() => void submitForm()}
+          onSubmit={submitForm}
         />
       }
     >

@@ -29,7 +29,7 @@ interface PostListProps extends Pick<
 
 export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {
   const postsQuery = usePostsQuery(authorId);
-  const currentTime = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
+  const now = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
   const [menuPost, setMenuPost] = useState<PostResponse | null>(null);
   const [openedPhotos, setOpenedPhotos] = useState<{ urls: string[]; initialIndex: number } | null>(
     null,
@@ -45,7 +45,7 @@ export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {
         renderItem={(post) => (
           <PostListItem
             post={post}
-            currentTime={currentTime}
+            now={now}
             onOpenMenu={() => setMenuPost(post)}
             onOpenPhoto={(initialIndex) => setOpenedPhotos({ urls: post.photoUrls, initialIndex })}
           />

@@ -19,17 +19,12 @@ import { PostText } from "./PostText";
 
 interface PostListItemProps {
   post: PostResponse;
-  currentTime: number;
+  now: number;
   onOpenMenu: () => void;
   onOpenPhoto: (index: number) => void;
 }
 
-export function PostListItem({
-  post,
-  currentTime,
-  onOpenMenu,
-  onOpenPhoto,
-}: PostListItemProps): ReactNode {
+export function PostListItem({ post, now, onOpenMenu, onOpenPhoto }: PostListItemProps): ReactNode {
   const { author } = post;
   const link = getPostLink(post);
 
@@ -46,9 +41,7 @@ export function PostListItem({
               {author.nickname}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {[formatAge(post.createdAt, currentTime), author.bikeModel]
-                .filter(Boolean)
-                .join(" · ")}
+              {[formatAge(post.createdAt, now), author.bikeModel].filter(Boolean).join(" · ")}
             </Text>
           </View>
         </Touchable>

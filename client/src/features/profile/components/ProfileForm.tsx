@@ -52,7 +52,7 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
           submitLabel={submitLabel}
           isSaving={saveMutation.isPending}
           error={isNicknameError ? null : saveMutation.error}
-          onSubmit={() => void submitForm()}
+          onSubmit={submitForm}
         />
       }
     >
@@ -80,7 +80,7 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
         autoCapitalize="words"
         autoCorrect={false}
         textContentType="nickname"
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("bikeModel")}
       />
@@ -92,7 +92,7 @@ export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormP
         placeholder="Make and model"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
     </FormLayout>
   );

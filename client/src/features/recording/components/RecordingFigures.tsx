@@ -33,15 +33,15 @@ interface RecordingFiguresProps {
 
 export function RecordingFigures({ recording, fix }: RecordingFiguresProps): ReactNode {
   const unitSystem = useUnitSystem();
-  const currentTime = useCurrentTime(1000);
+  const now = useCurrentTime(1000);
   const isLocationGranted = useIsLocationGranted();
   const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
   const status = getStatusAppearance(recording);
   const signalLabel = isLocationGranted
-    ? LABEL_BY_SIGNAL_QUALITY[getSignalQuality(fix, currentTime)]
+    ? LABEL_BY_SIGNAL_QUALITY[getSignalQuality(fix, now)]
     : "Location off";
   const { distanceM, movingTimeS } = recording?.totals ?? EMPTY_TOTALS;
-  const elapsedTimeS = recording ? calculateElapsedTimeS(recording, currentTime) : 0;
+  const elapsedTimeS = recording ? calculateElapsedTimeS(recording, now) : 0;
 
   return (
     <View className="items-center">

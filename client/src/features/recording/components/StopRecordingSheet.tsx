@@ -31,7 +31,7 @@ export function StopRecordingSheet({
   const recorder = useRecorder();
   const unitSystem = useUnitSystem();
   const requestConfirmation = useConfirmation();
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (name: string) => recorder.saveRecording(name),
     onSuccess: (courseId) => {
       onClose();
@@ -83,22 +83,22 @@ export function StopRecordingSheet({
         <CourseNameForm
           initialName={suggestCourseName(header.startedAt)}
           submitLabel="Save course"
-          isSubmitting={saving.isPending}
-          errorMessage={saving.isError ? SAVE_ERROR_MESSAGE : null}
-          onSubmit={saving.mutate}
+          isSubmitting={saveMutation.isPending}
+          errorMessage={saveMutation.isError ? SAVE_ERROR_MESSAGE : null}
+          onSubmit={saveMutation.mutate}
         />
         <View className="flex-row gap-2">
           <Button
             label="Discard"
             variant="dangerOutline"
-            isDisabled={saving.isPending}
+            isDisabled={saveMutation.isPending}
             onPress={confirmDiscarding}
           />
           <Button
             label="Keep recording"
             variant="secondary"
             className="flex-1"
-            isDisabled={saving.isPending}
+            isDisabled={saveMutation.isPending}
             onPress={keepRecording}
           />
         </View>

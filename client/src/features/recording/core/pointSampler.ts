@@ -26,7 +26,7 @@ interface TimedCoordinate extends Coordinate {
   ts: number;
 }
 
-export function isUsableFix({ lat, lon, accuracyM }: LocationFix): boolean {
+export function isFixRecordable({ lat, lon, accuracyM }: LocationFix): boolean {
   const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   // A receiver without a position reports (0, 0).
   return isInRange && (lat !== 0 || lon !== 0) && (accuracyM ?? 0) <= MAX_FIX_ACCURACY_M;
@@ -68,7 +68,7 @@ export class PointSampler {
   sampleFix(fix: LocationFix): TrackPoint[] {
     const { acceptedFix, unconfirmedFix, lastPoint } = this;
     const latestTs = (acceptedFix ?? lastPoint)?.ts ?? -1;
-    if (!isUsableFix(fix) || fix.ts <= latestTs) return [];
+    if (!isFixRecordable(fix) || fix.ts <= latestTs) return [];
 
     if (acceptedFix && lastPoint && isReachable(acceptedFix, fix, MAX_SIGNAL_GAP_MS)) {
       return this.continueSegment(lastPoint, fix);

@@ -47,8 +47,8 @@ export function addPointsToRecording(
 }
 
 /** The duration that the course would get, kept running between points and through tunnels. */
-export function calculateElapsedTimeS(recording: Recording, currentTime: number): number {
-  const sinceLastPointMs = currentTime - (recording.lastPointArrivalTime ?? currentTime);
+export function calculateElapsedTimeS(recording: Recording, now: number): number {
+  const sinceLastPointMs = now - (recording.lastPointArrivalTime ?? now);
   return recording.totals.durationS + Math.max(0, sinceLastPointMs) / 1000;
 }
 

@@ -24,7 +24,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { session } = useServices();
-  const deletionMutation = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: () => session.deleteAccount(),
     onSuccess: () => showToast("success", "Your account has been deleted."),
   });
@@ -36,9 +36,9 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       confirmLabel="Delete everything"
       cancelLabel="Keep my account"
       offlineDetail="deleting needs a connection"
-      isPending={deletionMutation.isPending}
-      error={deletionMutation.error}
-      onConfirm={deletionMutation.mutate}
+      isPending={deleteMutation.isPending}
+      error={deleteMutation.error}
+      onConfirm={deleteMutation.mutate}
       onClose={onClose}
     />
   );

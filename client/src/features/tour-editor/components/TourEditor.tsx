@@ -48,14 +48,14 @@ export function TourEditor({
     resetOptions: { keepDirtyValues: true },
   });
   const hasChangedDetails = Object.keys(form.formState.dirtyFields).length > 0;
-  const allowLeaving = useUnsavedChangesGuard({
+  const markSaved = useUnsavedChangesGuard({
     hasUnsavedChanges: itinerary.isChanged || hasChangedDetails,
     title: "Discard your changes?",
     message: "Your unsaved route and details will be lost.",
   });
 
   function showSavedTour(tour: TourResponse): void {
-    allowLeaving();
+    markSaved();
     if (tourId === undefined) router.replace(`/tours/${tour.id}`);
     else router.dismissTo(`/tours/${tour.id}`);
   }
