@@ -8,9 +8,9 @@ import { formatDistance } from "../../../core/quantities";
 import type { LocationFix } from "../../../ports/LocationProvider";
 import { useUnitSystem } from "../../../services/useServices";
 import { getDirectionName } from "../core/compass";
-import { isStamped, type SpotProgress } from "../core/spotProgress";
+import type { SpotProgress } from "../core/spotProgress";
 import { CompassDial } from "./CompassDial";
-import { EmptySeal, StampSeal } from "./StampSeal";
+import { SpotSeal } from "./SpotSeal";
 
 const SEAL_SIZE = 48;
 
@@ -25,11 +25,7 @@ export function SpotDirection({ spot, fix }: SpotDirectionProps): ReactNode {
   if (fix === null) {
     return (
       <View className="flex-row items-center gap-3">
-        {isStamped(spot) ? (
-          <StampSeal order={spot.order} size={SEAL_SIZE} />
-        ) : (
-          <EmptySeal size={SEAL_SIZE} />
-        )}
+        <SpotSeal spot={spot} size={SEAL_SIZE} />
         <View className="flex-1">
           <Text variant="subheading">{spot.name}</Text>
           <Text color="muted">Distance unknown</Text>

@@ -7,8 +7,8 @@ import { calculateDistanceMeters, type Coordinate } from "../../../core/geometry
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { useUnitSystem } from "../../../services/useServices";
 import { describeStamp } from "../core/labels";
-import { isStamped, type SpotProgress } from "../core/spotProgress";
-import { EmptySeal, StampSeal } from "./StampSeal";
+import type { SpotProgress } from "../core/spotProgress";
+import { SpotSeal } from "./SpotSeal";
 
 const SEAL_SIZE = 42;
 
@@ -30,11 +30,7 @@ export function SpotRow({ spot, position, isSelected, onPress }: SpotRowProps): 
       className={`mx-2 flex-row items-center gap-3 rounded-control p-2 pl-3 ${isSelected ? "bg-accent-soft" : "bg-background"}`}
       onPress={onPress}
     >
-      {isStamped(spot) ? (
-        <StampSeal order={spot.order} size={SEAL_SIZE} />
-      ) : (
-        <EmptySeal size={SEAL_SIZE} />
-      )}
+      <SpotSeal spot={spot} size={SEAL_SIZE} />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {spot.name}
