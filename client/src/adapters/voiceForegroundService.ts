@@ -5,7 +5,7 @@ import { TaskQueue } from "../core/taskQueue";
 const START_TIMEOUT_MS = 5000;
 
 /** plugins/withVoiceForegroundService.js declares the same types in the manifest. */
-export type ServiceType = "mediaPlayback" | "microphone";
+type ServiceType = "mediaPlayback" | "microphone";
 
 /** Android's foreground service, without which a locked phone loses its microphone and timers. */
 export class VoiceForegroundService {

@@ -4,7 +4,7 @@ import type { Adapters } from "../ports/Adapters";
 import { isConnectionError } from "./errors";
 import { client } from "./generated/client.gen";
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface HttpCallbacks {
   getToken: () => string | undefined;

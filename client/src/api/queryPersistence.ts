@@ -23,7 +23,7 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
 }
 
 /** Keeps the most recently fetched queries that fit in MAX_CACHE_BYTES. */
-export function serializeCache(cache: PersistedClient): string {
+function serializeCache(cache: PersistedClient): string {
   const newestFirst = [...cache.clientState.queries].sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );

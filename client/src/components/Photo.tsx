@@ -7,25 +7,17 @@ import { type PhotoSize, useMediaUrl } from "../api/useMediaUrl";
 interface PhotoProps {
   url: string;
   size: PhotoSize;
-  contentFit?: "cover" | "contain";
-  /** Omit it where the surrounding control already names the photo. */
-  accessibilityLabel?: string;
 }
 
-/** An uploaded photo that fills its parent. */
-export function Photo({
-  url,
-  size,
-  contentFit = "cover",
-  accessibilityLabel = "",
-}: PhotoProps): ReactNode {
+/** An uploaded photo that fills its parent. The surrounding control names it. */
+export function Photo({ url, size }: PhotoProps): ReactNode {
   const uri = useMediaUrl(url, size);
   return (
     <Image
       source={{ uri }}
       recyclingKey={uri}
-      contentFit={contentFit}
-      accessibilityLabel={accessibilityLabel}
+
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />
   );

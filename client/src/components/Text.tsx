@@ -21,9 +21,9 @@ const VARIANTS = {
   caption: { fontSize: 13, lineHeight: 17, weight: "regular" },
 } as const;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof FONT_FAMILIES;

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from "date-fns";
 
 /** A `Date`, an ISO string or epoch milliseconds. */
-export type DateInput = Date | string | number;
+type DateInput = Date | string | number;
 
 /** "09:00". */
 export function formatTimeOfDay(date: DateInput): string {

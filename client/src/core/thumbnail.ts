@@ -1,6 +1,6 @@
 import { calculateBounds, type Coordinate, RADIANS_PER_DEGREE } from "./geometry";
 
-export interface ThumbnailPoint {
+interface ThumbnailPoint {
   x: number;
   y: number;
 }

@@ -7,7 +7,7 @@ import { DeadlineTimer } from "../core/deadlineTimer";
 const PROBE_TIMEOUT_MS = 4000;
 const PROBE_INTERVAL_MS = 5000;
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** The phone has a network, and the server answered the latest probe, if there was one. */
   isOnline: boolean;
 }

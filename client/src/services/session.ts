@@ -15,7 +15,7 @@ export interface SignedInState {
 }
 
 /** "unreadable" means that secure storage failed, which is not a sign-out. */
-export type SessionState = { status: "loading" | "unreadable" | "signedOut" } | SignedInState;
+type SessionState = { status: "loading" | "unreadable" | "signedOut" } | SignedInState;
 
 export type AccountInitializer = (account: Account) => Promise<void>;
 

@@ -1,6 +1,6 @@
 import type { ThemeName } from "./colors";
 
-export interface RiderColor {
+interface RiderColor {
   /** Behind `on-accent` text, in both themes. */
   fill: string;
   /** Readable on the theme's background and surface. */

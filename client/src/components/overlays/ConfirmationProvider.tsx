@@ -13,7 +13,7 @@ import { Button } from "../Button";
 import { Text } from "../Text";
 import { Sheet } from "./Sheet";
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   /** Names what is lost. */
   message: string;

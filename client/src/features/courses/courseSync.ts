@@ -18,7 +18,7 @@ const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 15_000;
 
 /** Uploads the local courses, one at a time, whenever the phone is online. */
-export class CourseSync {
+class CourseSync {
   private readonly localCourses: LocalCourses;
   private readonly retryTimer = new DeadlineTimer();
   private readonly syncQueue = new TaskQueue();

@@ -35,7 +35,7 @@ const REQUEST_BY_ACTION = {
   remove: removeFriend,
 };
 
-export type FriendshipAction = keyof typeof REQUEST_BY_ACTION;
+type FriendshipAction = keyof typeof REQUEST_BY_ACTION;
 
 /** All friends, sorted by nickname. */
 export function useFriendsQuery(): UseQueryResult<UserSummary[]> {

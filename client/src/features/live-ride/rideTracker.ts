@@ -5,7 +5,7 @@ import type { GuidanceRoute } from "../guidance/core/guidanceRoute";
 import { matchToRoute } from "../guidance/core/routeMatching";
 import type { RiderPosition, RidersById, TrackedRider } from "./core/riders";
 
-export interface TrackerState {
+interface TrackerState {
   /** Includes this phone's rider. An entry keeps its identity until that rider moves. */
   riders: RidersById;
   /** Null without a fix. */
@@ -14,7 +14,7 @@ export interface TrackerState {
   now: number;
 }
 
-export interface MemberPosition extends RiderPosition {
+interface MemberPosition extends RiderPosition {
   userId: string;
 }
 

@@ -13,7 +13,7 @@ const NOT_FOUND_REASON_BY_TYPE: Record<OutboxItem["type"], string> = {
   checkIn: "This spot no longer exists.",
 };
 
-export interface OutboxOptions {
+interface OutboxOptions {
   storage: KeyValueStorage;
   isOnline: () => boolean;
   /** Must be idempotent: an item is sent again when its response is lost. */

@@ -14,7 +14,7 @@ const CLOSE_CODE_NOT_A_MEMBER = 4404;
  * "open" means that the server has authorized the rider. "reconnecting" lasts from a failure
  * until then. After "refused", the socket does not retry.
  */
-export type TourSocketStatus = "closed" | "connecting" | "open" | "reconnecting" | "refused";
+type TourSocketStatus = "closed" | "connecting" | "open" | "reconnecting" | "refused";
 
 export type FrameListener = (frame: ServerFrame) => void;
 

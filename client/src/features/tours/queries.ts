@@ -63,7 +63,7 @@ const REQUEST_BY_MEMBER_ACTION = {
   withdrawInvitation,
 };
 
-export type MemberAction = keyof typeof REQUEST_BY_MEMBER_ACTION;
+type MemberAction = keyof typeof REQUEST_BY_MEMBER_ACTION;
 
 type MembersQueryOptions = UseQueryOptions<TourMemberResponse[]> & {
   queryKey: DataTag<QueryKey, TourMemberResponse[], Error>;

@@ -12,7 +12,7 @@ interface BaseMapProperties {
 }
 
 type BaseMap = FeatureCollection<Geometry, BaseMapProperties>;
-export type BaseMapFeature = Feature<Geometry, BaseMapProperties>;
+type BaseMapFeature = Feature<Geometry, BaseMapProperties>;
 
 const MIN_LABEL_ZOOM_BY_KIND: Record<string, number> = { city: 0, town: 9, village: 10.5 };
 

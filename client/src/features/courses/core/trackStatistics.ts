@@ -15,7 +15,7 @@ export interface TrackTotals {
   lastPoint: TrackPoint | null;
 }
 
-export interface TrackStatistics {
+interface TrackStatistics {
   distanceM: number;
   durationS: number;
   movingTimeS: number;

@@ -20,7 +20,7 @@ export interface RouteSegment {
 }
 
 /** Consecutive segments, none farther than `lengthM` from `start`, which a search can skip. */
-export interface RouteSection {
+interface RouteSection {
   start: Coordinate;
   lengthM: number;
   segments: RouteSegment[];

@@ -22,7 +22,7 @@ export interface TrackedRider {
 
 export type RidersById = ReadonlyMap<string, TrackedRider>;
 
-export type RiderActivity = "riding" | "stopped" | "offRoute" | "noSignal";
+type RiderActivity = "riding" | "stopped" | "offRoute" | "noSignal";
 
 export function isPositionStale(position: RiderPosition, now: number): boolean {
   return now - position.ts > STALE_POSITION_THRESHOLD_MS;

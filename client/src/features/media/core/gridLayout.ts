@@ -1,4 +1,4 @@
-export interface GridRow {
+interface GridRow {
   urls: string[];
   /** Width divided by height, of the whole row. */
   aspectRatio: number;

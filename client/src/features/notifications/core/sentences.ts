@@ -1,7 +1,7 @@
 import type { NotificationResponse } from "../../../api/generated";
 
 /** Reads as "subject action object". The subject and the object are emphasized. */
-export interface Sentence {
+interface Sentence {
   subject: string;
   action: string;
   object?: string;

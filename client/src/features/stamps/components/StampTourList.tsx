@@ -6,10 +6,7 @@ import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { useStampToursQuery } from "../queries";
 import { StampTourCard } from "./StampTourCard";
 
-type StampTourListProps = Pick<
-  QueryListProps<StampTourSummary>,
-  "header" | "emptyState" | "bottomPadding"
->;
+type StampTourListProps = Pick<QueryListProps<StampTourSummary>, "emptyState" | "bottomPadding">;
 
 export function StampTourList(listProps: StampTourListProps): ReactNode {
   return (

@@ -6,7 +6,7 @@ import type { CheckInItem } from "../../outbox/core/items";
 export const MAX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 60_000;
 
-export type CheckInEligibility =
+type CheckInEligibility =
   | { status: "eligible"; fix: CheckInItem["fix"] }
   | { status: "noFix" | "outOfRange" | "inaccurate" };
 

@@ -2,7 +2,7 @@ import type { VoiceStatus } from "./voiceState";
 
 export type VoiceSummaryKind = "speaking" | "idle" | "muted" | "restricted" | "interrupted" | "off";
 
-export interface VoiceSummary {
+interface VoiceSummary {
   kind: VoiceSummaryKind;
   text: string;
 }

@@ -1,6 +1,6 @@
 import type { VoiceParticipant } from "../../../api/generated";
 
-export type ActiveVoiceStatus = "connecting" | "connected" | "reconnecting";
+type ActiveVoiceStatus = "connecting" | "connected" | "reconnecting";
 
 /** "replaced": the rider joined on another phone. "unsupported": the SFU refused this one. */
 export type InactiveVoiceStatus = "off" | "replaced" | "unsupported";
