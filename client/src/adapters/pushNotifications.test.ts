@@ -17,8 +17,6 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
-
 it("returns the provider’s own token", async () => {
   expect(await pushNotifications.getToken()).toEqual({ token: "fcm-token", platform: "android" });
 });

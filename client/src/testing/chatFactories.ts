@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from "axios";
+
 import type { ChatMessageResponse } from "../api/generated";
 import type { MessageItem } from "../features/outbox/core/items";
 import { buildRider } from "./factories";
@@ -34,7 +36,11 @@ export function buildMessageItem(text: string, overrides: Partial<MessageItem> =
 }
 
 /** Replies to a posted message as the server does for the current user. */
-export function acceptMessage(request: { data?: string }): [number, ChatMessageResponse] {
-  const body = JSON.parse(String(request.data));
-  return [200, buildMessage(body.text, { ...body, sender: buildRider("Marta") })];
+export function acceptMessage({
+  url = "",
+  data,
+}: AxiosRequestConfig): [number, ChatMessageResponse] {
+  const body = JSON.parse(data);
+  const tourId = url.split("/").at(-2);
+  return [200, buildMessage(body.text, { ...body, tourId, sender: buildRider("Marta") })];
 }

@@ -37,3 +37,7 @@ export function buildFix(overrides: Partial<LocationFix> = {}): LocationFix {
     ...overrides,
   };
 }
+
+export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}

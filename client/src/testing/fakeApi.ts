@@ -11,3 +11,12 @@ export function createFakeApi() {
   };
   return { api, httpAdapter };
 }
+
+/** The parsed JSON bodies of the requests that `api` has received, oldest first. */
+export function listRequestBodies(
+  api: MockAdapter,
+  method: "post" | "put" | "patch",
+  path: string,
+) {
+  return api.history[method].filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
+}

@@ -1,7 +1,6 @@
 import type { ManeuverKind, RouteManeuver } from "../api/generated";
 import { type Coordinate, encodePolyline, offsetCoordinate } from "../core/geometry";
 import { buildGuidanceRoute, type GuidanceRoute } from "../features/guidance/core/guidanceRoute";
-import type { RiderPosition, RidersById, TrackedRider } from "../features/live-ride/core/riders";
 
 const ORIGIN = { lat: 41.3, lon: 2 };
 
@@ -29,26 +28,4 @@ export function buildManeuver(
   instruction = "",
 ): RouteManeuver {
   return { kind, pointIndex, instruction, streetName: null };
-}
-
-export function buildTrackedRider(
-  userId: string,
-  progressM: number | null,
-  { isOnRoute = true, ...position }: Partial<RiderPosition> & { isOnRoute?: boolean } = {},
-): TrackedRider {
-  return {
-    userId,
-    position: { ...ORIGIN, heading: 0, speedMps: 20, ts: 0, ...position },
-    match: {
-      isOnRoute,
-      isWrongWay: false,
-      progressM,
-      nearestCoordinate: ORIGIN,
-      hasDeparted: true,
-    },
-  };
-}
-
-export function indexRiders(...riders: TrackedRider[]): RidersById {
-  return new Map(riders.map((rider) => [rider.userId, rider]));
 }

@@ -1,7 +1,7 @@
 import type MockAdapter from "axios-mock-adapter";
 
 import type { PostResponse } from "../api/generated";
-import { buildRider } from "./factories";
+import { buildPage, buildRider } from "./factories";
 
 /** A post by Marta, the current user, unless `author` says otherwise. */
 export function buildPost(overrides: Partial<PostResponse> = {}): PostResponse {
@@ -23,5 +23,5 @@ export function buildPost(overrides: Partial<PostResponse> = {}): PostResponse {
 }
 
 export function servePosts(api: MockAdapter, posts: PostResponse[]) {
-  api.onGet("/posts").reply(200, { items: posts, nextCursor: null });
+  api.onGet("/posts").reply(200, buildPage(posts));
 }

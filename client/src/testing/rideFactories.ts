@@ -1,4 +1,6 @@
 import type { ChatMessageResponse, LivePosition, MessageKind, ServerFrame } from "../api/generated";
+import type { RiderPosition, RidersById, TrackedRider } from "../features/live-ride/core/riders";
+import { buildMessage } from "./chatFactories";
 import { buildFix, buildRider } from "./factories";
 import { buildManeuver, convertGridPoint, encodeGridPath } from "./guidanceRoutes";
 import { buildMember, buildTour } from "./tourFactories";
@@ -45,16 +47,33 @@ export function buildPositionFrame(
 }
 
 export function buildSignal(nickname: string, kind: MessageKind): ChatMessageResponse {
-  const sender = buildRider(nickname);
-  return {
-    id: `${sender.id}-${kind}`,
-    clientId: `${sender.id}-${kind}`,
+  return buildMessage(`${nickname}: ${kind}`, {
     tourId: "garraf",
-    senderId: sender.id,
-    sender,
+    sender: buildRider(nickname),
     kind,
-    text: kind,
     position: { lat: 41.31, lon: 2 },
-    createdAt: new Date().toISOString(),
+  });
+}
+
+export function buildTrackedRider(
+  userId: string,
+  progressM: number | null,
+  { isOnRoute = true, ...position }: Partial<RiderPosition> & { isOnRoute?: boolean } = {},
+): TrackedRider {
+  const origin = convertGridPoint([0, 0]);
+  return {
+    userId,
+    position: { ...origin, heading: 0, speedMps: 20, ts: 0, ...position },
+    match: {
+      isOnRoute,
+      isWrongWay: false,
+      progressM,
+      nearestCoordinate: origin,
+      hasDeparted: true,
+    },
   };
+}
+
+export function indexRiders(...riders: TrackedRider[]): RidersById {
+  return new Map(riders.map((rider) => [rider.userId, rider]));
 }

@@ -1,4 +1,3 @@
-import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 import type { CurrentUserResponse } from "../api/generated";
@@ -35,7 +34,4 @@ export function createTestApp({ user = buildCurrentUser() }: TestAppOptions = {}
   return { api, adapters, renderRoute, getPathname: () => renderResult.getPathname() };
 }
 
-/** Runs the timers and promises that fall due, and renders their results. */
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
+export type TestApp = ReturnType<typeof createTestApp>;

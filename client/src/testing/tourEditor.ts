@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { PlaceResponse, RouteResponse } from "../api/generated";
 import { type Coordinate, encodePolyline } from "../core/geometry";
-import { advanceTime, createTestApp } from "./testApp";
+import { createTestApp } from "./testApp";
+import { advanceTime } from "./timers";
 
 function buildTown(name: string, lat: number, lon: number): PlaceResponse {
   return { name, kind: "town", locality: null, lat, lon };
@@ -36,11 +37,6 @@ export function createEditorApp() {
     return town ? [200, town] : [404];
   });
   return app;
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
 }
 
 export async function holdMapAt(...points: Coordinate[]) {

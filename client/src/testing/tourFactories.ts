@@ -6,7 +6,7 @@ import type {
   TourPreviewResponse,
   TourResponse,
 } from "../api/generated";
-import { buildRider } from "./factories";
+import { buildPage, buildRider } from "./factories";
 
 // From Gavà to Begues, with one point in between.
 const ROUTE_POLYLINE = "_xbxmAoecyB_jZnp{@_mV~v|A";
@@ -93,7 +93,7 @@ export function serveTour(
   api.onGet(`/tours/${tour.id}`).reply(() => [200, state.tour]);
   api.onGet(`/tours/${tour.id}/members`).reply(({ params }) => {
     const items = state.members.filter((member) => member.status === params.status);
-    return [200, { items, nextCursor: null }];
+    return [200, buildPage(items)];
   });
   return state;
 }

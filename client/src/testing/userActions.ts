@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime } from "./testApp";
+import { advanceTime } from "./timers";
 
 /** Presses a button, and lets the requests that it causes finish. */
 export async function pressButton(name: string | RegExp) {

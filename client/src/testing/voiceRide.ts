@@ -17,7 +17,8 @@ export async function startVoiceRide() {
   const account = await openAccount();
   const voiceChat = getVoiceChat(account);
 
-  const listOffers = () => socketTransport.sentFrames.filter((each) => each.type === "voice_offer");
+  const listOffers = () =>
+    socketTransport.sentFrames.filter((frame) => frame.type === "voice_offer");
   const getPeerId = () => listOffers().at(-1)?.peerId ?? "";
 
   async function acceptSocket() {

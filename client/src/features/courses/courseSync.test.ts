@@ -1,5 +1,5 @@
 import { buildCourse } from "../../testing/courseFactories";
-import { buildErrorBody } from "../../testing/factories";
+import { buildErrorBody, buildPage } from "../../testing/factories";
 import { createTestDevice } from "../../testing/testDevice";
 import { getCourseSync } from "./courseSync";
 import { getLocalCourses } from "./localCourses";
@@ -12,7 +12,7 @@ let device: ReturnType<typeof createTestDevice>;
 beforeEach(() => {
   jest.spyOn(console, "warn").mockImplementation();
   device = createTestDevice();
-  device.api.onGet("/courses/mine").reply(200, { items: [buildCourse()], nextCursor: null });
+  device.api.onGet("/courses/mine").reply(200, buildPage([buildCourse()]));
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,5 +1,5 @@
 import type { ChatMessageResponse } from "../../api/generated";
-import { buildFix } from "../../testing/factories";
+import { buildFix, buildPage } from "../../testing/factories";
 import {
   buildLiveTour,
   buildPositionFrame,
@@ -19,9 +19,7 @@ async function joinRide({ serverTime = Date.now() } = {}) {
   const { api, adapters, openAccount } = createTestDevice();
   const storedMessages: ChatMessageResponse[] = [];
   serveTour(api, buildLiveTour(), RIDE_MEMBERS);
-  api
-    .onGet("/tours/garraf/messages")
-    .reply(() => [200, { items: storedMessages, nextCursor: null }]);
+  api.onGet("/tours/garraf/messages").reply(() => [200, buildPage(storedMessages)]);
   api.onGet("/users/me").reply(200);
   const account = await openAccount();
   const session = getRideSession(account);
@@ -151,7 +149,7 @@ describe("speech", () => {
   it("fetches missed signals again at the next heartbeat after a failure", async () => {
     const { api, network, speech, transport, restoreNetwork } = await joinRide();
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    const page = { items: [buildSignal("Pau", "need_help")], nextCursor: null };
+    const page = buildPage([buildSignal("Pau", "need_help")]);
     network.setAvailable(false);
     api.onGet("/tours/garraf/messages").reply(503);
     await restoreNetwork();

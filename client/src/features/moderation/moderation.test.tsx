@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildErrorBody, buildRider } from "../../testing/factories";
 import { buildRiderProfile } from "../../testing/friendFactories";
 import { createTestApp } from "../../testing/testApp";
+import { pressButton } from "../../testing/userActions";
 
 async function openMenuItem(title: string) {
   const app = createTestApp();
@@ -13,10 +14,10 @@ async function openMenuItem(title: string) {
   return app;
 }
 
-function submitReport(details: string) {
+async function submitReport(details: string) {
   fireEvent.press(screen.getByRole("radio", { name: "Spam or a scam" }));
   fireEvent.changeText(screen.getByLabelText("Details (optional)"), details);
-  fireEvent.press(screen.getByRole("button", { name: "Send report" }));
+  await pressButton("Send report");
 }
 
 it("requires a reason for a report", async () => {
@@ -29,7 +30,7 @@ it("sends a report with its reason and details", async () => {
   const app = await openMenuItem("Report rider");
   app.api.onPost("/reports").reply(204);
 
-  submitReport("Sells tyres");
+  await submitReport("Sells tyres");
 
   await screen.findByText("Report sent. Thanks for telling us.");
   expect(JSON.parse(app.api.history.post[0]?.data)).toEqual({
@@ -44,7 +45,7 @@ it("keeps the details of a report that failed", async () => {
   const app = await openMenuItem("Report rider");
   app.api.onPost("/reports").reply(429, buildErrorBody("rate_limit_exceeded"));
 
-  submitReport("Sells tyres");
+  await submitReport("Sells tyres");
 
   await screen.findByText(/Too many tries/);
   expect(screen.getByLabelText("Details (optional)")).toHaveDisplayValue("Sells tyres");
@@ -54,7 +55,7 @@ it("asks before discarding typed details", async () => {
   await openMenuItem("Report rider");
   fireEvent.changeText(screen.getByLabelText("Details (optional)"), "Sells tyres");
 
-  fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  await pressButton("Close");
 
   // Testing Library treats each of two open sheets as hidden by the other.
   expect(
@@ -66,7 +67,7 @@ it("leaves the profile of a rider who was just blocked", async () => {
   const app = await openMenuItem("Block Jordi");
   app.api.onPut("/blocks/jordi").reply(204);
 
-  fireEvent.press(screen.getByRole("button", { name: "Block" }));
+  await pressButton("Block");
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildErrorBody } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
+import { pressButton } from "../../../testing/userActions";
 
 async function renderAsGuest(url = "/") {
   const app = createTestApp({ user: null });
@@ -10,13 +12,13 @@ async function renderAsGuest(url = "/") {
   return app;
 }
 
-function submitEmail(email = "marta@example.com") {
+async function submitEmail(email = "marta@example.com") {
   fireEvent.changeText(screen.getByLabelText("Email"), email);
-  fireEvent.press(screen.getByRole("button", { name: "Email me a code" }));
+  await pressButton("Email me a code");
 }
 
 async function submitEmailAndCode() {
-  submitEmail();
+  await submitEmail();
   fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "123 456");
 }
 
@@ -29,7 +31,7 @@ it("redirects a guest to sign-in", async () => {
 it("explains an incomplete address beside the field", async () => {
   await renderAsGuest();
 
-  submitEmail("marta@");
+  await submitEmail("marta@");
 
   expect(await screen.findByText("Enter an email address like you@example.com.")).toBeVisible();
 });
@@ -38,7 +40,7 @@ it("says so when the server cannot send email", async () => {
   const app = await renderAsGuest();
   app.api.onPost("/auth/codes").reply(503, buildErrorBody("email_unavailable"));
 
-  submitEmail();
+  await submitEmail();
 
   expect(await screen.findByText(/can’t send email right now/)).toBeVisible();
 });
@@ -77,7 +79,7 @@ it("keeps the code after a connection failure", async () => {
 
 it("offers a new code after 30 s", async () => {
   await renderAsGuest();
-  submitEmail();
+  await submitEmail();
   await screen.findByText("Send a new code in 0:30");
 
   await advanceTime(30_000);

@@ -1,27 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { acceptMessage, buildMessage } from "../../../testing/chatFactories";
-import { buildLiveTour, RIDE_MEMBERS } from "../../../testing/rideFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
-import { serveTour } from "../../../testing/tourFactories";
+import { joinLiveRide } from "../../../testing/liveRide";
+import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 
-async function joinRide() {
-  const { api, adapters, renderRoute } = createTestApp();
-  serveTour(api, buildLiveTour({ id: "tour" }), RIDE_MEMBERS);
-  api.onGet("/tours/tour/messages").reply(200, { items: [], nextCursor: null });
-  api.onPost("/tours/tour/messages").reply(acceptMessage);
-  await renderRoute("/tours/tour/ride");
-  await screen.findByText("Garraf bends");
-  await pressButton("Join ride");
-  act(() => adapters.socketTransport.acceptConnection());
-  await advanceTime(100);
-  return adapters;
-}
-
 it("counts a message as unread until the drawer opens", async () => {
-  const { socketTransport } = await joinRide();
-  act(() => socketTransport.emitFrame({ type: "chat", message: buildMessage("Regroup") }));
+  const { emitFrame } = await joinLiveRide();
+  emitFrame({ type: "chat", message: buildMessage("Regroup", { tourId: "garraf" }) });
   await advanceTime(100);
 
   await pressButton("Chat, 1 unread");
@@ -31,7 +17,7 @@ it("counts a message as unread until the drawer opens", async () => {
 });
 
 it("keeps the draft when the drawer closes", async () => {
-  await joinRide();
+  await joinLiveRide();
   await pressButton("Chat");
   fireEvent.changeText(screen.getByLabelText("Message"), "Lunch at");
 
@@ -42,7 +28,8 @@ it("keeps the draft when the drawer closes", async () => {
 });
 
 it("confirms that a signal was sent", async () => {
-  await joinRide();
+  const { api } = await joinLiveRide();
+  api.onPost("/tours/garraf/messages").reply(acceptMessage);
 
   await pressButton("Signal");
   await pressButton("Wait for me");
@@ -51,8 +38,8 @@ it("confirms that a signal was sent", async () => {
 });
 
 it("keeps saying that a signal is unsent while offline", async () => {
-  const { network } = await joinRide();
-  act(() => network.setAvailable(false));
+  const { adapters } = await joinLiveRide();
+  act(() => adapters.network.setAvailable(false));
 
   await pressButton("Signal");
   await pressButton("Need help");

@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { ChatMessageResponse, TourStatus } from "../../../api/generated";
 import { acceptMessage, buildMessage } from "../../../testing/chatFactories";
-import { buildErrorBody, buildFix } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildErrorBody, buildFix, buildPage } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildTour, serveTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
@@ -14,7 +16,7 @@ function createApp(messages: ChatMessageResponse[] = [], status: TourStatus = "l
   const app = createTestApp();
   serveTour(app.api, buildTour({ id: "tour", status }));
   app.api.onPost("/notifications/read").reply(204);
-  app.api.onGet(MESSAGES_PATH).reply(() => [200, { items: messages, nextCursor: null }]);
+  app.api.onGet(MESSAGES_PATH).reply(() => [200, buildPage(messages)]);
   app.api.onPost(MESSAGES_PATH).reply(acceptMessage);
   return app;
 }
@@ -23,10 +25,6 @@ async function renderChat(app = createApp()) {
   await app.renderRoute("/tours/tour/chat");
   await advanceTime(100);
   return app;
-}
-
-function listPostedBodies({ api }: ReturnType<typeof createApp>, path: string) {
-  return api.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
 }
 
 async function submitMessage(text: string) {
@@ -63,8 +61,8 @@ it("fetches missed messages when the socket connects", async () => {
 
 it("loads earlier messages", async () => {
   const app = createApp();
-  const newerPage = { items: [buildMessage("Newer")], nextCursor: "next" };
-  const olderPage = { items: [buildMessage("Older")], nextCursor: null };
+  const newerPage = buildPage([buildMessage("Newer")], "next");
+  const olderPage = buildPage([buildMessage("Older")]);
   app.api.onGet(MESSAGES_PATH).reply(({ params }) => [200, params.cursor ? olderPage : newerPage]);
   await renderChat(app);
 
@@ -76,7 +74,7 @@ it("loads earlier messages", async () => {
 it("marks the tour's chat notification read", async () => {
   const app = await renderChat(createApp([buildMessage("Hello")]));
 
-  expect(listPostedBodies(app, "/notifications/read")).toContainEqual({
+  expect(listRequestBodies(app.api, "post", "/notifications/read")).toContainEqual({
     type: "chat",
     targetId: "tour",
   });
@@ -137,7 +135,7 @@ it("sends a signal with the current position", async () => {
 
   await pressButton("Need fuel");
 
-  expect(listPostedBodies(app, MESSAGES_PATH)).toMatchObject([
+  expect(listRequestBodies(app.api, "post", MESSAGES_PATH)).toMatchObject([
     { kind: "need_fuel", position: { lat: 41.33, lon: 1.92 } },
   ]);
 });

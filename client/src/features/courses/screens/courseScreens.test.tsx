@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { SignedInState } from "../../../services/session";
 import { buildCourse } from "../../../testing/courseFactories";
-import { buildErrorBody, buildRider } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildErrorBody, buildPage, buildRider } from "../../../testing/factories";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 import { getLocalCourses } from "../localCourses";
 
@@ -110,7 +111,7 @@ it("says that My Records is incomplete when only the local courses load", async 
 describe("GPX import in My Records", () => {
   async function renderWithPickedFile(sizeBytes = 1000) {
     const app = createTestApp();
-    app.api.onGet("/courses/mine").reply(200, { items: [], nextCursor: null });
+    app.api.onGet("/courses/mine").reply(200, buildPage([]));
     const file = { uri: "file:///ride.gpx", name: "ride.gpx", type: "application/octet-stream" };
     app.adapters.documentPicker.pickDocument.mockResolvedValue({ file, sizeBytes });
     await app.renderRoute("/my-records");

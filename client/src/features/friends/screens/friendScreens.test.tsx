@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { FriendshipState } from "../../../api/generated";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
 import { buildRiderProfile } from "../../../testing/friendFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 
 describe("Friends", () => {

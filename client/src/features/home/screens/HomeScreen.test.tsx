@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { TourCardResponse } from "../../../api/generated";
-import { buildRider } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildPage, buildRider } from "../../../testing/factories";
+import { createTestApp, type TestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
@@ -11,8 +12,8 @@ type Lists = Partial<Record<"popular" | "friends" | "upcoming", TourCardResponse
 function createApp({ popular = [], friends = [], upcoming = [] }: Lists = {}) {
   const app = createTestApp();
   app.api.onGet("/tours/popular").reply(200, popular);
-  app.api.onGet("/tours/friends").reply(200, { items: friends, nextCursor: null });
-  app.api.onGet("/tours/upcoming").reply(200, { items: upcoming, nextCursor: null });
+  app.api.onGet("/tours/friends").reply(200, buildPage(friends));
+  app.api.onGet("/tours/upcoming").reply(200, buildPage(upcoming));
   return app;
 }
 
@@ -51,9 +52,9 @@ it("opens the next ride from its banner", async () => {
 
 it("disables tour creation offline", async () => {
   const app = createApp();
-  const { connectivity } = await app.renderRoute("/");
+  await app.renderRoute("/");
 
-  act(() => connectivity.setNetworkAvailable(false));
+  act(() => app.adapters.network.setAvailable(false));
 
   expect(await screen.findByRole("button", { name: "Create a tour" })).toBeDisabled();
 });
@@ -72,7 +73,7 @@ it("keeps the list under the Offline banner when the server times out", async ()
 });
 
 describe("an upcoming tour that was never opened", () => {
-  async function openNextRideOffline(app: ReturnType<typeof createApp>) {
+  async function openNextRideOffline(app: TestApp) {
     await advanceTime(100);
     act(() => app.adapters.network.setAvailable(false));
     await pressButton(/Your next ride/);

@@ -1,4 +1,4 @@
-import { buildTrackedRider, indexRiders } from "../../../testing/guidanceRoutes";
+import { buildTrackedRider, indexRiders } from "../../../testing/rideFactories";
 import { GapDetector } from "./gapDetector";
 
 /** Returns a detector that has seen Marta, Jordi and Pau together at the start. */

@@ -1,4 +1,5 @@
-import { buildTrackedRider, convertGridPoint, indexRiders } from "../../../testing/guidanceRoutes";
+import { convertGridPoint } from "../../../testing/guidanceRoutes";
+import { buildTrackedRider, indexRiders } from "../../../testing/rideFactories";
 import { isLabelCovered, selectLabeledUserIds, selectMarkerUserIds } from "./markerSelection";
 import type { RidersById } from "./riders";
 

@@ -1,4 +1,4 @@
-import { buildTrackedRider, indexRiders } from "../../../testing/guidanceRoutes";
+import { buildTrackedRider, indexRiders } from "../../../testing/rideFactories";
 import { formatGap, formatPositionAge, getRiderActivity, sortInRouteOrder } from "./riders";
 
 describe("formatPositionAge", () => {

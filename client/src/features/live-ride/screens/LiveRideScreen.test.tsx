@@ -1,45 +1,18 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
-import type { ServerFrame } from "../../../api/generated";
-import type { LocationFix } from "../../../ports/LocationProvider";
 import { buildFix, buildRider } from "../../../testing/factories";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
+import { joinLiveRide, openLiveRide } from "../../../testing/liveRide";
 import {
   buildLiveTour,
   buildPositionFrame,
   buildRidingFix,
   buildSignal,
-  RIDE_MEMBERS,
 } from "../../../testing/rideFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
-import { buildMember, serveTour } from "../../../testing/tourFactories";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
+import { buildMember } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
-
-async function openLiveRide({
-  tour = buildLiveTour(),
-  members = RIDE_MEMBERS,
-  query = "",
-  app = createTestApp(),
-} = {}) {
-  serveTour(app.api, tour, members);
-  app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
-  await app.renderRoute(`/tours/garraf/ride${query}`);
-  await screen.findByText("Garraf bends");
-  return app;
-}
-
-async function joinLiveRide(options?: Parameters<typeof openLiveRide>[0]) {
-  const app = await openLiveRide(options);
-  const { location, socketTransport } = app.adapters;
-  await pressButton("Join ride");
-  act(() => socketTransport.acceptConnection());
-  await advanceTime(10);
-  return {
-    ...app,
-    emitFix: (fix: LocationFix) => act(() => location.emitFixes([fix])),
-    emitFrame: (frame: ServerFrame) => act(() => socketTransport.emitFrame(frame)),
-  };
-}
 
 function getCamera() {
   return screen.getByTestId("map-surface").props.camera;

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { NotificationResponse, NotificationType } from "../../../api/generated";
-import { buildRider } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildPage, buildRider } from "../../../testing/factories";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
@@ -24,7 +25,7 @@ function buildNotification(type: NotificationType): NotificationResponse {
 function createAppWithNotifications(...types: NotificationType[]) {
   const app = createTestApp();
   const items = types.map(buildNotification);
-  app.api.onGet("/notifications").reply(200, { items, nextCursor: null });
+  app.api.onGet("/notifications").reply(200, buildPage(items));
   app.api.onGet("/notifications/unread-count").reply(200, { count: items.length });
   app.api.onPost(/^\/notifications\/read/).reply(204);
   return app;
@@ -95,8 +96,7 @@ describe("list", () => {
     await screen.findByText("You’re all caught up");
     expect(app.adapters.permissions.requestPermission).not.toHaveBeenCalled();
 
-    fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
-    await advanceTime(0);
+    await pressButton("Allow notifications");
 
     expect(app.adapters.permissions.requestPermission).toHaveBeenCalledWith("notifications");
   });

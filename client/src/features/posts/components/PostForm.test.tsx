@@ -1,26 +1,22 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildErrorBody } from "../../../testing/factories";
+import { buildErrorBody, buildPage } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { buildPost, servePosts } from "../../../testing/postFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp, type TestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
-type TestApp = ReturnType<typeof createTestApp>;
-
-function listRequests(app: TestApp, url: string) {
-  return app.api.history.post.filter((request) => request.url === url);
-}
-
 function listPublishedBodies(app: TestApp) {
-  return listRequests(app, "/posts").map((request) => JSON.parse(request.data));
+  return listRequestBodies(app.api, "post", "/posts");
 }
 
 /** The nth upload request gets the URL "/media/n.jpg", unless n is `failingUploadNumber`. */
 function createEditorApp({ failingUploadNumber = 0 } = {}) {
   const app = createTestApp();
   app.api.onPost("/media").reply(() => {
-    const uploadNumber = listRequests(app, "/media").length;
+    const uploadNumber = app.api.history.post.filter(({ url }) => url === "/media").length;
     return uploadNumber === failingUploadNumber
       ? [503]
       : [201, { url: `/media/${uploadNumber}.jpg` }];
@@ -35,7 +31,7 @@ async function enterText(text: string) {
 
 async function writePostWithTourLink(app: TestApp) {
   const tour = buildTour({ id: "garraf", title: "Garraf bends" });
-  app.api.onGet("/tours/upcoming").reply(200, { items: [tour], nextCursor: null });
+  app.api.onGet("/tours/upcoming").reply(200, buildPage([tour]));
   await app.renderRoute("/posts/new");
   await enterText("Who’s in?");
   await pressButton("Link a tour or course");

@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import type { PostResponse } from "../../../api/generated";
 import { buildRider } from "../../../testing/factories";
 import { buildPost, servePosts } from "../../../testing/postFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 

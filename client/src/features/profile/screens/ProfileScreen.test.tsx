@@ -1,19 +1,20 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
-import { buildCurrentUser } from "../../../testing/factories";
+import { buildCurrentUser, buildPage } from "../../../testing/factories";
 import { buildPost } from "../../../testing/postFactories";
-import { createTestApp } from "../../../testing/testApp";
+import { createTestApp, type TestApp } from "../../../testing/testApp";
+import { pressButton } from "../../../testing/userActions";
 
 const TOTALS = { distanceM: 1_284_000, movingTimeS: 93_600, courseCount: 14, tourCount: 3 };
 
 function createProfileApp(user = buildCurrentUser()) {
   const app = createTestApp({ user });
   app.api.onGet("/users/me/totals").reply(200, TOTALS);
-  app.api.onGet("/users/me/stamps").reply(200, { items: [], nextCursor: null });
+  app.api.onGet("/users/me/stamps").reply(200, buildPage([]));
   app.api
     .onGet("/posts", { params: { authorId: "marta", limit: "20" } })
-    .reply(200, { items: [buildPost({ text: "Dry roads today." })], nextCursor: null });
+    .reply(200, buildPage([buildPost({ text: "Dry roads today." })]));
   return app;
 }
 
@@ -67,9 +68,9 @@ describe("Profile", () => {
 });
 
 describe("Edit Profile", () => {
-  async function openEditor(app: ReturnType<typeof createProfileApp>) {
+  async function openEditor(app: TestApp) {
     await app.renderRoute("/profile");
-    fireEvent.press(screen.getByRole("button", { name: "Edit profile" }));
+    await pressButton("Edit profile");
   }
 
   it("returns to the profile with the saved nickname", async () => {
@@ -78,7 +79,7 @@ describe("Edit Profile", () => {
     await openEditor(app);
     fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
 
-    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    await pressButton("Save");
 
     expect(await screen.findByText("Martona")).toBeVisible();
   });
@@ -87,10 +88,10 @@ describe("Edit Profile", () => {
     const app = createProfileApp(buildCurrentUser({ photoUrl: "/media/marta.jpg" }));
     app.api.onPatch("/users/me").reply(200, buildCurrentUser());
     await openEditor(app);
-    fireEvent.press(screen.getByRole("button", { name: "Change picture" }));
-    fireEvent.press(screen.getByRole("button", { name: "Remove picture" }));
+    await pressButton("Change picture");
+    await pressButton("Remove picture");
 
-    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    await pressButton("Save");
 
     await waitFor(() => expect(app.getPathname()).toBe("/profile"));
     expect(JSON.parse(app.api.history.patch[0].data).photoUrl).toBeNull();
@@ -100,7 +101,7 @@ describe("Edit Profile", () => {
     await openEditor(createProfileApp());
     fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
 
-    fireEvent.press(screen.getByRole("button", { name: "Back" }));
+    await pressButton("Back");
 
     expect(await screen.findByText("Discard your changes?")).toBeVisible();
   });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildErrorBody } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp } from "../../../testing/testApp";
+import { pressButton } from "../../../testing/userActions";
 
 function createNewUserApp() {
   const app = createTestApp({ user: buildCurrentUser({ nickname: null }) });
@@ -9,16 +10,16 @@ function createNewUserApp() {
   return app;
 }
 
-function submitNickname(nickname: string) {
+async function submitNickname(nickname: string) {
   fireEvent.changeText(screen.getByLabelText("Nickname"), nickname);
-  fireEvent.press(screen.getByRole("button", { name: "Start riding" }));
+  await pressButton("Start riding");
 }
 
 it("opens Home after saving", async () => {
   const app = createNewUserApp();
   await app.renderRoute("/profile-setup");
 
-  submitNickname("Marta");
+  await submitNickname("Marta");
 
   await waitFor(() => expect(app.getPathname()).toBe("/"));
 });
@@ -27,12 +28,11 @@ it("saves the nickname, the bike model and the uploaded picture", async () => {
   const app = createNewUserApp();
   app.api.onPost("/media").reply(201, { url: "/media/first.jpg" });
   await app.renderRoute("/profile-setup");
-  fireEvent.press(screen.getByRole("button", { name: "Add a picture" }));
-  fireEvent.press(screen.getByRole("button", { name: "Take photo" }));
-  await advanceTime(100);
+  await pressButton("Add a picture");
+  await pressButton("Take photo");
   fireEvent.changeText(screen.getByLabelText("Bike model (optional)"), "Tracer 9");
 
-  submitNickname(" Marta ");
+  await submitNickname(" Marta ");
 
   await waitFor(() => expect(app.api.history.patch).toHaveLength(1));
   expect(JSON.parse(app.api.history.patch[0].data)).toEqual({
@@ -48,7 +48,7 @@ it.each([
 ])("rejects a nickname of $nickname.length characters", async ({ nickname, expectedMessage }) => {
   await createNewUserApp().renderRoute("/profile-setup");
 
-  submitNickname(nickname);
+  await submitNickname(nickname);
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
@@ -69,7 +69,7 @@ it.each([
   app.api.onPatch("/users/me").reply(status, body);
   await app.renderRoute("/profile-setup");
 
-  submitNickname("Marta");
+  await submitNickname("Marta");
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
@@ -87,7 +87,7 @@ it("hides the picture control when photos and camera are denied", async () => {
 it("lets a rider who used the wrong address sign out", async () => {
   await createNewUserApp().renderRoute("/profile-setup");
 
-  fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
 
   expect(await screen.findByRole("button", { name: "Email me a code" })).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCourse, buildRideFixes } from "../../../testing/courseFactories";
-import { buildFix } from "../../../testing/factories";
-import { buildLiveTour, RIDE_MEMBERS } from "../../../testing/rideFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
-import { serveTour } from "../../../testing/tourFactories";
+import { buildFix, buildPage } from "../../../testing/factories";
+import { joinLiveRide } from "../../../testing/liveRide";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 
 async function renderRecordingOf(distanceM: number) {
@@ -116,7 +116,7 @@ it("returns to Record after deleting the course that was just saved", async () =
 it("deletes a course from the server when its upload ends during the confirmation", async () => {
   const app = await renderRecordingOf(1500);
   app.api.onPost("/courses").reply(({ data }) => [201, buildCourse({ id: JSON.parse(data).id })]);
-  app.api.onGet("/courses/mine").reply(200, { items: [], nextCursor: null });
+  app.api.onGet("/courses/mine").reply(200, buildPage([]));
   app.api.onGet(/^\/courses\//).reply(200, buildCourse());
   app.api.onDelete().reply(204);
   await pressButton("Stop");
@@ -160,13 +160,7 @@ describe("the bar above the tabs", () => {
 
 describe("the toggle in Live Ride", () => {
   async function recordDuringLiveRide() {
-    const app = createTestApp();
-    serveTour(app.api, buildLiveTour(), RIDE_MEMBERS);
-    app.api.onGet("/tours/garraf/messages").reply(200, { items: [], nextCursor: null });
-    await app.renderRoute("/tours/garraf/ride");
-    await screen.findByText("Garraf bends");
-    await pressButton("Join ride");
-    act(() => app.adapters.socketTransport.acceptConnection());
+    const app = await joinLiveRide();
     await pressButton("Record");
     await act(async () => app.adapters.location.emitFixes(buildRideFixes(1500)));
     return app;

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { StampTourResponse, StampTourSummary } from "../../../api/generated";
 import { offsetCoordinate } from "../../../core/geometry";
-import { buildErrorBody, buildFix } from "../../../testing/factories";
+import { buildErrorBody, buildFix, buildPage } from "../../../testing/factories";
 import { buildStampTour, GELIDA_SPOT } from "../../../testing/stampFactories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { createTestApp, type TestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 
 const PATH = "/stamp-tours/hill-towns";
@@ -115,7 +116,7 @@ it("shows why the server refused a check-in", async () => {
 });
 
 describe("on a weak signal", () => {
-  async function renderStampTourList(app: ReturnType<typeof createApp>) {
+  async function renderStampTourList(app: TestApp) {
     const summary: StampTourSummary = {
       id: "hill-towns",
       title: "Hill towns",
@@ -124,8 +125,8 @@ describe("on a weak signal", () => {
       spotsPolyline: "",
       stampedSpotOrders: [],
     };
-    app.api.onGet("/stamp-tours").reply(200, { items: [summary], nextCursor: null });
-    app.api.onGet("/users/me/stamps").reply(200, { items: [], nextCursor: null });
+    app.api.onGet("/stamp-tours").reply(200, buildPage([summary]));
+    app.api.onGet("/users/me/stamps").reply(200, buildPage([]));
     await app.renderRoute("/profile");
     fireEvent.press(screen.getByRole("tab", { name: "Home" }));
     fireEvent.press(await screen.findByRole("tab", { name: "Stamp Tours" }));

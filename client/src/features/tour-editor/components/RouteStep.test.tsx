@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildErrorBody, buildFix } from "../../../testing/factories";
-import { advanceTime } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import {
   BEGUES,
   buildRoute,
@@ -11,8 +11,8 @@ import {
   holdMapAt,
   listMapLines,
   listWaypointNames,
-  pressButton,
 } from "../../../testing/tourEditor";
+import { pressButton } from "../../../testing/userActions";
 import { COLORS_BY_THEME } from "../../../theme/colors";
 
 async function renderEditor(...points: { lat: number; lon: number }[]) {

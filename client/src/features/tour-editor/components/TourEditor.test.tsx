@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { encodePolyline } from "../../../core/geometry";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
-import { advanceTime } from "../../../testing/testApp";
+import type { TestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import {
   BEGUES,
   createEditorApp,
@@ -11,11 +12,11 @@ import {
   holdMapAt,
   listMapLines,
   listWaypointNames,
-  pressButton,
 } from "../../../testing/tourEditor";
 import { buildTour, serveTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
-let app: ReturnType<typeof createEditorApp>;
+let app: TestApp;
 
 beforeEach(() => {
   app = createEditorApp();

@@ -2,8 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { TourMemberResponse } from "../../../api/generated";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { listRequestBodies } from "../../../testing/fakeApi";
+import { createTestApp } from "../../../testing/testApp";
 import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
+import { pressButton } from "../../../testing/userActions";
 
 async function renderWithFriends(members: TourMemberResponse[] = []) {
   const app = createTestApp();
@@ -18,8 +20,7 @@ async function renderWithFriends(members: TourMemberResponse[] = []) {
 async function inviteNeusAndPau() {
   fireEvent.press(screen.getByRole("checkbox", { name: "Neus" }));
   fireEvent.press(screen.getByRole("checkbox", { name: "Pau" }));
-  fireEvent.press(screen.getByRole("button", { name: "Send 2 invitations" }));
-  await advanceTime(100);
+  await pressButton("Send 2 invitations");
 }
 
 it("invites the checked friends", async () => {
@@ -27,7 +28,7 @@ it("invites the checked friends", async () => {
 
   await inviteNeusAndPau();
 
-  expect(app.api.history.post.map(({ data }) => JSON.parse(data))).toEqual([
+  expect(listRequestBodies(app.api, "post", "/tours/garraf/invitations")).toEqual([
     { userIds: ["neus", "pau"] },
   ]);
 });

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import { buildPage } from "../../../testing/factories";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildTour } from "../../../testing/tourFactories";
 
 async function renderWithOnePastTour() {
   const app = createTestApp();
-  app.api.onGet("/tours/upcoming").reply(200, { items: [], nextCursor: null });
-  app.api
-    .onGet("/tours/past")
-    .reply(200, { items: [buildTour({ status: "finished" })], nextCursor: null });
+  app.api.onGet("/tours/upcoming").reply(200, buildPage([]));
+  app.api.onGet("/tours/past").reply(200, buildPage([buildTour({ status: "finished" })]));
   await app.renderRoute("/my-tours");
   return app;
 }

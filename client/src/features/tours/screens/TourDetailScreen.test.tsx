@@ -1,8 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { TourMemberResponse, TourOrPreviewResponse } from "../../../api/generated";
-import { buildCurrentUser, buildErrorBody, buildRider } from "../../../testing/factories";
-import { advanceTime, createTestApp } from "../../../testing/testApp";
+import {
+  buildCurrentUser,
+  buildErrorBody,
+  buildPage,
+  buildRider,
+} from "../../../testing/factories";
+import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import {
   buildMember,
   buildTour,
@@ -17,7 +23,7 @@ const host = buildRider("Jordi");
 async function renderTour(tour: TourOrPreviewResponse, members: TourMemberResponse[] = []) {
   const app = createTestApp();
   const served = serveTour(app.api, tour, members);
-  const { connectivity } = await app.renderRoute(PATH);
+  await app.renderRoute(PATH);
   await screen.findByRole("heading", { name: tour.title });
   await advanceTime(100);
 
@@ -28,7 +34,7 @@ async function renderTour(tour: TourOrPreviewResponse, members: TourMemberRespon
     });
   }
 
-  return { ...app, served, connectivity, answerAction };
+  return { ...app, served, answerAction };
 }
 
 it("shows the arrival time at the end", async () => {
@@ -58,7 +64,7 @@ it("explains a refused join", async () => {
 it("disables joining offline and says why", async () => {
   const app = await renderTour(buildTour({ host, viewerStatus: null }));
 
-  act(() => app.connectivity.setNetworkAvailable(false));
+  act(() => app.adapters.network.setAvailable(false));
 
   expect(screen.getByRole("button", { name: "Join tour" })).toBeDisabled();
   expect(screen.getByText("Offline · joining needs a connection")).toBeOnTheScreen();
@@ -184,10 +190,10 @@ it("fetches every page of members", async () => {
   app.api.onGet(PATH).reply(200, buildTour());
   app.api
     .onGet(`${PATH}/members`, { params: { status: "joined" } })
-    .reply(200, { items: [buildMember("Neus")], nextCursor: "next" });
+    .reply(200, buildPage([buildMember("Neus")], "next"));
   app.api
     .onGet(`${PATH}/members`, { params: { status: "joined", cursor: "next" } })
-    .reply(200, { items: [buildMember("Pau")], nextCursor: null });
+    .reply(200, buildPage([buildMember("Pau")]));
 
   await app.renderRoute(PATH);
 

@@ -6,6 +6,7 @@ import type { AppServices } from "../../../services/appServices";
 import { SignedInContext } from "../../../services/useAccount";
 import { ServicesContext } from "../../../services/useServices";
 import { buildCurrentUser, buildRider } from "../../../testing/factories";
+import { pressButton } from "../../../testing/userActions";
 import { buildParticipant, connectVoiceRide } from "../../../testing/voiceRide";
 import { MuteButton } from "./MuteButton";
 import { RiderVoiceState } from "./RiderVoiceState";
@@ -28,11 +29,6 @@ async function renderInVoice(element: ReactNode) {
   );
   const denyMicrophone = () => account.device.permissions.store.setState({ microphone: "denied" });
   return { ...ride, denyMicrophone };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 describe("MuteButton", () => {
@@ -111,7 +107,7 @@ describe("VoiceStatusRow", () => {
 });
 
 describe("VoiceSection", () => {
-  it("turns voice off and keeps the ride's socket", async () => {
+  it("turns voice off without closing the ride's socket", async () => {
     const { getState, socketTransport } = await renderInVoice(<VoiceSection />);
 
     fireEvent(screen.getByLabelText("Voice chat"), "valueChange", false);
