@@ -13,16 +13,23 @@ async function launchSignedIn() {
   return { ...device, session };
 }
 
-it("sends the token from secure storage after a restart, with a 10 s timeout", async () => {
+it("sends the token from secure storage after a restart", async () => {
   const { api, launchApp } = await launchSignedIn();
   api.onGet("/users/me").reply(200);
   await launchApp();
 
   await getCurrentUser();
 
-  expect(api.history.get).toMatchObject([
-    { headers: { Authorization: "Bearer first" }, timeout: 10_000 },
-  ]);
+  expect(api.history.get).toMatchObject([{ headers: { Authorization: "Bearer first" } }]);
+});
+
+it("gives a request 10 s to complete", async () => {
+  const { api } = await launchSignedIn();
+  api.onGet("/users/me").reply(200);
+
+  await getCurrentUser();
+
+  expect(api.history.get).toMatchObject([{ timeout: 10_000 }]);
 });
 
 it("does not treat unreadable secure storage as a sign-out", async () => {

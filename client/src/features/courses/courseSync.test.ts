@@ -54,7 +54,8 @@ it("keeps a course local while offline", async () => {
   const { getSyncState } = await startSyncWithCourse();
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
-  expect([getSyncState(), device.api.history.post.length]).toEqual(["local", 0]);
+  expect(getSyncState()).toBe("local");
+  expect(device.api.history.post).toEqual([]);
 });
 
 it("uploads the course when the connection returns", async () => {
@@ -98,7 +99,8 @@ it("fails after 3 attempts", async () => {
   const { getSyncState } = await startSyncWithCourse();
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
-  expect([getSyncState(), device.api.history.post.length]).toEqual(["failed", 3]);
+  expect(getSyncState()).toBe("failed");
+  expect(device.api.history.post).toHaveLength(3);
 });
 
 it("counts a timeout when the server is reachable", async () => {

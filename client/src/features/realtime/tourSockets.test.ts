@@ -55,7 +55,8 @@ describe("sharing", () => {
 
     release();
 
-    expect([transport.requestedUrls.length, transport.isConnected]).toEqual([1, true]);
+    expect(transport.requestedUrls).toHaveLength(1);
+    expect(transport.isConnected).toBe(true);
   });
 
   it("closes with the last handle", async () => {

@@ -68,7 +68,8 @@ describe("refreshHistory", () => {
 
     const history = await refreshHistory(createPageFetcher(...times), () => buildHistory([1]));
 
-    expect([history.items.length, history.nextCursor]).toEqual([200, "200"]);
+    expect(history.items).toHaveLength(200);
+    expect(history.nextCursor).toBe("200");
   });
 
   it("keeps a message that arrives during the fetch", async () => {

@@ -109,10 +109,16 @@ describe("Rider", () => {
     expect(screen.getByRole("button", { name })).toBeEnabled();
   });
 
-  it("removes a friend only after confirmation", async () => {
+  it("does not remove a friend before the confirmation", async () => {
     const app = await renderRider("friends");
     await pressButton("Remove friend");
+
     expect(app.api.history.delete).toHaveLength(0);
+  });
+
+  it("removes a friend after the confirmation", async () => {
+    const app = await renderRider("friends");
+    await pressButton("Remove friend");
 
     await pressButton("Remove");
 

@@ -179,11 +179,19 @@ describe("the map", () => {
 });
 
 describe("signals", () => {
-  it("keeps a call for help on screen, without implying an emergency call", async () => {
+  it("keeps a call for help on screen", async () => {
     const { emitFrame } = await joinLiveRide();
 
     emitFrame({ type: "chat", message: buildSignal("Pau", "need_help") });
     await advanceTime(31_000);
+
+    expect(screen.getByText("Pau needs help")).toBeOnTheScreen();
+  });
+
+  it("says that a call for help does not reach emergency services", async () => {
+    const { emitFrame } = await joinLiveRide();
+
+    emitFrame({ type: "chat", message: buildSignal("Pau", "need_help") });
 
     expect(screen.getByRole("button", { name: /Pau needs help/ })).toHaveTextContent(
       /doesn’t call emergency services/,

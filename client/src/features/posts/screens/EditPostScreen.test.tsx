@@ -1,59 +1,54 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import type { PostResponse } from "../../../api/generated";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { buildPost } from "../../../testing/postFactories";
 import { createTestApp } from "../../../testing/testApp";
 import { pressButton } from "../../../testing/userActions";
 
+async function renderEditor(overrides: Partial<PostResponse> = {}) {
+  const app = createTestApp();
+  app.api.onGet("/posts/own").reply(200, buildPost({ id: "own", ...overrides }));
+  await app.renderRoute("/posts/own/edit");
+  await screen.findByLabelText("Your story");
+  return { listSavedBodies: () => listRequestBodies(app.api, "patch", "/posts/own") };
+}
+
 describe("an existing post", () => {
-  it("is saved with the new text and without the removed photo", async () => {
-    const app = createTestApp();
-    app.api
-      .onGet("/posts/own")
-      .reply(200, buildPost({ id: "own", photoUrls: ["/media/a.jpg", "/media/b.jpg"] }));
-    await app.renderRoute("/posts/own/edit");
-    fireEvent.changeText(await screen.findByLabelText("Your story"), "Wet after all.");
+  it("is saved with the new text", async () => {
+    const { listSavedBodies } = await renderEditor();
+    fireEvent.changeText(screen.getByLabelText("Your story"), "Wet after all.");
+
+    await pressButton("Save");
+
+    expect(listSavedBodies()).toMatchObject([{ text: "Wet after all." }]);
+  });
+
+  it("is saved without a removed photo", async () => {
+    const { listSavedBodies } = await renderEditor({ photoUrls: ["/media/a.jpg", "/media/b.jpg"] });
     await pressButton("Remove photo 1");
 
     await pressButton("Save");
 
-    const [request] = app.api.history.patch;
-    expect(request.url).toBe("/posts/own");
-    expect(JSON.parse(request.data)).toMatchObject({
-      text: "Wet after all.",
-      photoUrls: ["/media/b.jpg"],
-    });
+    expect(listSavedBodies()).toMatchObject([{ photoUrls: ["/media/b.jpg"] }]);
   });
 
-  async function renderPostWithHiddenLink() {
-    const app = createTestApp();
-    app.api.onGet("/posts/own").reply(200, buildPost({ id: "own", hasHiddenLink: true }));
-    await app.renderRoute("/posts/own/edit");
-    fireEvent.changeText(await screen.findByLabelText("Your story"), "Wet after all.");
-    return app;
-  }
-
   it("keeps a link that its author can no longer see", async () => {
-    const app = await renderPostWithHiddenLink();
+    const { listSavedBodies } = await renderEditor({ hasHiddenLink: true });
 
     await pressButton("Save");
 
-    expect(JSON.parse(app.api.history.patch[0].data)).toEqual({
-      text: "Wet after all.",
-      photoUrls: [],
-    });
+    expect(listSavedBodies()).toEqual([{ text: "Dry roads today.", photoUrls: [] }]);
   });
 
   it("loses a hidden link when its author removes it", async () => {
-    const app = await renderPostWithHiddenLink();
+    const { listSavedBodies } = await renderEditor({ hasHiddenLink: true });
     await pressButton("Remove link");
 
     await pressButton("Save");
 
-    expect(JSON.parse(app.api.history.patch[0].data)).toMatchObject({
-      tourId: null,
-      courseId: null,
-    });
+    expect(listSavedBodies()).toMatchObject([{ tourId: null, courseId: null }]);
   });
 
   it.each([

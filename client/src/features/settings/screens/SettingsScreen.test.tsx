@@ -63,14 +63,23 @@ describe("distances", () => {
 });
 
 describe("sign out", () => {
-  it("returns to sign-in and keeps the data on the phone", async () => {
+  async function signOut() {
     const app = createAppWithLocalData();
     await app.renderRoute("/settings");
     await pressButton("Sign out");
-
     await pressButton("Sign out");
+    return app;
+  }
+
+  it("returns to sign-in", async () => {
+    const app = await signOut();
 
     expect(app.getPathname()).toBe("/sign-in");
+  });
+
+  it("keeps the account's data on the phone", async () => {
+    const app = await signOut();
+
     expect(app.adapters.deviceStorage.items.has(LOCAL_DATA_KEY)).toBe(true);
   });
 });
@@ -81,7 +90,7 @@ describe("account deletion", () => {
     await pressButton("Delete everything");
   }
 
-  it("erases the account's data and cached photos from the phone", async () => {
+  it("erases the account's data from the phone", async () => {
     const app = createAppWithLocalData();
     app.api.onDelete("/users/me").reply(200, buildCurrentUser());
     await app.renderRoute("/settings");
@@ -89,6 +98,15 @@ describe("account deletion", () => {
     await confirmDeletion();
 
     expect(await app.adapters.deviceStorage.getAllKeys()).toEqual([]);
+  });
+
+  it("erases the cached photos", async () => {
+    const app = createTestApp();
+    app.api.onDelete("/users/me").reply(200, buildCurrentUser());
+    await app.renderRoute("/settings");
+
+    await confirmDeletion();
+
     expect(app.adapters.photoPicker.deleteCachedPhotos).toHaveBeenCalledTimes(1);
   });
 

@@ -70,12 +70,19 @@ it("offers system settings when location is denied", async () => {
   expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
 });
 
-it("confirms a new stamp with a sheet and haptic feedback", async () => {
-  const app = await renderSouthOfGelida();
+it("confirms a new stamp with a sheet", async () => {
+  await renderSouthOfGelida();
 
   await pressButton("Check in");
 
   expect(screen.getByRole("heading", { name: "Stamp collected!" })).toBeVisible();
+});
+
+it("confirms a new stamp with haptic feedback", async () => {
+  const app = await renderSouthOfGelida();
+
+  await pressButton("Check in");
+
   expect(app.adapters.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
