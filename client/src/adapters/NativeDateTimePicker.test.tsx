@@ -40,7 +40,7 @@ it("reports the time chosen in the dialog of Android", () => {
   fireEvent.press(screen.getByRole("button", { name: "Start, 09:00" }));
   const [dialog] = jest.mocked(DateTimePickerAndroid.open).mock.calls[0];
 
-  dialog.onValueChange({}, CHOSEN_TIME);
+  dialog.onValueChange?.({ nativeEvent: { timestamp: 0, utcOffset: 0 } }, CHOSEN_TIME);
 
   expect(onChange).toHaveBeenCalledWith(CHOSEN_TIME);
 });

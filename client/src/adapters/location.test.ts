@@ -50,7 +50,11 @@ it("reports a negative speed and course as unknown", async () => {
   location.setFixListener(listener);
   const coords = { latitude: 41, longitude: 2, accuracy: 5, altitude: -3, speed: -1, heading: -1 };
 
-  await runTask({ data: { locations: [{ coords, timestamp: 1000.4 }] } });
+  await runTask({
+    data: { locations: [{ coords, timestamp: 1000.4 }] },
+    error: null,
+    executionInfo: { eventId: "1", taskName },
+  });
 
   expect(listener).toHaveBeenCalledWith([
     { lat: 41, lon: 2, ts: 1000, accuracyM: 5, altitudeM: -3, speedMps: null, courseDegrees: null },

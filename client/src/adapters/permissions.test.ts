@@ -1,3 +1,4 @@
+import { PermissionStatus } from "expo";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
@@ -12,13 +13,21 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
 }));
 
+const { GRANTED, DENIED } = PermissionStatus;
+
 it.each([
   [{ granted: true, canAskAgain: true }, "granted"],
   [{ granted: false, canAskAgain: true }, "undetermined"],
   [{ granted: false, canAskAgain: false }, "denied"],
 ])("reports %j as %s", async (response, expectedStatus) => {
   jest.replaceProperty(Platform, "OS", "ios");
-  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce(response);
+  jest
+    .mocked(Location.getForegroundPermissionsAsync)
+    .mockResolvedValueOnce({
+      ...response,
+      status: response.granted ? GRANTED : DENIED,
+      expires: "never",
+    });
 
   expect(await permissions.getStatus("location")).toBe(expectedStatus);
 });

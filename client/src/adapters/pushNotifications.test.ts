@@ -52,7 +52,7 @@ describe("while the app is open", () => {
   function receiveNotification(platform: "android" | "ios", trigger: object) {
     jest.replaceProperty(Platform, "OS", platform);
     pushNotifications.subscribeToForegroundPushes(() => true);
-    const [listener] = jest.mocked(Notifications.addNotificationReceivedListener).mock.calls[0]!;
+    const [listener] = jest.mocked(Notifications.addNotificationReceivedListener).mock.calls[0];
     const notification: unknown = { request: { identifier: "tag", content, trigger } };
     listener(notification as Notifications.Notification);
   }

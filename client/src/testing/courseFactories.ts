@@ -11,7 +11,10 @@ export function buildRideFix(northM: number, timeS: number, overrides: Partial<L
 }
 
 /** One fix a second, due north at 10 m/s. */
-export function buildRideFixes(distanceM: number, { fromM = 0, fromS = fromM / 10 } = {}) {
+export function buildRideFixes(
+  distanceM: number,
+  { fromM = 0, fromS = fromM / 10 }: { fromM?: number; fromS?: number } = {},
+) {
   return Array.from({ length: distanceM / 10 + 1 }, (_, index) =>
     buildRideFix(fromM + index * 10, fromS + index),
   );

@@ -14,7 +14,7 @@ function measureRide(fixes: LocationFix[]) {
 }
 
 function replaceFix(fixes: LocationFix[], index: number, changes: Partial<LocationFix>) {
-  return fixes.with(index, { ...fixes[index]!, ...changes });
+  return fixes.with(index, { ...fixes[index], ...changes });
 }
 
 /** An hour of fixes around the end of a 1 km ride, with Gaussian noise of 3 m on each axis. */
