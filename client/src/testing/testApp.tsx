@@ -7,6 +7,7 @@ import { CredentialStore } from "../services/credentials";
 import { ServicesContext } from "../services/useServices";
 import { buildCurrentUser } from "./factories";
 import { createTestDevice } from "./testDevice";
+import { advanceTime } from "./timers";
 
 interface TestAppOptions {
   /** Null starts as a guest. */
