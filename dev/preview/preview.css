@@ -13,6 +13,11 @@
   field-sizing: content;
 }
 
+/* On a phone, `thumbColor` also applies to a switch that is on. */
+#root div:has(+ input[role="switch"]) {
+  background-color: #ffffff !important;
+}
+
 #root .leaflet-container {
   position: absolute;
   inset: 0;

@@ -36,7 +36,7 @@ test("acceptance check 6: a rider who is offline for 70 s is greyed out", async 
   const { martaPhone, jordiPhone } = ride;
   await martaPhone.page.emulateMedia({ colorScheme: "dark" });
   await jordiPhone.updateDevice({ isOffline: true });
-  await expect(jordiPhone.getText("You’re offline")).toBeVisible();
+  await expect(jordiPhone.getText("Offline · the group can’t see you move")).toBeVisible();
 
   await martaPhone.page.clock.setSystemTime(Date.now() + 70_000);
 

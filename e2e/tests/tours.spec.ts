@@ -55,7 +55,7 @@ test("acceptance check 4: an invited friend is notified, and accepting joins the
   await expect(friendPhone.getText("Marta invited you to ride along.")).toBeVisible();
   await friendPhone.getButton("Accept").click();
 
-  await expect(hostPhone.getText("Joined · 2")).toBeVisible();
+  await expect(hostPhone.page.getByRole("heading", { name: "Joined, 2" })).toBeVisible();
 });
 
 test("an approved join request reveals an invite-only tour", async ({ createRider, openPhone }) => {
@@ -113,7 +113,7 @@ test("a tour that was only listed opens offline after a restart", async ({
   await phone.getText("Your next ride").click();
 
   await expect(phone.page.getByLabel("Begues on the map")).toBeVisible();
-  await expect(phone.getText("Joined · 2")).toBeVisible();
+  await expect(phone.page.getByRole("heading", { name: "Joined, 2" })).toBeVisible();
   await phone.getButton("Chat").click();
   await expect(phone.getText("Full tanks, please")).toBeVisible();
 });

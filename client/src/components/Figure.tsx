@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "./Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "./Text";
 
 const SIZES = {
   small: { value: "subheading", unit: "caption" },
@@ -10,9 +10,6 @@ const SIZES = {
   display: { value: "display", unit: "subheading" },
   hero: { value: "hero", unit: "title" },
 } as const;
-
-// Figures are already large, and three of them have to fit across a 360-point screen.
-const MAX_FIGURE_SCALE = 1.15;
 
 interface FigureProps {
   value: string;
@@ -34,7 +31,7 @@ export function Figure({ value, unit, label, size = "medium", className }: Figur
       <View className="flex-row items-baseline gap-[3px]">
         <Text
           variant={variants.value}
-          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
           style={{ fontVariant: ["tabular-nums"] }}
         >
           {value}
@@ -44,7 +41,7 @@ export function Figure({ value, unit, label, size = "medium", className }: Figur
             variant={variants.unit}
             weight="semibold"
             color="muted"
-            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
           >
             {unit}
           </Text>

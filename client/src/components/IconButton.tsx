@@ -12,6 +12,12 @@ const VARIANTS = {
   plain: { className: "", color: "muted" },
 } as const;
 
+const DISABLED_VARIANTS = {
+  surface: { className: "bg-raised", color: "disabled" },
+  accent: { className: "bg-raised", color: "disabled" },
+  plain: { className: "opacity-40", color: "muted" },
+} as const;
+
 const SIZES = {
   medium: { className: "h-[46px] w-[46px]", iconSize: 21 },
   glove: { className: "h-16 w-16", iconSize: 28 },
@@ -37,14 +43,14 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactNode {
   const colors = useThemeColors();
-  const { className, color } = VARIANTS[variant];
+  const { className, color } = isDisabled ? DISABLED_VARIANTS[variant] : VARIANTS[variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`items-center justify-center rounded-full ${className} ${SIZES[size].className} ${isDisabled ? "opacity-40" : ""}`}
+      className={`items-center justify-center rounded-full ${className} ${SIZES[size].className}`}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />

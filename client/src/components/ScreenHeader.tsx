@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { BackButton } from "./BackButton";
-import { Text } from "./Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "./Text";
 
 interface ScreenHeaderProps {
   title: string;
@@ -26,7 +26,12 @@ export function ScreenHeader({
     <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">
       {leading}
       <View className="flex-1">
-        <Text role="heading" variant={subtitle ? "cardTitle" : "subheading"} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={subtitle ? "cardTitle" : "subheading"}
+          numberOfLines={1}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -7,6 +7,9 @@ import { useThemeColors } from "../theme/useThemeColors";
 
 /** The largest system text size that the layouts are designed for. */
 export const MAX_FONT_SCALE = 1.5;
+/** The limit for text that is already large, or that shares one line with controls. */
+export const REDUCED_MAX_FONT_SCALE = 1.15;
+const MIN_LARGE_FONT_SIZE = 24;
 
 const VARIANTS = {
   hero: { fontSize: 72, lineHeight: 80, weight: "bold" },
@@ -23,7 +26,7 @@ const VARIANTS = {
 
 type TextVariant = keyof typeof VARIANTS;
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof FONT_FAMILIES;
@@ -42,7 +45,9 @@ export function Text({
   const typography = { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight] };
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        fontSize >= MIN_LARGE_FONT_SIZE ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[typography, { color: colors[color] }, style]}
     />

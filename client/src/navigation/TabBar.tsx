@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
-              className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1"
+              className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1 pt-1.5"
             >
               <Icon icon={icon} color={color} size={24} />
               <Text variant="caption" weight="semibold" color={color}>

@@ -13,7 +13,7 @@ const DARK_COLORS = {
   accent: "#22c55e",
   "on-accent": "#0f172a",
   "accent-text": "#22c55e",
-  "accent-soft": "#12302f",
+  "accent-soft": "#143b33",
   "accent-border": "#17553b",
   "accent-strong": "#15803d",
 

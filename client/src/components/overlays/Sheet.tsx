@@ -56,7 +56,12 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
               style={{ paddingBottom: Math.max(insets.bottom, 12) }}
             >
               <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-                <Text role="heading" variant="subheading" className="flex-1" numberOfLines={3}>
+                <Text
+                  role="heading"
+                  variant="subheading"
+                  className="flex-1 py-1.5"
+                  numberOfLines={3}
+                >
                   {title}
                 </Text>
                 <IconButton icon={X} variant="plain" accessibilityLabel="Close" onPress={onClose} />

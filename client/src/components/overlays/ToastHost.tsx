@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
@@ -7,27 +6,28 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import type { ColorName } from "../../theme/colors";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import type { ToastType } from "./toasts";
 
-interface ToastCardProps {
-  icon: LucideIcon;
-  color: ColorName;
-  message?: string;
-}
+// Solid fills keep a toast distinct from the cards and headers that it covers.
+const APPEARANCES = {
+  success: { icon: CircleCheck, className: "bg-foreground", color: "background" },
+  info: { icon: Info, className: "bg-foreground", color: "background" },
+  error: { icon: CircleAlert, className: "bg-danger", color: "on-dark" },
+} as const;
 
-function ToastCard({ icon, color, message }: ToastCardProps): ReactNode {
+function ToastCard({ type, message }: { type: ToastType; message?: string }): ReactNode {
   if (message === undefined) return null;
+  const { icon, className, color } = APPEARANCES[type];
   return (
     <View
       role="alert"
       aria-live="polite"
-      className="mx-4 flex-row items-center gap-3 self-stretch rounded-control border border-route-dimmed bg-surface px-4 py-3.5"
+      className={`mx-4 flex-row items-center gap-3 self-stretch rounded-control px-4 py-3.5 ${className}`}
     >
       <Icon icon={icon} color={color} />
-      <Text weight="semibold" className="flex-1">
+      <Text weight="semibold" color={color} className="flex-1">
         {message}
       </Text>
     </View>
@@ -35,9 +35,9 @@ function ToastCard({ icon, color, message }: ToastCardProps): ReactNode {
 }
 
 const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
-  success: ({ text1 }) => <ToastCard icon={CircleCheck} color="accent-text" message={text1} />,
-  info: ({ text1 }) => <ToastCard icon={Info} color="muted" message={text1} />,
-  error: ({ text1 }) => <ToastCard icon={CircleAlert} color="danger-text" message={text1} />,
+  success: ({ text1 }) => <ToastCard type="success" message={text1} />,
+  info: ({ text1 }) => <ToastCard type="info" message={text1} />,
+  error: ({ text1 }) => <ToastCard type="error" message={text1} />,
 };
 
 export function ToastHost(): ReactNode {

@@ -38,7 +38,7 @@ export function StateMessage({
           {message}
         </Text>
       )}
-      {action && <Button {...action} className="mt-3 min-w-40" />}
+      {action && <Button {...action} className={`mt-3 min-w-40 ${action.className ?? ""}`} />}
     </View>
   );
 }

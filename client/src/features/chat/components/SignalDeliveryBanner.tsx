@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { type Tone, TONES } from "../../../components/tones";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
@@ -59,10 +59,14 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
       <Icon icon={SIGNALS[signal.kind].icon} color={color} size={28} />
       <View className="flex-1">
         <Text variant="cardTitle">{SIGNALS[signal.kind].label}</Text>
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" color={color} numberOfLines={1} adjustsFontSizeToFit>
           {text}
         </Text>
-        {signal.kind === "need_help" && <Text variant="secondary">{EMERGENCY_NOTE}</Text>}
+        {signal.kind === "need_help" && (
+          <Text variant="secondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+            {EMERGENCY_NOTE}
+          </Text>
+        )}
       </View>
     </View>
   );

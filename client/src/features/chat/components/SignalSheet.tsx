@@ -16,7 +16,7 @@ function SignalButton({ signal, onPress }: { signal: Signal; onPress: () => void
     signal.tone === "danger" ? "border-danger bg-danger-soft" : "border-border bg-surface";
   return (
     <Touchable
-      className={`min-h-28 grow basis-2/5 items-center justify-center gap-2 rounded-card border p-3 ${colorClassName}`}
+      className={`min-h-28 grow basis-2/5 items-center justify-center gap-2 rounded-card border px-1 py-3 ${colorClassName}`}
       onPress={onPress}
     >
       <Icon icon={signal.icon} color={TONES[signal.tone].color} size={36} />

@@ -7,6 +7,7 @@ import type { CourseResponse } from "../../../api/generated";
 import { Avatar } from "../../../components/Avatar";
 import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
+import { DetailTitle } from "../../../components/DetailTitle";
 import { ListRow } from "../../../components/ListRow";
 import { MapDetailLayout } from "../../../components/map/MapDetailLayout";
 import { Text } from "../../../components/Text";
@@ -85,9 +86,7 @@ export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNod
             {isOwn && <SyncBadge syncState={syncState} />}
             {!isLocal && <VisibilityBadge isPublic={course.isPublic} />}
           </View>
-          <Text role="heading" variant="title">
-            {course.name}
-          </Text>
+          <DetailTitle>{course.name}</DetailTitle>
         </View>
         <CourseFigures distanceM={course.distanceM} movingTimeS={course.movingTimeS} />
         {isOwn ? <ShareSwitch course={{ ...course, syncState }} /> : <OwnerCard course={course} />}

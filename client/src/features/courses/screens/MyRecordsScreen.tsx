@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import CircleDot from "lucide-react-native/icons/circle-dot";
-import FileUp from "lucide-react-native/icons/file-up";
 import Route from "lucide-react-native/icons/route";
 import type { ReactNode } from "react";
 
@@ -53,7 +52,6 @@ export function MyRecordsScreen(): ReactNode {
         trailing={
           <Button
             label="Import GPX"
-            icon={FileUp}
             variant="secondary"
             size="small"
             isBusy={isImporting}

@@ -1,11 +1,9 @@
 import Search from "lucide-react-native/icons/search";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { FriendshipState, UserSummary } from "../../../api/generated";
-import { Badge } from "../../../components/Badge";
-import { SectionTitle } from "../../../components/SectionTitle";
+import { CountedSectionTitle } from "../../../components/CountedSectionTitle";
 import { QueryList } from "../../../components/states/QueryList";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
@@ -18,14 +16,8 @@ interface SectionProps {
   riders: readonly UserSummary[] | undefined;
 }
 
-function CountedTitle({ title, riders = [] }: SectionProps): ReactNode {
-  if (riders.length === 0) return null;
-  return (
-    <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
-      <SectionTitle>{title}</SectionTitle>
-      <Badge label={String(riders.length)} tone="neutral" />
-    </View>
-  );
+function RiderSectionTitle({ title, riders = [] }: SectionProps): ReactNode {
+  return riders.length > 0 && <CountedSectionTitle title={title} count={riders.length} />;
 }
 
 function RequestSection({
@@ -35,7 +27,7 @@ function RequestSection({
 }: SectionProps & { state: FriendshipState }): ReactNode {
   return (
     <>
-      <CountedTitle title={title} riders={riders} />
+      <RiderSectionTitle title={title} riders={riders} />
       {riders?.map((rider) => (
         <RiderRow
           key={rider.id}
@@ -68,7 +60,7 @@ export function FriendList({ onFindRiders }: { onFindRiders: () => void }): Reac
             riders={requestsQuery.data?.sent}
             state="request_sent"
           />
-          <CountedTitle title="Your friends" riders={friendsQuery.data} />
+          <RiderSectionTitle title="Your friends" riders={friendsQuery.data} />
         </>
       }
       getItemKey={(rider) => rider.id}

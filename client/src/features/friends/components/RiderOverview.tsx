@@ -31,7 +31,7 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
   return (
     <View className="gap-4 px-4 pt-1">
       <View className="flex-row items-center gap-4">
-        <Avatar rider={user} size={88} />
+        <Avatar rider={user} size={84} />
         <View className="flex-1 gap-1">
           <Text role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {user.nickname}
@@ -39,7 +39,7 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
           {user.bikeModel !== null && (
             <View className="flex-row items-center gap-1.5">
               <Icon icon={Motorbike} color="muted" size={18} />
-              <Text color="muted" className="flex-1">
+              <Text weight="medium" numberOfLines={2} className="flex-1">
                 {user.bikeModel}
               </Text>
             </View>
@@ -79,7 +79,7 @@ export function RiderOverviewSkeleton(): ReactNode {
   return (
     <View className="gap-4 px-4 pt-1">
       <View className="flex-row items-center gap-4">
-        <Skeleton className="h-[88px] w-[88px] rounded-full" />
+        <Skeleton className="h-[84px] w-[84px] rounded-full" />
         <View className="flex-1 gap-3">
           <Skeleton className="h-6 w-1/2 rounded-full" />
           <Skeleton className="h-4 w-3/4 rounded-full" />
@@ -87,6 +87,8 @@ export function RiderOverviewSkeleton(): ReactNode {
       </View>
       <Skeleton className="h-20 rounded-card" />
       <Skeleton className="h-[54px] rounded-control" />
+      <Skeleton className="mt-2 h-5 w-16 rounded-full" />
+      <Skeleton className="h-72 rounded-card" />
     </View>
   );
 }

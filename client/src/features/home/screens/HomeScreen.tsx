@@ -39,11 +39,11 @@ export function HomeScreen(): ReactNode {
             icon={tab.emptyIcon}
             title="No tours yet — create one."
             message={tab.emptyMessage}
-            action={{ ...createProps, label: "Plan a route", variant: "secondary" }}
+            action={{ ...createProps, label: "Plan a route" }}
           />
         }
       />
-      <View className="absolute bottom-4 right-4 rounded-full bg-background">
+      <View className="absolute bottom-4 right-4">
         <IconButton
           {...createProps}
           icon={Plus}

@@ -67,11 +67,7 @@ export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
         <RideGuidance ride={ride} />
         <RideStatusRow ride={ride} members={members} onOpenRoster={() => setOpenSheet("roster")} />
         {isOffline && (
-          <Banner
-            tone="warning"
-            icon={WifiOff}
-            message="You’re offline · the group can’t see you move"
-          />
+          <Banner tone="warning" icon={WifiOff} message="Offline · the group can’t see you move" />
         )}
         <NoticeBanner notices={ride.notices} onFocusChange={setFocus} />
         <SignalDeliveryBanner tourId={tourId} />

@@ -29,7 +29,6 @@ export function EndRideButton({ tourId }: { tourId: string }): ReactNode {
       isBusy={mutation.isPending}
       isDisabled={!isOnline}
       onPress={confirmEnding}
-      className="mx-4 mt-2"
     />
   );
 }

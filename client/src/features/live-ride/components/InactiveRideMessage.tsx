@@ -42,6 +42,7 @@ export function InactiveRideMessage({ tour }: { tour: TourOrPreviewResponse }): 
         action={{
           label: "Join ride",
           size: "glove",
+          className: "self-stretch",
           onPress: () => void session.joinRide(tour).catch(showErrorToast),
         }}
       />

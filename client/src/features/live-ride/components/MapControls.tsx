@@ -43,7 +43,7 @@ export function MapControls({ tourId, focus, bottom, onFocusChange }: MapControl
           />
         )}
       </View>
-      <View className="absolute right-4" style={{ bottom }}>
+      <View className="absolute right-4 h-16 justify-center" style={{ bottom }}>
         <IconButton
           icon={ChevronDown}
           accessibilityLabel="Minimise the ride"

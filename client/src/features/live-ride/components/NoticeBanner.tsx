@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 
 import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { TONES } from "../../../components/tones";
 import { Touchable } from "../../../components/Touchable";
 import { formatDistance, joinQuantity, type UnitSystem } from "../../../core/quantities";
@@ -59,7 +59,12 @@ export function NoticeBanner({ notices, onFocusChange }: NoticeBannerProps): Rea
         <Icon icon={icon} color={color} size={28} />
         <View className="flex-1">
           <Text variant="cardTitle">{notice.text}</Text>
-          <Text variant="secondary" weight="medium" color={color}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color={color}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {getDetail(notice, unitSystem)}
           </Text>
         </View>

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import type { TourMemberResponse } from "../../../api/generated";
 import { Icon } from "../../../components/Icon";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { Text } from "../../../components/Text";
+import { Text, type TextProps } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { navigateBack } from "../../../navigation/navigateBack";
@@ -17,7 +17,20 @@ import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
 import { useRideSession } from "../hooks/useRide";
 
 const PILL_CLASS_NAME =
-  "min-h-11 flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3";
+  "min-h-11 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3";
+
+/** Shrinks to keep the pills in one row, because a second row would cover the map. */
+function PillLabel(textProps: TextProps): ReactNode {
+  return (
+    <Text
+      variant="secondary"
+      weight="semibold"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      {...textProps}
+    />
+  );
+}
 
 function RecordedDistance(): ReactNode {
   const unitSystem = useUnitSystem();
@@ -32,9 +45,7 @@ function RecordedDistance(): ReactNode {
       className={PILL_CLASS_NAME}
     >
       <View className="h-2.5 w-2.5 rounded-full bg-danger" />
-      <Text variant="secondary" weight="semibold">
-        {isPaused ? "Paused" : distance}
-      </Text>
+      <PillLabel>{isPaused ? "Paused" : distance}</PillLabel>
     </View>
   );
 }
@@ -59,9 +70,7 @@ function LeaveRideButton({ tourId }: { tourId: string }): ReactNode {
   return (
     <Touchable onPress={confirmLeaving} className={`ml-auto ${PILL_CLASS_NAME}`}>
       <Icon icon={LogOut} color="danger-text" size={16} />
-      <Text variant="secondary" weight="semibold" color="danger-text">
-        Leave ride
-      </Text>
+      <PillLabel color="danger-text">Leave ride</PillLabel>
     </Touchable>
   );
 }
@@ -75,12 +84,10 @@ interface RideStatusRowProps {
 export function RideStatusRow({ ride, members, onOpenRoster }: RideStatusRowProps): ReactNode {
   const liveCountLabel = useLiveCountLabel(ride, members);
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row gap-1.5">
       <Touchable onPress={onOpenRoster} className={PILL_CLASS_NAME}>
         <Icon icon={Users} size={16} />
-        <Text variant="secondary" weight="semibold">
-          {liveCountLabel}
-        </Text>
+        <PillLabel>{liveCountLabel}</PillLabel>
       </Touchable>
       <RecordedDistance />
       <LeaveRideButton tourId={ride.tour.id} />

@@ -77,7 +77,11 @@ export function RosterSheet({ ride, onShowRider, onClose }: RosterSheetProps): R
           {(members) => <RosterList ride={ride} members={members} onShowRider={onShowRider} />}
         </QueryState>
       </View>
-      {ride.tour.hostId === userId && <EndRideButton tourId={ride.tour.id} />}
+      {ride.tour.hostId === userId && (
+        <View className="border-t border-border px-4 pt-3">
+          <EndRideButton tourId={ride.tour.id} />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -12,8 +12,15 @@ import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryList } from "../../../components/states/QueryList";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
+import { Text } from "../../../components/Text";
 import { useIsOnline } from "../../../services/useServices";
 import { useBlockedRidersQuery, useUnblockMutation } from "../queries";
+
+const BLOCK_HINT = (
+  <Text variant="secondary" color="muted" className="px-4 pb-2">
+    You and these riders don’t see each other’s profiles, posts or listed tours.
+  </Text>
+);
 
 function BlockedRiderRow({ rider }: { rider: UserSummary }): ReactNode {
   const isOnline = useIsOnline();
@@ -57,6 +64,7 @@ export function BlockListScreen(): ReactNode {
       <OfflineBanner detail="unblocking needs a connection" />
       <QueryList
         query={blockedRidersQuery}
+        header={blockedRidersQuery.data?.length ? BLOCK_HINT : undefined}
         getItemKey={(rider) => rider.id}
         renderItem={(rider) => <BlockedRiderRow key={rider.id} rider={rider} />}
         skeleton={<RowListSkeleton />}

@@ -28,8 +28,8 @@ function RiderIdentity(): ReactNode {
         </Text>
         {user.bikeModel !== null && (
           <View className="flex-row items-center gap-1.5">
-            <Icon icon={Motorbike} color="accent-text" size={18} />
-            <Text weight="semibold" color="accent-text" numberOfLines={2} className="flex-1">
+            <Icon icon={Motorbike} color="muted" size={18} />
+            <Text weight="medium" numberOfLines={2} className="flex-1">
               {user.bikeModel}
             </Text>
           </View>

@@ -6,8 +6,8 @@ import type { MemberStatus, TourMemberResponse, TourResponse } from "../../../ap
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
 import { Button } from "../../../components/Button";
+import { CountedSectionTitle } from "../../../components/CountedSectionTitle";
 import { ListRow } from "../../../components/ListRow";
-import { SectionTitle } from "../../../components/SectionTitle";
 import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { useAccount } from "../../../services/useAccount";
@@ -53,8 +53,8 @@ export function MemberSection({ tour, status, title }: MemberSectionProps): Reac
   return (
     <QueryState query={query} skeleton={<RowListSkeleton />} subject="tour">
       {(members) => (
-        <View className="py-2">
-          <SectionTitle className="px-4 pb-1">{`${title} · ${members.length}`}</SectionTitle>
+        <View className="pb-2">
+          <CountedSectionTitle title={title} count={members.length} />
           {members.slice(0, rowCount).map((member) => (
             <MemberRow key={member.userId} tour={tour} member={member} />
           ))}

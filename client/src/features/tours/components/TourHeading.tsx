@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { TourOrPreviewResponse } from "../../../api/generated";
 import { Badge } from "../../../components/Badge";
+import { DetailTitle } from "../../../components/DetailTitle";
 import { Text } from "../../../components/Text";
 import { formatDayAndTime } from "../../../core/dates";
 import { BADGE_BY_TOUR_STATUS, BADGE_BY_VISIBILITY } from "../core/badges";
@@ -18,9 +19,7 @@ export function TourHeading({ tour }: { tour: TourOrPreviewResponse }): ReactNod
         {statusBadge && <Badge {...statusBadge} />}
         <Badge {...BADGE_BY_VISIBILITY[tour.visibility]} />
       </View>
-      <Text role="heading" variant="title">
-        {tour.title}
-      </Text>
+      <DetailTitle>{tour.title}</DetailTitle>
     </View>
   );
 }

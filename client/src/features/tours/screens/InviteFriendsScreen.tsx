@@ -18,7 +18,7 @@ export function InviteFriendsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader
-        title="Invite Friends"
+        title="Invite friends"
         subtitle={query.data?.title}
         parentHref={`/tours/${tourId}`}
       />

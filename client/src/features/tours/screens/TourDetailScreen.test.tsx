@@ -197,7 +197,7 @@ it("fetches every page of members", async () => {
 
   await app.renderRoute(PATH);
 
-  expect(await screen.findByRole("heading", { name: "Joined · 2" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Joined, 2" })).toBeOnTheScreen();
 });
 
 it.each([
