@@ -71,6 +71,9 @@ class Settings(BaseSettings):
     rate_limit_uploads: RateLimit = "60 per minute"
     rate_limit_socket_frames: RateLimit = "600 per minute"
     rate_limit_friend_requests: RateLimit = "100 per hour"
+    rate_limit_join_requests: RateLimit = "100 per hour"
+    rate_limit_invitations: RateLimit = "100 per hour"
+    rate_limit_posts: RateLimit = "100 per hour"
     rate_limit_reports: RateLimit = "30 per hour"
 
     @model_validator(mode="after")

@@ -21,6 +21,9 @@ async def invite_friends(
     resources: ResourcesDependency,
 ) -> list[InvitationResponse]:
     """An invitee accepts with `POST /tours/{tour_id}/join` and declines with `/leave`."""
+    await resources.rate_limiter.record_request(
+        resources.settings.rate_limit_invitations, action="invitations", subject=user.id
+    )
     invitations = await service.invite_friends(
         session, resources, tour, user.id, set(body.user_ids)
     )

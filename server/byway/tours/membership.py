@@ -94,6 +94,9 @@ async def request_membership(
 ) -> None:
     if member.status is MemberStatus.REQUESTED:
         return
+    await resources.rate_limiter.record_request(
+        resources.settings.rate_limit_join_requests, action="join_requests", subject=member.user_id
+    )
     member.status = MemberStatus.REQUESTED
     await create_notifications(
         session,
