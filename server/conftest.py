@@ -1,10 +1,11 @@
 """Each test gets the real application on an empty, migrated database and Redis namespace."""
 
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from itertools import count
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from byway.application import create_app
 from byway.common.database import Database
@@ -21,6 +22,9 @@ pytest_plugins = [
     "tests.courses.fixtures",
     "tests.friends.fixtures",
     "tests.media.fixtures",
+    "tests.moderation.fixtures",
+    "tests.notifications.fixtures",
+    "tests.push.fixtures",
     "tests.realtime.fixtures",
     "tests.routing.fixtures",
     "tests.tours.fixtures",
@@ -34,8 +38,15 @@ async def dev_settings():
 
 
 @pytest.fixture(scope="session")
-async def clear_tables(dev_settings):
+async def database(dev_settings):
+    """Shared, because connecting and compiling its statements would take most of a test's time."""
     database = Database(dev_settings.database_url)
+    yield database
+    await database.close()
+
+
+@pytest.fixture(scope="session")
+def clear_tables(database):
     tables = reversed(load_metadata().sorted_tables)
     deletions = " ".join(f"DELETE FROM {table.name};" for table in tables)
 
@@ -43,8 +54,7 @@ async def clear_tables(dev_settings):
         async with database.open_transaction() as session:
             await session.execute(text(f"DO $$ BEGIN {deletions} END $$"))
 
-    yield delete_all_rows
-    await database.close()
+    return delete_all_rows
 
 
 @pytest.fixture
@@ -84,13 +94,15 @@ def adapters(email_sender, push_sender, clock):
 
 
 @pytest.fixture
-async def start_app(settings, adapters):
+async def start_app(settings, adapters, database):
     """Start an application, optionally with other settings."""
     async with AsyncExitStack() as exit_stack:
 
         async def start_with_overrides(**overrides):
             app = create_app(settings.model_copy(update=overrides), adapters)
             await exit_stack.enter_async_context(app.router.lifespan_context(app))
+            if "database_url" not in overrides:
+                app.state.resources = replace(app.state.resources, database=database)
             return app
 
         yield start_with_overrides
@@ -139,3 +151,17 @@ def insert_rows(resources):
             session.add_all(rows)
 
     return insert_and_commit
+
+
+@pytest.fixture
+def executed_statements(database):
+    """A list to which each SQL statement is appended."""
+    statements = []
+
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
+
+    engine = database.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)

@@ -9,7 +9,7 @@ from arq.cron import CronJob
 from redis.exceptions import RedisError
 
 from byway.auth.jobs import delete_expired_credentials
-from byway.common.jobs import JobContext, get_queue_name
+from byway.common.jobs import JobContext, build_queue_name
 from byway.media.jobs import delete_expired_photos
 from byway.push.jobs import send_pushes
 from byway.resources import Resources
@@ -48,7 +48,7 @@ def create_worker(resources: Resources) -> Worker:
             schedule_sweep(resources, purge_deleted_users, interval_minutes=60),
         ],
         redis_pool=resources.redis,
-        queue_name=get_queue_name(resources),
+        queue_name=build_queue_name(resources),
         ctx={"resources": resources},
         handle_signals=False,
         keep_result=0,

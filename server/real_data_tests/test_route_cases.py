@@ -6,7 +6,7 @@ import numpy as np
 import pytest
 import shapely
 
-from byway.common.geometry import EARTH_RADIUS_M, calculate_step_distances_m, decode_polyline
+from byway.common.geometry import METERS_PER_DEGREE, calculate_step_distances_m, decode_polyline
 from real_data_tests.osm_data import OSM_DIRECTORY, get_osm_file, load_cases
 from tests.routing.fixtures import PrebuiltRegion
 
@@ -31,8 +31,7 @@ def load_forbidden_ways(region):
 
 
 def calculate_forbidden_distance_m(region, path):
-    meters_per_degree = math.radians(EARTH_RADIUS_M)
-    scale = np.array([math.cos(math.radians(path[0, 0])), 1]) * meters_per_degree
+    scale = np.array([math.cos(math.radians(path[0, 0])), 1]) * METERS_PER_DEGREE
     ways = shapely.STRtree(shapely.transform(load_forbidden_ways(region), lambda xy: xy * scale))
 
     def find_nearby_pairs(points):
@@ -51,7 +50,10 @@ def calculate_forbidden_distance_m(region, path):
 def build_region(tmp_path_factory):
     @cache
     def build_once(region):
-        return PrebuiltRegion(get_osm_file(region), tmp_path_factory.mktemp(region))
+        # A route needs no places, and each test would index all of them again.
+        return PrebuiltRegion(
+            get_osm_file(region), tmp_path_factory.mktemp(region), max_place_count=1
+        )
 
     return build_once
 

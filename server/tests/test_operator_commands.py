@@ -1,13 +1,11 @@
-import os
 import subprocess
-import sys
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
 from byway.moderation.models import Report
 from byway.posts.models import Post
+from tests.support.server_process import BYWAY_EXECUTABLE, build_environment
 
 WAYPOINTS_GPX = """<gpx xmlns="http://www.topografix.com/GPX/1/1">
   <wpt lat="41.33" lon="1.92"><name>Begues</name></wpt>
@@ -17,19 +15,11 @@ WAYPOINTS_GPX = """<gpx xmlns="http://www.topografix.com/GPX/1/1">
 
 @pytest.fixture
 def run_command(settings):
-    environment = {
-        "DATABASE_URL": str(settings.database_url),
-        "REDIS_URL": str(settings.redis_url),
-        "REDIS_NAMESPACE": settings.redis_namespace,
-        "DATA_DIRECTORY": str(settings.data_directory),
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "SMTP_HOST": settings.smtp_host,
-        "EMAIL_FROM": settings.email_from,
-    }
+    environment = build_environment(settings)
 
     def run_in_subprocess(*arguments):
-        command = [Path(sys.executable).with_name("byway"), *map(str, arguments)]
-        return subprocess.run(command, env=os.environ | environment, capture_output=True, text=True)
+        command = [BYWAY_EXECUTABLE, *map(str, arguments)]
+        return subprocess.run(command, env=environment, capture_output=True, text=True)
 
     return run_in_subprocess
 

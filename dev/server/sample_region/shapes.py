@@ -10,11 +10,11 @@ from numpy.random import Generator
 from shapely import LineString, Point, Polygon, affinity
 from shapely.geometry.base import BaseGeometry
 
-from byway.common.geometry import EARTH_RADIUS_M, FloatArray
+from byway.common.geometry import METERS_PER_DEGREE, FloatArray
 from dev.server.sample_region.geography import LatLon
 
 REGION_LATITUDE = 41.4
-KM_PER_DEGREE_LAT = math.radians(EARTH_RADIUS_M) / 1000
+KM_PER_DEGREE_LAT = METERS_PER_DEGREE / 1000
 KM_PER_DEGREE_LON = KM_PER_DEGREE_LAT * math.cos(math.radians(REGION_LATITUDE))
 STEP_KM = 0.03
 # How far a road turns, in radians, by the length of the bend: valleys, hillsides and corners.

@@ -36,10 +36,19 @@ async def get_user_with_profile(auth_session: CurrentAuthSession) -> User:
 CurrentUser = Annotated[User, Depends(get_user_with_profile)]
 
 
-async def get_detached_user(resources: ResourcesDependency, credentials: BearerCredentials) -> User:
+async def get_detached_auth_session(
+    resources: ResourcesDependency, credentials: BearerCredentials
+) -> AuthSession:
     async with resources.database.open_transaction() as session:
-        return await get_user_with_profile(await get_auth_session(session, resources, credentials))
+        return await get_auth_session(session, resources, credentials)
 
 
-# For routes that start with slow work, during which CurrentUser would hold a pooled connection.
+# For routes that start with slow work, during which the two above would hold a pooled connection.
+DetachedAuthSession = Annotated[AuthSession, Depends(get_detached_auth_session)]
+
+
+async def get_detached_user(auth_session: DetachedAuthSession) -> User:
+    return await get_user_with_profile(auth_session)
+
+
 DetachedCurrentUser = Annotated[User, Depends(get_detached_user)]

@@ -1,4 +1,4 @@
-import enum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
@@ -9,14 +9,14 @@ from byway.common.schemas import Coordinate
 from byway.users.models import User
 
 
-class MessageKind(enum.StrEnum):
+class MessageKind(StrEnum):
     """Every kind other than TEXT is a signal."""
 
-    TEXT = "text"
-    NEED_FUEL = "need_fuel"
-    WAIT_FOR_ME = "wait_for_me"
-    STOPPING = "stopping"
-    NEED_HELP = "need_help"
+    TEXT = auto()
+    NEED_FUEL = auto()
+    WAIT_FOR_ME = auto()
+    STOPPING = auto()
+    NEED_HELP = auto()
 
 
 class ChatMessage(Base):

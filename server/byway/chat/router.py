@@ -29,4 +29,4 @@ async def send_message(
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> ChatMessageResponse:
-    return await service.send_message(session, resources, user, tour_id, body)
+    return await service.send_message(session, resources, tour_id, user.id, body)

@@ -88,26 +88,26 @@ async def announce_message(
 async def send_message(
     session: AsyncSession,
     resources: Resources,
-    sender: User,
     tour_id: UUID,
+    sender_id: UUID,
     request: ChatMessageRequest,
 ) -> ChatMessageResponse:
     """Store, publish and notify once per `client_id`. A repeat only returns the stored message."""
     await resources.rate_limiter.record_request(
-        resources.settings.rate_limit_messages, action="messages", subject=sender.id
+        resources.settings.rate_limit_messages, action="messages", subject=sender_id
     )
     # The row lock serializes a tour's messages. They commit in `created_at` order, so a cursor
     # never passes an uncommitted one, and the ride cannot end while a position is being stored.
     await lock_tours(session, Tour.id == tour_id)
-    tour = await get_joined_tour(session, tour_id, sender.id)
+    tour = await get_joined_tour(session, tour_id, sender_id)
 
     own_message = select_messages(tour_id).where(
-        ChatMessage.sender_id == sender.id, ChatMessage.client_id == request.client_id
+        ChatMessage.sender_id == sender_id, ChatMessage.client_id == request.client_id
     )
     if existing_message := await session.scalar(own_message):
         return ChatMessageResponse.model_validate(existing_message)
 
-    session.add(build_message(tour, sender.id, request))
+    session.add(build_message(tour, sender_id, request))
     message = ChatMessageResponse.model_validate((await session.scalars(own_message)).one())
     await announce_message(session, resources, message)
     return message

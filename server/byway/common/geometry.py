@@ -1,11 +1,14 @@
 """Distances and encoded polylines. A path is an array of (lat, lon) rows in degrees."""
 
+import math
+
 import numpy as np
 import polyline
 import shapely
 from numpy.typing import ArrayLike, NDArray
 
 EARTH_RADIUS_M = 6_371_000
+METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 POLYLINE_PRECISION = 6
 MAX_THUMBNAIL_POINT_COUNT = 120
 # A thumbnail is about 120 points wide, so smaller deviations are invisible.

@@ -9,7 +9,7 @@ from byway.resources import Resources
 type JobContext = dict[Any, Any]
 
 
-def get_queue_name(resources: Resources) -> str:
+def build_queue_name(resources: Resources) -> str:
     return resources.build_redis_key("jobs")
 
 
@@ -22,5 +22,5 @@ async def enqueue_job(
     resources: Resources, job_name: str, *arguments: object, delay: timedelta | None = None
 ) -> None:
     await resources.redis.enqueue_job(
-        job_name, *arguments, _queue_name=get_queue_name(resources), _defer_by=delay
+        job_name, *arguments, _queue_name=build_queue_name(resources), _defer_by=delay
     )

@@ -12,7 +12,7 @@ from byway.courses.schemas import CourseSummary
 POPULAR_COURSE_COUNT = 50
 
 
-async def record_course_use(session: AsyncSession, user_id: UUID, course_id: UUID) -> bool:
+async def record_course_use(session: AsyncSession, course_id: UUID, user_id: UUID) -> bool:
     """Count a tour saved from the course. Return false if `user_id` can no longer see it."""
     visible_course_id = (
         select_visible_courses(user_id).with_only_columns(Course.id).where(Course.id == course_id)
@@ -34,7 +34,7 @@ async def adjust_post_reference_count(session: AsyncSession, course_id: UUID, de
     )
 
 
-async def list_top_courses(session: AsyncSession, viewer_id: UUID) -> list[CourseSummary]:
+async def list_popular_courses(session: AsyncSession, viewer_id: UUID) -> list[CourseSummary]:
     courses = await session.scalars(
         select_visible_courses(viewer_id)
         .where(Course.is_public)

@@ -26,7 +26,7 @@ def select_visible_courses(viewer_id: UUID) -> Select[Course]:
     )
 
 
-async def get_visible_course(session: AsyncSession, viewer_id: UUID, course_id: UUID) -> Course:
+async def get_visible_course(session: AsyncSession, course_id: UUID, viewer_id: UUID) -> Course:
     course = await session.scalar(select_visible_courses(viewer_id).where(Course.id == course_id))
     if course is None:
         raise NotFoundError(f"course_id={course_id} does not exist or is private")
@@ -44,7 +44,7 @@ def build_course_summary(course: Course, viewer_id: UUID) -> CourseSummary:
 
 
 async def load_course_summaries(
-    session: AsyncSession, viewer_id: UUID, course_ids: Collection[UUID]
+    session: AsyncSession, course_ids: Collection[UUID], viewer_id: UUID
 ) -> dict[UUID, CourseSummary]:
     """Return the summaries by id, without the courses that `viewer_id` may not see."""
     statement = select_visible_courses(viewer_id).where(Course.id.in_(course_ids))

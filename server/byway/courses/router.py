@@ -15,11 +15,10 @@ from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.common.uploads import describe_file_body
-from byway.courses import service, uploads
+from byway.courses import popularity, service, uploads
 from byway.courses.drafts import build_draft_from_json
 from byway.courses.exports import write_course_gpx, write_course_json, write_tour_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
-from byway.courses.popularity import list_top_courses
 from byway.courses.queries import get_visible_course
 from byway.courses.schemas import CoursePage, CourseResponse, CourseSummary, CourseUpdateRequest
 from byway.courses.uploads import UploadingUser
@@ -89,14 +88,14 @@ async def import_course(
 async def list_own_courses(
     user: CurrentUser, session: SessionDependency, page_request: PageRequestDependency
 ) -> CoursePage:
-    return await service.fetch_own_course_page(session, user.id, page_request)
+    return await service.list_own_courses(session, user.id, page_request)
 
 
 @router.get("/courses/popular")
 async def list_popular_courses(
     user: CurrentUser, session: SessionDependency
 ) -> list[CourseSummary]:
-    return await list_top_courses(session, user.id)
+    return await popularity.list_popular_courses(session, user.id)
 
 
 @router.get("/courses/{course_id}", response_model=CourseResponse)
@@ -107,7 +106,7 @@ async def get_course(
     include_points: IncludePoints = True,
 ) -> Response:
     async with resources.database.open_transaction() as session:
-        course = await get_visible_course(session, user.id, course_id)
+        course = await get_visible_course(session, course_id, user.id)
         view = await service.load_view(session, course, user.id, include_points=include_points)
     return await render_course(view)
 
@@ -120,7 +119,7 @@ async def update_course(
     session: SessionDependency,
     include_points: IncludePoints = True,
 ) -> Response:
-    course = await service.lock_own_course(session, user.id, course_id)
+    course = await service.lock_own_course(session, course_id, user.id)
     service.apply_update(course, body)
     view = await service.load_view(session, course, user.id, include_points=include_points)
     return await render_course(view)
@@ -128,7 +127,7 @@ async def update_course(
 
 @router.delete("/courses/{course_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_course(course_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
-    await session.delete(await service.lock_own_course(session, user.id, course_id))
+    await session.delete(await service.lock_own_course(session, course_id, user.id))
 
 
 @router.get("/courses/{course_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
@@ -136,7 +135,7 @@ async def export_course_gpx(
     course_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
 ) -> Response:
     async with resources.database.open_transaction() as session:
-        course = await get_visible_course(session, user.id, course_id)
+        course = await get_visible_course(session, course_id, user.id)
         packed_track = await service.load_packed_track(session, course, user.id)
     content = await to_process.run_sync(write_course_gpx, course.name, packed_track)
     return Response(content, media_type=GPX_MEDIA_TYPE)

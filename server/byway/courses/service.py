@@ -60,15 +60,15 @@ def select_own_courses(owner_id: UUID) -> Select[Course]:
     return select_visible_courses(owner_id).where(Course.owner_id == owner_id)
 
 
-async def lock_own_course(session: AsyncSession, owner_id: UUID, course_id: UUID) -> Course:
+async def lock_own_course(session: AsyncSession, course_id: UUID, owner_id: UUID) -> Course:
     await session.execute(select(Course.id).where(Course.id == course_id).with_for_update())
-    course = await get_visible_course(session, owner_id, course_id)
+    course = await get_visible_course(session, course_id, owner_id)
     if course.owner_id != owner_id:
         raise ForbiddenError(f"user_id={owner_id} does not own course_id={course_id}")
     return course
 
 
-async def fetch_own_course_page(
+async def list_own_courses(
     session: AsyncSession, owner_id: UUID, page_request: PageRequest
 ) -> CoursePage:
     courses, next_cursor = await fetch_page(

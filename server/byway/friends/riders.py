@@ -17,10 +17,10 @@ from byway.friends.queries import (
     select_visible_riders,
 )
 from byway.friends.schemas import FriendshipState, RiderProfileResponse, RiderResponse
-from byway.tours.models import MemberStatus, Tour, TourMember, TourStatus
 from byway.users.models import User
 from byway.users.nicknames import build_nickname_key
 from byway.users.schemas import UserSummary
+from byway.users.totals import select_finished_tour_count
 
 MAX_SEARCH_RESULT_COUNT = 20
 # Without three adjacent letters or digits, a substring search reads the whole trigram index.
@@ -96,15 +96,6 @@ async def load_profile(
 ) -> RiderProfileResponse:
     rider = await get_visible_rider(session, viewer_id, rider_id)
     friend_count = select(func.count()).select_from(select_friends(rider_id).subquery())
-    finished_tour_count = (
-        select(func.count())
-        .join_from(TourMember, Tour)
-        .where(
-            TourMember.user_id == rider_id,
-            TourMember.status == MemberStatus.JOINED,
-            Tour.status == TourStatus.FINISHED,
-        )
-    )
     mutual_friends = await session.scalars(
         select_friends(viewer_id).where(User.id.in_(select_friend_ids(rider_id)))
     )
@@ -113,6 +104,6 @@ async def load_profile(
         friendship_state=await get_friendship_state(session, viewer_id, rider_id),
         joined_at=rider.created_at,
         friend_count=(await session.scalars(friend_count)).one(),
-        finished_tour_count=(await session.scalars(finished_tour_count)).one(),
+        finished_tour_count=(await session.scalars(select_finished_tour_count(rider_id))).one(),
         mutual_friends=[UserSummary.model_validate(friend) for friend in mutual_friends],
     )

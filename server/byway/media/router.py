@@ -3,14 +3,12 @@ from collections.abc import AsyncIterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, Depends, FastAPI, Request
+from fastapi import APIRouter, FastAPI, Request
 from fastapi.responses import FileResponse
 
-from byway.auth.dependencies import BearerCredentials, get_auth_session
+from byway.auth.dependencies import DetachedAuthSession
 from byway.common.body_limits import MAX_PHOTO_BYTES
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.errors import NotFoundError
@@ -36,29 +34,22 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(prefix="/media", tags=["media"], lifespan=lifespan)
 
 
-async def authenticate_uploader(
-    resources: ResourcesDependency, credentials: BearerCredentials
-) -> UUID:
-    """Like `DetachedCurrentUser`, but Profile Setup uploads its picture without a nickname."""
-    async with resources.database.open_transaction() as session:
-        return (await get_auth_session(session, resources, credentials)).user_id
-
-
 @router.post("", status_code=HTTPStatus.CREATED, openapi_extra=describe_file_body())
 async def upload_photo(
     request: Request,
-    user_id: Annotated[UUID, Depends(authenticate_uploader)],
+    # Not a user with a profile, because Profile Setup uploads its picture before the nickname.
+    auth_session: DetachedAuthSession,
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> PhotoResponse:
     await resources.rate_limiter.record_request(
-        resources.settings.rate_limit_uploads, action="photo_uploads", subject=user_id
+        resources.settings.rate_limit_uploads, action="photo_uploads", subject=auth_session.user_id
     )
     async with open_uploaded_file(request, max_bytes=MAX_PHOTO_BYTES) as file:
         renditions = await asyncio.get_running_loop().run_in_executor(
             request.app.state.photo_executor, render_photo, file.file
         )
-    photo = await store_photo(session, resources, user_id, renditions)
+    photo = await store_photo(session, resources, auth_session.user_id, renditions)
     return PhotoResponse.model_validate(photo)
 
 

@@ -11,7 +11,7 @@ from byway.moderation.blocks import get_active_rider
 from byway.moderation.models import Report
 from byway.moderation.schemas import ReportRequest
 from byway.posts.models import Post
-from byway.posts.service import get_visible_post
+from byway.posts.queries import get_visible_post
 from byway.users.models import User
 
 

@@ -4,13 +4,11 @@ from fastapi import APIRouter
 
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import SessionDependency
-from byway.common.pagination import PageRequestDependency, fetch_page
+from byway.common.pagination import PageRequestDependency
 from byway.notifications import service
-from byway.notifications.models import Notification
-from byway.notifications.queries import select_detailed_notifications, select_unread_count
+from byway.notifications.queries import select_unread_count
 from byway.notifications.schemas import (
     NotificationPage,
-    NotificationResponse,
     NotificationTarget,
     UnreadCountResponse,
 )
@@ -22,15 +20,7 @@ router = APIRouter(prefix="/notifications", tags=["notifications"])
 async def list_notifications(
     page_request: PageRequestDependency, user: CurrentUser, session: SessionDependency
 ) -> NotificationPage:
-    notifications, next_cursor = await fetch_page(
-        session,
-        select_detailed_notifications(user.id),
-        page_request,
-        time_column=Notification.created_at,
-        id_column=Notification.id,
-    )
-    items = [NotificationResponse.model_validate(notification) for notification in notifications]
-    return NotificationPage(items=items, next_cursor=next_cursor)
+    return await service.list_notifications(session, user.id, page_request)
 
 
 @router.get("/unread-count")

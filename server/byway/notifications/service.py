@@ -1,5 +1,3 @@
-"""Writes to riders' notifications, for the domains whose events cause them."""
-
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -8,16 +6,33 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from byway.common.database import run_after_commit
+from byway.common.pagination import PageRequest, fetch_page
 from byway.notifications.models import (
     ENTRY_KEY_COLUMNS,
     ENTRY_KEY_PREDICATE,
     Notification,
     NotificationType,
 )
+from byway.notifications.queries import select_detailed_notifications
+from byway.notifications.schemas import NotificationPage, NotificationResponse
 from byway.push.jobs import enqueue_pushes
 from byway.resources import Resources
 from byway.users.models import User
 from byway.users.visibility import is_user_visible_to
+
+
+async def list_notifications(
+    session: AsyncSession, user_id: UUID, page_request: PageRequest
+) -> NotificationPage:
+    notifications, next_cursor = await fetch_page(
+        session,
+        select_detailed_notifications(user_id),
+        page_request,
+        time_column=Notification.created_at,
+        id_column=Notification.id,
+    )
+    items = [NotificationResponse.model_validate(notification) for notification in notifications]
+    return NotificationPage(items=items, next_cursor=next_cursor)
 
 
 async def create_notifications(

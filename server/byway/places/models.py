@@ -1,4 +1,4 @@
-import enum
+from enum import StrEnum, auto
 
 from sqlalchemy import Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -6,21 +6,21 @@ from sqlalchemy.orm import Mapped, mapped_column
 from byway.common.orm import Base
 
 
-class PlaceKind(enum.StrEnum):
-    CITY = enum.auto()
-    TOWN = enum.auto()
-    VILLAGE = enum.auto()
-    HAMLET = enum.auto()
-    DISTRICT = enum.auto()
-    PASS = enum.auto()
-    VIEWPOINT = enum.auto()
-    ATTRACTION = enum.auto()
-    STATION = enum.auto()
-    REST_AREA = enum.auto()
-    FUEL = enum.auto()
-    CAFE = enum.auto()
-    RESTAURANT = enum.auto()
-    LODGING = enum.auto()
+class PlaceKind(StrEnum):
+    CITY = auto()
+    TOWN = auto()
+    VILLAGE = auto()
+    HAMLET = auto()
+    DISTRICT = auto()
+    PASS = auto()
+    VIEWPOINT = auto()
+    ATTRACTION = auto()
+    STATION = auto()
+    REST_AREA = auto()
+    FUEL = auto()
+    CAFE = auto()
+    RESTAURANT = auto()
+    LODGING = auto()
 
 
 class Place(Base):

@@ -16,7 +16,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from byway.common.geometry import EARTH_RADIUS_M
+from byway.common.geometry import METERS_PER_DEGREE
 from byway.common.schemas import Coordinate
 from byway.places.models import Place, PlaceKind, PlaceTerm
 from byway.places.ranking import COMPLETE_TERM_BONUS, DISTANCE_PENALTY, TYPO_PENALTY
@@ -28,7 +28,6 @@ MAX_TERM_COUNT_PER_RANGE = 5000
 # A place can match with several terms, such as its name in many languages.
 MAX_MATCHED_TERM_COUNT = 200
 LAST_CHARACTER = chr(sys.maxunicode)
-METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 
 # These kinds name their surroundings. Any other place names only a point that is right at it.
 AREA_KINDS = [

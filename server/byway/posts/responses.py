@@ -17,8 +17,8 @@ async def build_post_responses(
 ) -> list[PostResponse]:
     tour_ids = {post.tour_id for post in posts if post.tour_id}
     course_ids = {post.course_id for post in posts if post.course_id}
-    tours_by_id = await load_tour_cards(session, tour_ids=tour_ids, viewer_id=viewer_id)
-    courses_by_id = await load_course_summaries(session, course_ids=course_ids, viewer_id=viewer_id)
+    tours_by_id = await load_tour_cards(session, tour_ids, viewer_id)
+    courses_by_id = await load_course_summaries(session, course_ids, viewer_id)
 
     def build_response(post: Post) -> PostResponse:
         tour = tours_by_id.get(post.tour_id) if post.tour_id else None

@@ -6,10 +6,9 @@ from fastapi import APIRouter, Query
 
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
-from byway.common.pagination import PageRequestDependency, fetch_page
+from byway.common.pagination import PageRequestDependency
 from byway.posts import service
-from byway.posts.models import Post
-from byway.posts.queries import select_visible_posts
+from byway.posts.queries import get_visible_post
 from byway.posts.responses import build_post_responses
 from byway.posts.schemas import PostCreateRequest, PostPage, PostResponse, PostUpdateRequest
 
@@ -24,14 +23,7 @@ async def list_posts(
     author_id: Annotated[UUID | None, Query(alias="authorId")] = None,
 ) -> PostPage:
     """The posts of every rider, or of `authorId`, newest first."""
-    statement = select_visible_posts(user.id)
-    if author_id is not None:
-        statement = statement.where(Post.author_id == author_id)
-    posts, next_cursor = await fetch_page(
-        session, statement, page_request, time_column=Post.created_at, id_column=Post.id
-    )
-    items = await build_post_responses(session, posts, user.id)
-    return PostPage(items=items, next_cursor=next_cursor)
+    return await service.list_posts(session, user.id, page_request, author_id=author_id)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
@@ -41,6 +33,9 @@ async def publish_post(
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> PostResponse:
+    await resources.rate_limiter.record_request(
+        resources.settings.rate_limit_posts, action="posts", subject=user.id
+    )
     post = await service.publish_post(session, resources, user.id, body)
     [response] = await build_post_responses(session, [post], user.id)
     return response
@@ -48,7 +43,7 @@ async def publish_post(
 
 @router.get("/{post_id}")
 async def get_post(post_id: UUID, user: CurrentUser, session: SessionDependency) -> PostResponse:
-    post = await service.get_visible_post(session, post_id, user.id)
+    post = await get_visible_post(session, post_id, user.id)
     [response] = await build_post_responses(session, [post], user.id)
     return response
 

@@ -5,25 +5,30 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from byway.common.errors import ForbiddenError, InvalidInputError, NotFoundError
+from byway.common.errors import ForbiddenError, InvalidInputError
+from byway.common.pagination import PageRequest, fetch_page
 from byway.courses.popularity import adjust_post_reference_count
 from byway.courses.queries import get_visible_course
 from byway.media.service import release_photos, retain_photos
 from byway.posts.models import Post
-from byway.posts.queries import select_visible_posts
-from byway.posts.schemas import PostCreateRequest, PostUpdateRequest
+from byway.posts.queries import get_visible_post, select_visible_posts
+from byway.posts.responses import build_post_responses
+from byway.posts.schemas import PostCreateRequest, PostPage, PostUpdateRequest
 from byway.resources import Resources
 from byway.tours.access import get_visible_tour
 
 
-async def get_visible_post(
-    session: AsyncSession, post_id: UUID, viewer_id: UUID, *, for_update: bool = False
-) -> Post:
-    statement = select_visible_posts(viewer_id).where(Post.id == post_id)
-    post = await session.scalar(statement.with_for_update(of=Post) if for_update else statement)
-    if post is None:
-        raise NotFoundError(f"post_id={post_id} does not exist or is not accessible")
-    return post
+async def list_posts(
+    session: AsyncSession, viewer_id: UUID, page_request: PageRequest, *, author_id: UUID | None
+) -> PostPage:
+    statement = select_visible_posts(viewer_id)
+    if author_id is not None:
+        statement = statement.where(Post.author_id == author_id)
+    posts, next_cursor = await fetch_page(
+        session, statement, page_request, time_column=Post.created_at, id_column=Post.id
+    )
+    items = await build_post_responses(session, posts, viewer_id)
+    return PostPage(items=items, next_cursor=next_cursor)
 
 
 async def lock_own_post(session: AsyncSession, post_id: UUID, user_id: UUID) -> Post:
@@ -43,13 +48,13 @@ async def set_photos(
 
 async def set_linked_tour(session: AsyncSession, post: Post, tour_id: UUID | None) -> None:
     if tour_id is not None:
-        await get_visible_tour(session, tour_id=tour_id, viewer_id=post.author_id)
+        await get_visible_tour(session, tour_id, post.author_id)
     post.tour_id = tour_id
 
 
 async def set_linked_course(session: AsyncSession, post: Post, course_id: UUID | None) -> None:
     if course_id is not None:
-        await get_visible_course(session, course_id=course_id, viewer_id=post.author_id)
+        await get_visible_course(session, course_id, post.author_id)
         await adjust_post_reference_count(session, course_id, 1)
     if post.course_id is not None:
         await adjust_post_reference_count(session, post.course_id, -1)

@@ -18,7 +18,6 @@ from byway.realtime.schemas import (
 from byway.resources import Resources
 from byway.tours.errors import TourNotLiveError
 from byway.tours.models import TourStatus
-from byway.users.models import User
 from byway.voice.signaling import VoiceSignaling
 
 
@@ -28,20 +27,14 @@ def get_server_time_ms(resources: Resources) -> int:
 
 class FrameHandler:
     def __init__(
-        self,
-        resources: Resources,
-        room: TourRoom,
-        connection: Connection,
-        user: User,
-        *,
-        is_host: bool,
+        self, resources: Resources, room: TourRoom, connection: Connection, *, is_host: bool
     ) -> None:
         self._resources = resources
         self._room = room
         self._connection = connection
-        self._user = user
+        self._user_id = connection.user_id
         self._voice_signaling = VoiceSignaling(
-            resources, tour_id=room.tour_id, user_id=user.id, is_host=is_host
+            resources, tour_id=room.tour_id, user_id=self._user_id, is_host=is_host
         )
         self._has_stored_position = False
 
@@ -84,7 +77,7 @@ class FrameHandler:
 
     async def _store_position(self, frame: PositionReportFrame) -> None:
         position = LivePosition(
-            user_id=self._user.id,
+            user_id=self._user_id,
             tour_id=self._room.tour_id,
             lat=frame.lat,
             lon=frame.lon,
@@ -97,8 +90,8 @@ class FrameHandler:
         await store_position(self._resources, position)
 
     async def _remove_position(self) -> None:
-        await remove_position(self._resources, self._room.tour_id, self._user.id)
+        await remove_position(self._resources, self._room.tour_id, self._user_id)
 
     async def _send_message(self, frame: ClientChatFrame) -> None:
         async with self._resources.database.open_transaction() as session:
-            await send_message(session, self._resources, self._user, self._room.tour_id, frame)
+            await send_message(session, self._resources, self._room.tour_id, self._user_id, frame)

@@ -1,16 +1,13 @@
 """The latest position of each rider, in one Redis hash per tour and nowhere else."""
 
 from collections.abc import Awaitable
-from datetime import timedelta
 from typing import cast
 from uuid import UUID
 
 from byway.realtime.events import PositionRemoved, PositionStored, build_tour_channel
 from byway.realtime.schemas import LivePosition
 from byway.resources import Resources
-
-# The longest ride. It deletes the positions if Redis was unreachable when the ride ended.
-POSITIONS_TTL = timedelta(hours=12)
+from byway.tours.models import MAX_RIDE_DURATION
 
 
 def build_positions_key(resources: Resources, tour_id: UUID) -> str:
@@ -22,7 +19,8 @@ async def store_position(resources: Resources, position: LivePosition) -> None:
     event = PositionStored(position=position)
     async with resources.redis.pipeline() as pipeline:
         pipeline.hset(key, str(position.user_id), position.model_dump_json())
-        pipeline.expire(key, POSITIONS_TTL)
+        # Deletes the positions if Redis was unreachable when the ride ended.
+        pipeline.expire(key, MAX_RIDE_DURATION)
         pipeline.publish(build_tour_channel(resources, position.tour_id), event.model_dump_json())
         await pipeline.execute()
 

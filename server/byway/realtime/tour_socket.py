@@ -100,7 +100,7 @@ class TourSocket:
             await self._send_initial_frames(room)
 
             is_host = tour.host_id == user.id
-            handler = FrameHandler(resources, room, connection, user, is_host=is_host)
+            handler = FrameHandler(resources, room, connection, is_host=is_host)
             try:
                 await self._exchange_frames(connection, handler)
             finally:

@@ -1,4 +1,4 @@
-import enum
+from enum import StrEnum, auto
 from typing import Annotated
 
 from pydantic import Field
@@ -6,20 +6,20 @@ from pydantic import Field
 from byway.common.schemas import ApiModel, Coordinate
 
 
-class ManeuverKind(enum.StrEnum):
-    DEPART = enum.auto()
-    STRAIGHT = enum.auto()
-    SLIGHT_LEFT = enum.auto()
-    LEFT = enum.auto()
-    SHARP_LEFT = enum.auto()
-    SLIGHT_RIGHT = enum.auto()
-    RIGHT = enum.auto()
-    SHARP_RIGHT = enum.auto()
-    U_TURN = enum.auto()
-    MERGE = enum.auto()
-    ROUNDABOUT = enum.auto()
-    FERRY = enum.auto()
-    ARRIVE = enum.auto()
+class ManeuverKind(StrEnum):
+    DEPART = auto()
+    STRAIGHT = auto()
+    SLIGHT_LEFT = auto()
+    LEFT = auto()
+    SHARP_LEFT = auto()
+    SLIGHT_RIGHT = auto()
+    RIGHT = auto()
+    SHARP_RIGHT = auto()
+    U_TURN = auto()
+    MERGE = auto()
+    ROUNDABOUT = auto()
+    FERRY = auto()
+    ARRIVE = auto()
 
 
 class RouteManeuver(ApiModel):

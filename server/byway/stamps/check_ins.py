@@ -27,8 +27,8 @@ def validate_fix(spot: StampSpot, request: CheckInRequest) -> None:
 async def create_check_in(
     session: AsyncSession,
     resources: Resources,
-    user_id: UUID,
     spot_id: UUID,
+    user_id: UUID,
     request: CheckInRequest,
 ) -> StampCheckIn:
     """Return the rider's one check-in at the spot. A repeated request changes nothing."""

@@ -28,7 +28,7 @@ async def list_stamp_tours(
 async def get_stamp_tour(
     stamp_tour_id: UUID, user: CurrentUser, session: SessionDependency
 ) -> StampTourResponse:
-    return await stamp_tours.get_stamp_tour(session, user.id, stamp_tour_id)
+    return await stamp_tours.get_stamp_tour(session, stamp_tour_id, user.id)
 
 
 @router.post("/stamp-spots/{spot_id}/check-ins")
@@ -39,7 +39,7 @@ async def create_check_in(
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> CheckInResponse:
-    check_in = await check_ins.create_check_in(session, resources, user.id, spot_id, body)
+    check_in = await check_ins.create_check_in(session, resources, spot_id, user.id, body)
     return CheckInResponse.model_validate(check_in)
 
 

@@ -24,7 +24,7 @@ async def create_stamp_tour(session: AsyncSession, draft: StampTourDraft) -> Sta
 
 
 async def fetch_check_ins(
-    session: AsyncSession, user_id: UUID, stamp_tour_ids: list[UUID]
+    session: AsyncSession, stamp_tour_ids: list[UUID], user_id: UUID
 ) -> Sequence[StampCheckIn]:
     statement = (
         select(StampCheckIn)
@@ -56,7 +56,7 @@ async def list_stamp_tours(
         time_column=StampTour.created_at,
         id_column=StampTour.id,
     )
-    check_ins = await fetch_check_ins(session, user_id, [tour.id for tour in stamp_tours])
+    check_ins = await fetch_check_ins(session, [tour.id for tour in stamp_tours], user_id)
     stamped_spot_ids = {check_in.spot_id for check_in in check_ins}
     return StampTourPage(
         items=[summarize_stamp_tour(tour, stamped_spot_ids) for tour in stamp_tours],
@@ -65,7 +65,7 @@ async def list_stamp_tours(
 
 
 async def get_stamp_tour(
-    session: AsyncSession, user_id: UUID, stamp_tour_id: UUID
+    session: AsyncSession, stamp_tour_id: UUID, user_id: UUID
 ) -> StampTourResponse:
     stamp_tour = await session.get(
         StampTour, stamp_tour_id, options=[selectinload(StampTour.spots)]
@@ -77,5 +77,5 @@ async def get_stamp_tour(
         title=stamp_tour.title,
         description=stamp_tour.description,
         spots=stamp_tour.spots,
-        check_ins=await fetch_check_ins(session, user_id, [stamp_tour_id]),
+        check_ins=await fetch_check_ins(session, [stamp_tour_id], user_id),
     )

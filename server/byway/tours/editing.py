@@ -62,7 +62,7 @@ async def create_tour(
         status=TourStatus.PLANNED,
     )
     await set_route(session, resources, engine, tour, host.id, request.waypoints)
-    if request.course_id and await record_course_use(session, host.id, request.course_id):
+    if request.course_id and await record_course_use(session, request.course_id, host.id):
         tour.source_course_id = request.course_id
     session.add(tour)
     await session.flush()

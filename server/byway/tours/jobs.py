@@ -2,8 +2,8 @@ from sqlalchemy import select, update
 
 from byway.resources import Resources
 from byway.tours.access import lock_tours
-from byway.tours.lifecycle import MAX_RIDE_DURATION, finish_tour
-from byway.tours.models import Tour, TourStatus
+from byway.tours.lifecycle import finish_tour
+from byway.tours.models import MAX_RIDE_DURATION, Tour, TourStatus
 from byway.tours.popularity import select_popularity_score
 
 

@@ -21,7 +21,6 @@ from byway.tours.models import ACTIVE_TOUR_STATUSES, Tour, TourStatus
 from byway.tours.pending_members import close_pending_memberships
 
 START_WINDOW = timedelta(hours=2)
-MAX_RIDE_DURATION = timedelta(hours=12)
 
 
 def require_planned(tour: Tour) -> None:

@@ -8,9 +8,9 @@ from sqlalchemy.orm import contains_eager
 from byway.common.pagination import PageRequest, fetch_page
 from byway.friends.queries import select_friend_ids
 from byway.tours.access import has_member, require_host, select_visible_tours
-from byway.tours.lifecycle import MAX_RIDE_DURATION
 from byway.tours.models import (
     IS_PUBLIC_AND_ACTIVE,
+    MAX_RIDE_DURATION,
     MemberStatus,
     Tour,
     TourMember,
@@ -51,10 +51,12 @@ async def fetch_card_page(
     return TourCardPage(items=cards, next_cursor=next_cursor)
 
 
-async def list_popular_tours(session: AsyncSession, viewer_id: UUID) -> list[TourCardResponse]:
+async def list_popular_tours(
+    session: AsyncSession, viewer_id: UUID, now: datetime
+) -> list[TourCardResponse]:
     tours = await session.scalars(
         select_visible_tours(viewer_id)
-        .where(IS_PUBLIC_AND_ACTIVE)
+        .where(IS_PUBLIC_AND_ACTIVE, is_upcoming(now))
         .order_by(Tour.popularity_score.desc(), Tour.created_at.desc())
         .limit(POPULAR_TOUR_COUNT)
     )

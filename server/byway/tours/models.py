@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -44,6 +44,7 @@ class MemberStatus(StrEnum):
     REMOVED = auto()
 
 
+MAX_RIDE_DURATION = timedelta(hours=12)
 ACTIVE_TOUR_STATUSES = (TourStatus.PLANNED, TourStatus.LIVE)
 
 # Literal SQL, because PostgreSQL matches a partial index to constants but not to parameters.

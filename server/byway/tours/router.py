@@ -22,10 +22,10 @@ router = APIRouter(prefix="/tours", tags=["tours"])
 
 @router.get("/popular")
 async def list_popular_tours(
-    user: CurrentUser, session: SessionDependency
+    user: CurrentUser, session: SessionDependency, resources: ResourcesDependency
 ) -> list[TourCardResponse]:
     """The 50 planned or live public tours that most riders joined in the last 7 days."""
-    return await lists.list_popular_tours(session, user.id)
+    return await lists.list_popular_tours(session, user.id, resources.get_current_time())
 
 
 @router.get("/friends")

@@ -1,6 +1,6 @@
 """The voice frames of the tour socket."""
 
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -48,11 +48,11 @@ class VoiceAnswerFrame(ApiModel):
 
 
 class VoiceCloseReason(StrEnum):
-    INVALID_OFFER = "invalid_offer"
+    INVALID_OFFER = auto()
     # The same rider joined voice with another peer connection, for example on a second phone.
-    REPLACED = "replaced"
+    REPLACED = auto()
     # The client should send a new offer.
-    INTERRUPTED = "interrupted"
+    INTERRUPTED = auto()
 
 
 class VoiceClosedFrame(ApiModel):

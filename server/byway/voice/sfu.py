@@ -20,7 +20,7 @@ from byway.tours.models import MemberStatus, Tour, TourMember, TourStatus
 from byway.voice.network import NetworkConfig
 from byway.voice.room import Room
 from byway.voice.schemas import VoiceHostMuteFrame, VoiceLeaveFrame, VoiceMuteFrame, VoiceOfferFrame
-from byway.voice.signaling import SignalingMessage, get_signaling_channel
+from byway.voice.signaling import SignalingMessage, build_signaling_channel
 from byway.voice.storage import (
     CLAIM_LIFETIME_S,
     claim_tour,
@@ -111,7 +111,7 @@ class Sfu:
 
     async def _hold_subscription(self) -> None:
         self._subscription_ended.clear()
-        channel = get_signaling_channel(self._resources)
+        channel = build_signaling_channel(self._resources)
         await self._subscriber.subscribe(channel, self._messages.put_nowait)
         await self._subscription_ended.wait()
 

@@ -29,7 +29,7 @@ class SignalingMessage(BaseModel):
     frame: Annotated[ClientVoiceFrame, Field(discriminator="type")]
 
 
-def get_signaling_channel(resources: Resources) -> str:
+def build_signaling_channel(resources: Resources) -> str:
     return resources.build_redis_key("voice", "signaling")
 
 
@@ -65,7 +65,7 @@ class VoiceSignaling:
         )
         try:
             await self._resources.redis.publish(
-                get_signaling_channel(self._resources), message.model_dump_json()
+                build_signaling_channel(self._resources), message.model_dump_json()
             )
         except RedisError as error:
             # The client repeats an unanswered offer, and the SFU checks memberships by itself.

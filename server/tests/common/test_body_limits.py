@@ -38,8 +38,8 @@ async def test_streamed_body_is_not_read_past_limit(guest):
     assert (response.status_code, body.sent_chunk_count) == (413, 65)
 
 
-@pytest.mark.parametrize("path", ["/media", "/courses/import"])
-async def test_file_of_guest_is_not_read(guest, path):
+@pytest.mark.parametrize("path", ["/media", "/courses", "/courses/import"])
+async def test_upload_of_guest_is_not_read(guest, path):
     body = CountingBody()
 
     response = await guest.post(path, content=body, headers=MULTIPART_HEADERS)

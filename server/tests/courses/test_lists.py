@@ -87,6 +87,6 @@ async def test_use_counts_only_for_visible_course(
     await insert_rows(course)
 
     async with resources.database.open_transaction() as session:
-        await record_course_use(session, other_rider.user.id, course.id)
+        await record_course_use(session, course.id, other_rider.user.id)
 
     assert (await rider.get("/courses/mine")).json()["items"][0]["useCount"] == expected_count

@@ -6,7 +6,6 @@ from sqlalchemy import update
 from byway.common.geometry import decode_polyline
 from byway.courses.models import Course
 from byway.gpx.parser import parse_gpx
-from byway.moderation.models import Block
 from tests.courses.uploads import build_point, calculate_north_m
 
 
@@ -35,8 +34,8 @@ async def test_unshared_course_is_hidden_again(rider, other_rider, public_course
     assert (await other_rider.get(public_course_url)).status_code == 404
 
 
-async def test_block_hides_public_course(rider, other_rider, public_course_url, insert_rows):
-    await insert_rows(Block(blocker_id=rider.user.id, blocked_id=other_rider.user.id))
+async def test_block_hides_public_course(rider, other_rider, public_course_url, create_block):
+    await create_block(rider, other_rider)
 
     assert (await other_rider.get(public_course_url)).status_code == 404
 

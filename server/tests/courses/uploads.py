@@ -1,14 +1,12 @@
 """Factories for recorded rides along a meridian, where distances are easy to state."""
 
-import math
 from uuid import uuid4
 
-from byway.common.geometry import EARTH_RADIUS_M
+from byway.common.geometry import METERS_PER_DEGREE
 
 START_LAT = 41.3
 START_LON = 1.9
 START_TS = 1_780_000_000_000
-METERS_PER_DEGREE = EARTH_RADIUS_M * math.pi / 180
 
 
 def build_point(north_m, time_s, **fields):

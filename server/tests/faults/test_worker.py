@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from structlog.testing import capture_logs
 
-from byway.common.jobs import get_queue_name
+from byway.common.jobs import build_queue_name
 from byway.notifications.models import NotificationType
 from byway.push.jobs import enqueue_pushes
 from byway.worker import run_worker
@@ -67,5 +67,5 @@ async def test_stopping_worker_completes_running_job(worker_task, resources, pus
     asyncio.get_running_loop().call_later(0.1, push_sender.is_responding.set)
     await asyncio.wait([worker_task])
 
-    jobs = await resources.redis.queued_jobs(queue_name=get_queue_name(resources))
+    jobs = await resources.redis.queued_jobs(queue_name=build_queue_name(resources))
     assert "send_pushes" not in [job.function for job in jobs]

@@ -71,18 +71,22 @@ async def test_own_profile_has_self_state(rider):
     assert (await rider.get(f"/riders/{rider.id}")).json()["friendshipState"] == "self"
 
 
-async def test_profile_counts_all_friends_and_names_only_mutual_ones(
-    rider, other_rider, create_rider, create_friendship
-):
+@pytest.fixture
+async def profile_with_friends(rider, other_rider, create_rider, create_friendship):
+    """Of the two friends of `other_rider`, only Neus is also a friend of the viewer."""
     mutual_friend = await create_rider("Neus")
     await create_friendship(rider, mutual_friend)
     await create_friendship(mutual_friend, other_rider)
     await create_friendship(other_rider, await create_rider("Pau"))
+    return (await rider.get(f"/riders/{other_rider.id}")).json()
 
-    profile = (await rider.get(f"/riders/{other_rider.id}")).json()
 
-    assert profile["friendCount"] == 2
-    assert [friend["nickname"] for friend in profile["mutualFriends"]] == ["Neus"]
+def test_profile_counts_all_friends(profile_with_friends):
+    assert profile_with_friends["friendCount"] == 2
+
+
+def test_profile_names_only_mutual_friends(profile_with_friends):
+    assert [friend["nickname"] for friend in profile_with_friends["mutualFriends"]] == ["Neus"]
 
 
 async def test_profile_counts_only_finished_tours(rider, other_rider, insert_tour):

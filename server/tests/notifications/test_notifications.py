@@ -1,10 +1,10 @@
 import asyncio
-from uuid import uuid4
 
 import pytest
 
 from byway.notifications.models import NotificationType
 from byway.notifications.service import create_notifications
+from tests.chat.requests import post_message
 
 
 @pytest.fixture
@@ -29,8 +29,7 @@ def notify_riders(resources):
 
 
 async def send_message(sender, tour, text):
-    body = {"text": text, "clientId": str(uuid4())}
-    (await sender.post(f"/tours/{tour.id}/messages", json=body)).raise_for_status()
+    (await post_message(sender, tour, text)).raise_for_status()
 
 
 async def list_entries(rider):

@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 
 async def fetch_feed_texts(viewer, **params):
@@ -7,17 +6,11 @@ async def fetch_feed_texts(viewer, **params):
 
 
 @pytest.fixture
-def count_feed_queries(resources):
-    statements = []
-
-    @event.listens_for(resources.database.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_arguments):
-        statements.append(statement)
-
+def count_feed_queries(executed_statements):
     async def fetch_feed_and_count(viewer):
-        statements.clear()
+        executed_statements.clear()
         await viewer.get("/posts")
-        return len(statements)
+        return len(executed_statements)
 
     return fetch_feed_and_count
 

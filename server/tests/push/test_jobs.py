@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from byway.common.jobs import get_queue_name
+from byway.common.jobs import build_queue_name
 from byway.notifications.models import NotificationType
 from byway.push.jobs import enqueue_pushes, send_pushes
 from byway.push.provider import TransientPushError
@@ -38,7 +38,7 @@ def run_job(resources):
     async def run_and_list_retries(user_ids, retry_count=0, **options):
         context = {"resources": resources}
         await send_pushes(context, user_ids, NotificationType.CHAT, TOUR_ID, retry_count, **options)
-        return await resources.redis.queued_jobs(queue_name=get_queue_name(resources))
+        return await resources.redis.queued_jobs(queue_name=build_queue_name(resources))
 
     return run_and_list_retries
 

@@ -1,5 +1,4 @@
 import json
-from uuid import uuid4
 
 import httpx
 import pytest
@@ -10,6 +9,7 @@ from byway.push.models import PushToken
 from byway.push.provider import TransientPushError
 from byway.push.sender import open_push_sender
 from dev.server.riders import create_signed_in_rider
+from tests.chat.requests import post_message
 
 
 def list_apns_paths(provider_servers):
@@ -23,8 +23,7 @@ def send_chat_push(
     async def send_and_get_payload(text):
         await register_token(rider, "ios")
         tour = await insert_tour(other_rider, members=[rider], title="Garraf bends")
-        body = {"text": text, "clientId": str(uuid4())}
-        await other_rider.post(f"/tours/{tour.id}/messages", json=body)
+        await post_message(other_rider, tour, text)
         await device_push_sender.send(rider.user.id, NotificationType.CHAT, tour.id)
         return provider_servers.requests["apns.test"][0].content
 

@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 from byway.realtime.positions import load_positions
 
@@ -61,16 +60,12 @@ async def test_future_timestamp_is_clamped_to_server_time(host_socket, send_posi
     assert (await host_socket.receive_frame("position"))["positions"][0]["ts"] == now_ms
 
 
-async def test_position_runs_no_sql(resources, host_socket, share_position):
-    statements = []
-
-    @event.listens_for(resources.database.engine.sync_engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_context):
-        statements.append(statement)
+async def test_position_runs_no_sql(host_socket, share_position, executed_statements):
+    executed_statements.clear()
 
     await share_position(host_socket)
 
-    assert statements == []
+    assert executed_statements == []
 
 
 @pytest.mark.parametrize("status", ["planned", "finished", "cancelled"])

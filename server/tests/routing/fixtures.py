@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -14,9 +15,10 @@ def ignore_step(_description):
 class PrebuiltRegion:
     """Tiles and places that are built once, and then given to any number of tests."""
 
-    def __init__(self, osm_file, directory):
+    def __init__(self, osm_file, directory, *, max_place_count=None):
         self.tile_directory = directory / "tiles"
-        self._extract = process_extract(osm_file, self.tile_directory, ignore_step)
+        extract = process_extract(osm_file, self.tile_directory, ignore_step)
+        self._extract = replace(extract, places=extract.places[:max_place_count])
 
     async def activate(self, resources):
         road_data_id = uuid4()

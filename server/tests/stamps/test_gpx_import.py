@@ -2,14 +2,11 @@ import pytest
 
 from byway.common.errors import ApiError
 from byway.stamps.gpx_import import parse_stamp_tour
+from tests.gpx.documents import build_gpx
 
 METADATA = "<metadata><name>Hill towns</name><desc>Two squares.</desc></metadata>"
 WAYPOINT = '<wpt lat="41.306" lon="2.001"><name> Gavà </name></wpt>'
 TRACK = '<trk><trkseg><trkpt lat="41" lon="2"/></trkseg></trk>'
-
-
-def build_gpx(children):
-    return f'<gpx xmlns="http://www.topografix.com/GPX/1/1">{children}</gpx>'.encode()
 
 
 def test_only_waypoints_become_spots():

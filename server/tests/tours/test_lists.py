@@ -24,6 +24,12 @@ async def test_popular_holds_only_public_tours_that_are_planned_or_live(rider, i
     assert await list_popular_titles(rider) == ["Live", "Planned"]
 
 
+async def test_popular_omits_tour_that_was_never_started(rider, insert_tour, clock):
+    await insert_tour(rider, start_at=clock.now - timedelta(hours=12))
+
+    assert await list_popular_titles(rider) == []
+
+
 async def test_popular_holds_at_most_50_tours(rider, insert_tour):
     for _ in range(51):
         await insert_tour(rider)

@@ -1,10 +1,10 @@
 import asyncio
 from datetime import datetime
-from uuid import uuid4
 
 import pytest
 
 from dev.server.riders import create_signed_in_rider
+from tests.chat.requests import post_message
 
 
 async def test_deletion_returns_its_time(rider, clock):
@@ -63,20 +63,6 @@ async def test_deletion_keeps_photo_files_of_other_riders(rider, other_rider, up
     assert (await other_rider.get(url)).status_code == 200
 
 
-@pytest.mark.parametrize(
-    ("status", "expected_status"),
-    [("planned", "cancelled"), ("live", "cancelled"), ("finished", "finished")],
-)
-async def test_deletion_cancels_hosted_tours_that_have_not_ended(
-    rider, other_rider, insert_tour, status, expected_status
-):
-    tour = await insert_tour(rider, status=status, members=[other_rider])
-
-    await rider.delete("/users/me")
-
-    assert (await other_rider.get(f"/tours/{tour.id}")).json()["status"] == expected_status
-
-
 async def test_concurrent_deletions_notify_members_once(rider, other_rider, insert_tour):
     await insert_tour(rider, members=[other_rider])
 
@@ -107,7 +93,7 @@ async def test_deletion_hides_rider_at_once(
     await create_friendship(rider, other_rider)
     await create_course(rider, is_public=True)
     await rider.post("/posts", json={"text": "Hello"})
-    await rider.post(f"/tours/{tour.id}/messages", json={"text": "Hello", "clientId": str(uuid4())})
+    await post_message(rider, tour)
     path = path_template.format(tour_id=tour.id)
     assert rider.id in (await other_rider.get(path)).text
 

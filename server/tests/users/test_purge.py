@@ -1,7 +1,5 @@
 """Walks the schema: a new column that references users fails here until the purge covers it."""
 
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import Text, cast, exists, select
 
@@ -9,6 +7,7 @@ from byway.stamps.models import StampCheckIn, StampSpot, StampTour
 from byway.tables import load_metadata
 from byway.users.jobs import purge_deleted_users
 from byway.users.models import User
+from tests.chat.requests import list_message_texts, post_message
 
 
 def list_user_reference_columns():
@@ -58,8 +57,7 @@ async def rider_with_all_data(
     """Give the rider a row in every column that references users. Extend it with the schema."""
     for actor, target in (rider, other_rider), (other_rider, rider):
         tour = await insert_tour(actor, members=[target])
-        message = {"text": "Hello", "clientId": str(uuid4())}
-        await actor.post(f"/tours/{tour.id}/messages", json=message)
+        await post_message(actor, tour)
         await insert_member(await insert_tour(actor), target, "invited")
         report = {"targetType": "rider", "targetId": target.id, "reason": "spam"}
         await actor.post("/reports", json=report)
@@ -113,12 +111,12 @@ async def test_purge_waits_seven_days(rider, resources, delete_and_purge):
 async def test_purge_keeps_messages_of_other_riders_in_hosted_tour(
     rider, other_rider, insert_tour, delete_and_purge
 ):
-    path = f"/tours/{(await insert_tour(rider, members=[other_rider])).id}/messages"
-    await other_rider.post(path, json={"text": "Hello", "clientId": str(uuid4())})
+    tour = await insert_tour(rider, members=[other_rider])
+    await post_message(other_rider, tour, "Hello")
 
     await delete_and_purge(rider)
 
-    assert [item["text"] for item in (await other_rider.get(path)).json()["items"]] == ["Hello"]
+    assert await list_message_texts(other_rider, tour) == ["Hello"]
 
 
 async def test_purge_keeps_post_that_links_purged_course(

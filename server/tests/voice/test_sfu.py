@@ -8,7 +8,7 @@ from sqlalchemy import update
 
 from byway.tours.models import MemberStatus, Tour, TourMember, TourStatus
 from byway.voice.sfu import Sfu
-from byway.voice.storage import get_claim_key
+from byway.voice.storage import build_claim_key
 from tests.voice.phone import Phone
 
 
@@ -150,15 +150,15 @@ async def test_stopping_sfu_tells_its_clients_to_reconnect(host, running_sfu):
 
 @pytest.mark.usefixtures("host")
 async def test_claim_that_redis_lost_is_restored_with_an_expiry(running_sfu, resources, tour):
-    await resources.redis.delete(get_claim_key(resources, tour.id))
+    await resources.redis.delete(build_claim_key(resources, tour.id))
 
     await running_sfu.renew_claims()
 
-    assert 0 < await resources.redis.ttl(get_claim_key(resources, tour.id)) <= 5
+    assert 0 < await resources.redis.ttl(build_claim_key(resources, tour.id)) <= 5
 
 
 async def test_room_closes_when_another_sfu_holds_the_claim(host, running_sfu, resources, tour):
-    await resources.redis.set(get_claim_key(resources, tour.id), "other SFU")
+    await resources.redis.set(build_claim_key(resources, tour.id), "other SFU")
 
     await running_sfu.renew_claims()
 
