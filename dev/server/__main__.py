@@ -13,6 +13,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from byway.application import create_app, create_http_server
 from byway.common.logs import configure_logging
 from byway.ports import Adapters
+from byway.resources import open_resources
 from byway.settings import Settings
 from byway.voice.sfu import run_sfu
 from byway.worker import run_worker
@@ -56,8 +57,12 @@ async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> No
     server = create_http_server(app, host=dev_settings.bind_address, port=dev_settings.port)
     # The lifespan is entered here, so that seeding ends before the port opens.
     server.config.lifespan = "off"
-    async with app.router.lifespan_context(app), asyncio.TaskGroup() as task_group:
-        resources = app.state.resources
+    async with (
+        app.router.lifespan_context(app),
+        # As in production, only the API's own connections have a query timeout.
+        open_resources(settings, app.state.resources.adapters) as resources,
+        asyncio.TaskGroup() as task_group,
+    ):
         await prepare_road_data(resources, dev_settings.osm_file)
         if dev_settings.seed_demo_data:
             await seed_demo_content(app)

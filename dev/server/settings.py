@@ -37,8 +37,6 @@ def load_dev_settings() -> DevSettings:
 def build_server_settings(dev_settings: DevSettings) -> Settings:
     return Settings(
         database_url=PostgresDsn(dev_settings.database_url),
-        # Imports and benchmarks run their bulk statements on the API's connections.
-        api_query_timeout_s=3600,
         redis_url=RedisDsn(dev_settings.redis_url),
         redis_namespace=str(make_url(dev_settings.database_url).database),
         data_directory=dev_settings.data_directory.resolve(),

@@ -6,7 +6,6 @@ import pytest
 from sqlalchemy import make_url, text
 
 from byway.common.database import CONNECT_TIMEOUT_S, POOL_TIMEOUT_S
-from byway.settings import Settings
 from dev.server.riders import Rider
 from tests.support.tcp_proxy import TcpProxy
 
@@ -27,10 +26,7 @@ async def proxy(dev_settings):
 @pytest.fixture
 async def proxied_app(proxy, start_app, dev_settings):
     url = make_url(dev_settings.database_url).set(host="127.0.0.1", port=proxy.port)
-    return await start_app(
-        database_url=url.render_as_string(hide_password=False),
-        api_query_timeout_s=Settings.model_fields["api_query_timeout_s"].default,
-    )
+    return await start_app(database_url=url.render_as_string(hide_password=False))
 
 
 @pytest.fixture
