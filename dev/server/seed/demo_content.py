@@ -18,6 +18,7 @@ async def seed_demo_content(app: FastAPI) -> None:
     async with resources.database.open_transaction() as session:
         if await session.scalar(select(User.id).limit(1)) is not None:
             return
+    print("Seeding demo content", flush=True)
     riders = await seed_riders(app)
     await seed_friends(riders)
     await seed_tours(riders, resources)
