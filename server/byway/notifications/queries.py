@@ -8,6 +8,9 @@ from byway.notifications.models import Notification, NotificationType
 from byway.tours.models import Tour
 from byway.users.visibility import is_user_visible_to
 
+# The app's badge shows "99+" from here on. Each push counts too, so the work has to be bounded.
+MAX_UNREAD_COUNT = 100
+
 
 def select_visible_notifications(user_id: UUID) -> Select[Notification]:
     # Deleting an account cancels its tours, and their members still have to learn of it.
@@ -40,5 +43,7 @@ def select_detailed_notifications(user_id: UUID) -> Select[Notification]:
 
 
 def select_unread_count(user_id: UUID) -> Select[int]:
-    unread_notifications = select_visible_notifications(user_id).where(~Notification.read)
+    unread_notifications = (
+        select_visible_notifications(user_id).where(~Notification.read).limit(MAX_UNREAD_COUNT)
+    )
     return select(func.count()).select_from(unread_notifications.subquery())

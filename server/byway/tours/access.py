@@ -13,12 +13,14 @@ from byway.tours.models import MemberStatus, Tour, TourMember, TourVisibility
 from byway.users.visibility import is_user_visible_to
 
 
-def has_member(user_id: UUID, *statuses: MemberStatus) -> ColumnElement[bool]:
-    return Tour.id.in_(
-        select(TourMember.tour_id).where(
-            TourMember.user_id == user_id, TourMember.status.in_(statuses)
-        )
+def select_member_tour_ids(user_id: UUID, *statuses: MemberStatus) -> Select[UUID]:
+    return select(TourMember.tour_id).where(
+        TourMember.user_id == user_id, TourMember.status.in_(statuses)
     )
+
+
+def has_member(user_id: UUID, *statuses: MemberStatus) -> ColumnElement[bool]:
+    return Tour.id.in_(select_member_tour_ids(user_id, *statuses))
 
 
 def has_full_access(viewer_id: UUID) -> ColumnElement[bool]:

@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, SelectBase, and_, any_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from byway.common.pagination import PageRequest, fetch_page
 from byway.friends.queries import select_friend_ids
-from byway.tours.access import has_member, require_host, select_visible_tours
+from byway.tours.access import require_host, select_member_tour_ids, select_visible_tours
 from byway.tours.models import (
     IS_PUBLIC_AND_ACTIVE,
     MAX_RIDE_DURATION,
@@ -22,6 +22,14 @@ from byway.tours.schemas import TourCardPage, TourCardResponse, TourMemberPage, 
 from byway.users.visibility import is_user_visible_to
 
 POPULAR_TOUR_COUNT = 50
+
+
+def build_any_of(ids: SelectBase) -> ColumnElement[bool]:
+    """Build `ANY (ARRAY (ids))`, which makes PostgreSQL look up each of `ids` in an index.
+
+    With `IN (ids)`, it scans all tours for a rider who has a few hundred friends or tours.
+    """
+    return any_(func.array(ids.scalar_subquery()))
 
 
 def is_upcoming(now: datetime) -> ColumnElement[bool]:
@@ -70,7 +78,7 @@ async def list_friends_tours(
         session,
         viewer_id,
         page_request,
-        Tour.host_id.in_(select_friend_ids(viewer_id)),
+        Tour.host_id == build_any_of(select_friend_ids(viewer_id)),
         Tour.visibility != TourVisibility.INVITE_ONLY,
         is_upcoming(now),
         ascending=True,
@@ -80,7 +88,8 @@ async def list_friends_tours(
 async def list_upcoming_tours(
     session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
 ) -> TourCardPage:
-    is_member = has_member(viewer_id, MemberStatus.JOINED, MemberStatus.INVITED)
+    tour_ids = select_member_tour_ids(viewer_id, MemberStatus.JOINED, MemberStatus.INVITED)
+    is_member = Tour.id == build_any_of(tour_ids)
     return await fetch_card_page(
         session, viewer_id, page_request, is_member, is_upcoming(now), ascending=True
     )
@@ -89,7 +98,7 @@ async def list_upcoming_tours(
 async def list_past_tours(
     session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
 ) -> TourCardPage:
-    is_member = has_member(viewer_id, MemberStatus.JOINED)
+    is_member = Tour.id == build_any_of(select_member_tour_ids(viewer_id, MemberStatus.JOINED))
     return await fetch_card_page(
         session, viewer_id, page_request, is_member, ~is_upcoming(now), ascending=False
     )

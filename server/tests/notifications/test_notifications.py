@@ -1,8 +1,9 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
-from byway.notifications.models import NotificationType
+from byway.notifications.models import Notification, NotificationType
 from byway.notifications.service import create_notifications
 from tests.chat.requests import post_message
 
@@ -132,6 +133,16 @@ async def test_concurrent_events_with_opposite_recipient_orders_do_not_deadlock(
     )
 
     assert [await get_unread_count(recipient) for recipient in recipients] == [1, 1, 1]
+
+
+async def test_unread_count_stops_at_100(resources, rider, other_rider):
+    fields = {"user_id": rider.user.id, "actor_id": other_rider.user.id, "type": "tour_started"}
+    async with resources.database.open_transaction() as session:
+        session.add_all(Notification(target_id=uuid4(), **fields) for _ in range(101))
+
+    response = await rider.get("/notifications/unread-count")
+
+    assert response.json() == {"count": 100}
 
 
 async def test_new_message_makes_read_entry_unread(rider, other_rider, tour):
