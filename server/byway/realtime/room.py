@@ -61,15 +61,21 @@ class TourRoom:
     def _buffer_position(self, position: LivePosition) -> None:
         self._pending_positions[position.user_id] = position
         if self._flush_timer is None:
-            self._flush_timer = asyncio.get_running_loop().call_later(
-                POSITION_FLUSH_INTERVAL_S, self._flush_positions
-            )
+            self._schedule_flush()
+
+    def _schedule_flush(self) -> None:
+        self._flush_timer = asyncio.get_running_loop().call_later(
+            POSITION_FLUSH_INTERVAL_S, self._flush_positions
+        )
 
     def _flush_positions(self) -> None:
         positions = list(self._pending_positions.values())
         self._pending_positions.clear()
         self._flush_timer = None
         if positions and self.status is TourStatus.LIVE:
+            # Compressing a frame for each socket of a large group takes most of an interval. If
+            # the next one began only afterwards, each frame would be larger and later than this.
+            self._schedule_flush()
             frame = PositionFrame(is_snapshot=False, positions=positions)
             self._broadcast_json(frame.model_dump_json())
 
