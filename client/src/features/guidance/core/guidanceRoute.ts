@@ -1,6 +1,8 @@
 import type { ManeuverKind, RouteManeuver, TourResponse } from "../../../api/generated";
 import {
+  type Bounds,
   calculateBearingDegrees,
+  calculateBounds,
   calculateDistanceMeters,
   calculateRotationDegrees,
   type Coordinate,
@@ -19,10 +21,9 @@ export interface RouteSegment {
   directionDegrees: number;
 }
 
-/** Consecutive segments, none farther than `lengthM` from `start`, which a search can skip. */
+/** Consecutive segments, which a search outside `bounds` skips together. */
 interface RouteSection {
-  start: Coordinate;
-  lengthM: number;
+  bounds: Bounds;
   segments: RouteSegment[];
 }
 
@@ -56,15 +57,12 @@ function buildSegments(path: Coordinate[]): RouteSegment[] {
 }
 
 function groupIntoSections(segments: RouteSegment[]): RouteSection[] {
+  const nonEmptySegments = segments.filter(({ lengthM }) => lengthM > 0);
   const sections: RouteSection[] = [];
-  for (const segment of segments.filter(({ lengthM }) => lengthM > 0)) {
-    const section = sections.at(-1);
-    if (section === undefined || section.segments.length === SEGMENTS_PER_SECTION) {
-      sections.push({ start: segment.start, lengthM: segment.lengthM, segments: [segment] });
-    } else {
-      section.lengthM += segment.lengthM;
-      section.segments.push(segment);
-    }
+  for (let index = 0; index < nonEmptySegments.length; index += SEGMENTS_PER_SECTION) {
+    const sectionSegments = nonEmptySegments.slice(index, index + SEGMENTS_PER_SECTION);
+    const bounds = calculateBounds(sectionSegments.flatMap(({ start, end }) => [start, end]));
+    if (bounds !== null) sections.push({ bounds, segments: sectionSegments });
   }
   return sections;
 }

@@ -39,21 +39,31 @@ function projectOntoSegment(origin: Coordinate, segment: RouteSegment): Projecti
   };
 }
 
-/** The result includes the nearest segment of the route, and every segment within `radiusM`. */
+/** The result includes every segment within `radiusM`. */
 export function projectOntoNearbySegments(
   route: GuidanceRoute,
   origin: Coordinate,
   radiusM: number,
 ): Projection[] {
-  const measuredSections = route.sections.map((section) => {
-    const { x, y } = convertToPlane(origin, section.start);
-    return { section, distanceM: Math.hypot(x, y) };
-  });
-  const nearestSectionM = Math.min(...measuredSections.map(({ distanceM }) => distanceM));
-  const searchRadiusM = Math.max(radiusM, nearestSectionM);
-  return measuredSections
-    .filter(({ section, distanceM }) => distanceM - section.lengthM <= searchRadiusM)
-    .flatMap(({ section }) =>
-      section.segments.map((segment) => projectOntoSegment(origin, segment)),
-    );
+  const latRadius = radiusM / METERS_PER_DEGREE;
+  const lonRadius = latRadius / Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return route.sections
+    .filter(
+      ({ bounds }) =>
+        origin.lat >= bounds.south - latRadius &&
+        origin.lat <= bounds.north + latRadius &&
+        origin.lon >= bounds.west - lonRadius &&
+        origin.lon <= bounds.east + lonRadius,
+    )
+    .flatMap(({ segments }) => segments.map((each) => projectOntoSegment(origin, each)));
+}
+
+export function findNearestCoordinate(route: GuidanceRoute, origin: Coordinate): Coordinate {
+  // The nearest point is no farther than the first segment of any section.
+  const sampleOffsetsM = route.sections.map(({ segments: [segment] }) =>
+    segment ? projectOntoSegment(origin, segment).offsetM : Infinity,
+  );
+  const radiusM = Math.ceil(Math.min(...sampleOffsetsM));
+  const projections = projectOntoNearbySegments(route, origin, radiusM);
+  return projections.sort((a, b) => a.offsetM - b.offsetM)[0]?.coordinate ?? route.start;
 }

@@ -5,7 +5,7 @@ import {
   RADIANS_PER_DEGREE,
 } from "../../../core/geometry";
 import type { GuidanceRoute } from "./guidanceRoute";
-import { type Projection, projectOntoNearbySegments } from "./projection";
+import { findNearestCoordinate, type Projection, projectOntoNearbySegments } from "./projection";
 
 // The two differ, so that GPS noise at one threshold does not toggle "off route".
 const JOIN_ROUTE_OFFSET_M = 50;
@@ -95,8 +95,7 @@ export function matchToRoute(
     calculateCost(projection, position.heading, progressM ?? 0),
   );
   if (best === null) {
-    const nearest = findMinCostProjection(projections, (projection) => projection.offsetM);
-    const nearestCoordinate = nearest?.coordinate ?? route.start;
+    const nearestCoordinate = findNearestCoordinate(route, position);
     return { isOnRoute: false, isWrongWay: false, progressM, nearestCoordinate, hasDeparted };
   }
   const departureM = Math.min(DEPARTURE_DISTANCE_M, halfwayM / 2);
