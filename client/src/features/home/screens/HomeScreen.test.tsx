@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { TourCardResponse } from "../../../api/generated";
+import { buildCourse } from "../../../testing/courseFactories";
 import { buildPage, buildRider } from "../../../testing/factories";
 import { createTestApp, type TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
@@ -32,6 +33,48 @@ it("shows a tour’s date, title, distance, member count and host on its card", 
   );
 });
 
+it("opens a tour from its card", async () => {
+  const app = createApp({ popular: [buildTour()] });
+  await app.renderRoute("/");
+  await screen.findByText("Garraf bends");
+
+  await pressButton(/Garraf bends/);
+
+  expect(app.getPathname()).toBe("/tours/garraf");
+});
+
+describe("a popular course’s card", () => {
+  async function renderCard() {
+    const app = createApp();
+    const course = buildCourse({
+      owner: buildRider("Pau"),
+      startedAt: "2027-01-02T09:00:00",
+      useCount: 3,
+    });
+    app.api.onGet("/courses/popular").reply(200, [course]);
+    await app.renderRoute("/");
+    fireEvent.press(await screen.findByRole("tab", { name: "Popular Courses" }));
+    await screen.findByText("Ordal pass");
+    return app;
+  }
+
+  it("shows the date, name, distance, owner and use count", async () => {
+    await renderCard();
+
+    expect(screen.getByRole("button", { name: /Ordal pass/ })).toHaveTextContent(
+      /2 Jan.*Ordal pass.*36\.0km.*Pau.*3 tours planned/,
+    );
+  });
+
+  it("opens Course Detail", async () => {
+    const app = await renderCard();
+
+    await pressButton(/Ordal pass/);
+
+    expect(app.getPathname()).toBe("/courses/ordal");
+  });
+});
+
 it("lists the tours of friends in their own tab", async () => {
   await createApp({ friends: [buildTour({ title: "Beach run" })] }).renderRoute("/");
 
@@ -48,6 +91,15 @@ it("opens the next ride from its banner", async () => {
   await advanceTime(100);
 
   expect(app.getPathname()).toBe("/tours/garraf");
+});
+
+it("opens the Tour Editor from the floating button", async () => {
+  const app = createApp();
+  await app.renderRoute("/");
+
+  await pressButton("Create a tour");
+
+  expect(app.getPathname()).toBe("/tours/new");
 });
 
 it("disables tour creation offline", async () => {
