@@ -16,6 +16,7 @@ test("feed and editor with demo content", async ({ server, createRider, openPhon
   await phone.getButton("Cancel").click();
 
   await phone.getButton("Open photo 1 of 1").hover();
+  await phone.captureScreen("feed-one-photo");
   await phone.page.mouse.wheel(0, 500);
   await phone.getButton("Open photo 5 of 5").scrollIntoViewIfNeeded();
   await phone.captureScreen("feed-five-photos");

@@ -79,13 +79,13 @@ export class Phone {
       await this.page.setViewportSize(size);
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await this.page.emulateMedia({ colorScheme });
-      // On a busy machine, rendering the new theme can take longer than LAYOUT_DURATION_MS.
+      const restoreText = fontScale === 1 ? null : await scaleText(this.page, fontScale);
+      await this.page.waitForTimeout(LAYOUT_DURATION_MS);
+      // On a busy machine, rendering the variant can take longer than LAYOUT_DURATION_MS.
       await this.page.evaluate(async () => {
         await new Promise(requestAnimationFrame);
         await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
       });
-      const restoreText = fontScale === 1 ? null : await scaleText(this.page, fontScale);
-      await this.page.waitForTimeout(LAYOUT_DURATION_MS);
       await this.page.screenshot({
         path: path.join(REPOSITORY_DIRECTORY, "screenshots", `${name}.${suffix}.png`),
       });

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface ChipProps {
@@ -23,7 +23,12 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       className={`min-h-11 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? "border-foreground bg-foreground" : "border-border bg-surface"}`}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="secondary" weight="semibold" color={color}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

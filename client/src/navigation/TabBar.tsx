@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../components/Icon";
-import { Text } from "../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../components/Text";
 import { Touchable } from "../components/Touchable";
 import { ActiveRideBar } from "../features/live-ride/components/ActiveRideBar";
 import { RecordingBar } from "../features/recording/components/RecordingBar";
@@ -44,7 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1 pt-1.5"
             >
               <Icon icon={icon} color={color} size={24} />
-              <Text variant="caption" weight="semibold" color={color}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={color}
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+              >
                 {label}
               </Text>
             </Touchable>

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 
 const APPEARANCES = {
   guiding: { className: "border-accent-strong bg-accent-strong", color: "on-dark" },
@@ -46,7 +46,13 @@ export function GuidanceCard({
         >
           {headline}
         </Text>
-        <Text variant="cardTitle" weight="medium" color={color} numberOfLines={3}>
+        <Text
+          variant="cardTitle"
+          weight="medium"
+          color={color}
+          numberOfLines={3}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {detail}
         </Text>
       </View>

@@ -13,12 +13,14 @@ import { InactiveRideMap } from "../components/InactiveRideMap";
 import { InactiveRideMessage } from "../components/InactiveRideMessage";
 import { useActiveRide } from "../hooks/useRide";
 
-function MessageSkeleton(): ReactNode {
+function InactiveRideSkeleton(): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-3">
+    <View className="grow items-center gap-3 px-4 pb-10">
+      <Skeleton className="mb-6 grow self-stretch rounded-card" />
       <Skeleton className="h-[72px] w-[72px] rounded-sheet" />
       <Skeleton className="h-5 w-40 rounded-full" />
       <Skeleton className="h-4 w-64 rounded-full" />
+      <Skeleton className="mx-4 mt-6 h-[72px] self-stretch rounded-control" />
     </View>
   );
 }
@@ -33,7 +35,7 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
         subtitle={tourQuery.data?.title}
         parentHref={`/tours/${tourId}`}
       />
-      <QueryState query={tourQuery} skeleton={<MessageSkeleton />} subject="tour">
+      <QueryState query={tourQuery} skeleton={<InactiveRideSkeleton />} subject="tour">
         {(tour) => (
           <>
             {tour.access === "full" && <InactiveRideMap tour={tour} />}

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useThemeColors } from "../../../theme/useThemeColors";
 import { DraftPhotoPreview } from "../../media/components/DraftPhotoPreview";
@@ -93,7 +93,12 @@ export function PhotoListField({
               className="flex-1 items-center justify-center gap-1.5 rounded-control border border-dashed border-route-dimmed"
             >
               <Icon icon={icon} color="accent-text" size={26} />
-              <Text variant="caption" weight="semibold" className="text-center">
+              <Text
+                variant="caption"
+                weight="semibold"
+                className="text-center"
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+              >
                 {title}
               </Text>
             </Touchable>

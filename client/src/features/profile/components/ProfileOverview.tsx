@@ -35,7 +35,7 @@ function RiderIdentity(): ReactNode {
           </View>
         )}
         <Text variant="secondary" color="muted">
-          On Byway since {format(user.createdAt, "MMMM yyyy")}
+          On Byway since {format(user.createdAt, "MMM yyyy")}
         </Text>
       </View>
     </View>

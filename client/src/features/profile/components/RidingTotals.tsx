@@ -1,17 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { Skeleton } from "../../../components/states/Skeleton";
-import { Text } from "../../../components/Text";
 import { formatDistance } from "../../../core/quantities";
 import { useIsOnline, useUnitSystem } from "../../../services/useServices";
 import { formatTotalTime } from "../core/totalTime";
 import { useRidingTotalsQuery } from "../queries";
-
-const CARD_CLASS_NAME =
-  "min-h-[74px] flex-row flex-wrap items-center justify-between gap-2 px-4 py-3";
 
 export function RidingTotals(): ReactNode {
   const isOnline = useIsOnline();
@@ -20,7 +16,7 @@ export function RidingTotals(): ReactNode {
 
   if (totals) {
     return (
-      <Card className={CARD_CLASS_NAME}>
+      <Card className="min-h-[74px] flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
         <Figure {...formatDistance(totals.distanceM, unitSystem)} label="Distance" />
         <Figure {...formatTotalTime(totals.movingTimeS)} label="Ride time" />
         <Figure value={String(totals.courseCount)} label="Rides" />
@@ -29,14 +25,5 @@ export function RidingTotals(): ReactNode {
     );
   }
   if (isOnline && !isError) return <Skeleton className="h-[74px] rounded-card" />;
-  return (
-    <Card className={CARD_CLASS_NAME}>
-      <Text color="muted" className="flex-1">
-        {isOnline ? "Your riding totals didn’t load." : "Your totals load when you’re back online."}
-      </Text>
-      {isOnline && (
-        <Button label="Retry" variant="secondary" size="small" onPress={() => void refetch()} />
-      )}
-    </Card>
-  );
+  return <SectionErrorCard subject="Your totals" onRetry={refetch} />;
 }

@@ -21,7 +21,7 @@ interface SpotPinProps {
 }
 
 function SpotPin({ spot, isSelected, onPress }: SpotPinProps): ReactNode {
-  const unselectedClassName = isStamped(spot) ? "bg-accent" : "bg-raised";
+  const unselectedClassName = isStamped(spot) ? "bg-accent" : "bg-muted";
   return (
     <MapMarker
       coordinate={spot}
@@ -41,7 +41,7 @@ function SpotPin({ spot, isSelected, onPress }: SpotPinProps): ReactNode {
             <Text
               variant="caption"
               weight="bold"
-              color={isSelected ? "on-accent" : "foreground"}
+              color={isSelected ? "on-accent" : "background"}
               allowFontScaling={false}
             >
               {spot.order + 1}

@@ -5,10 +5,11 @@ import { FlatList, View } from "react-native";
 import type { CollectedStamp } from "../../../api/generated";
 import { Card } from "../../../components/Card";
 import { SectionTitle } from "../../../components/SectionTitle";
-import { QueryState } from "../../../components/states/QueryState";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
+import { useIsOnline } from "../../../services/useServices";
 import { formatStampDate } from "../core/labels";
 import { useQueuedCheckIns } from "../hooks/useQueuedCheckIns";
 import { useCollectedStampsQuery } from "../queries";
@@ -57,6 +58,17 @@ function EmptyCollection(): ReactNode {
   );
 }
 
+function CollectionPlaceholder({
+  query,
+}: {
+  query: ReturnType<typeof useCollectedStampsQuery>;
+}): ReactNode {
+  const isOnline = useIsOnline();
+  if (query.data) return <EmptyCollection />;
+  if (isOnline && !query.isError) return <CollectionSkeleton />;
+  return <SectionErrorCard subject="Your stamps" onRetry={query.refetch} className="mx-4" />;
+}
+
 export function StampCollection(): ReactNode {
   const stampsQuery = useCollectedStampsQuery();
   const queuedStamps: Stamp[] = useQueuedCheckIns().filter(
@@ -80,9 +92,7 @@ export function StampCollection(): ReactNode {
           }}
         />
       ) : (
-        <QueryState query={stampsQuery} skeleton={<CollectionSkeleton />}>
-          {() => <EmptyCollection />}
-        </QueryState>
+        <CollectionPlaceholder query={stampsQuery} />
       )}
     </View>
   );
