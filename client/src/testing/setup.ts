@@ -3,6 +3,11 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 // expo-router's testing library substitutes this mock, which breaks swipes, drags and sheets.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+// Metro bundles this source. In the CommonJS build, Babel does not recognize the worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
