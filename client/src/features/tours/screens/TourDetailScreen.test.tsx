@@ -43,6 +43,28 @@ it("shows the arrival time at the end", async () => {
   expect(screen.getByText("09:10")).toBeOnTheScreen();
 });
 
+it("names the host", async () => {
+  await renderTour(buildTour({ host }));
+
+  expect(screen.getByText("Hosted by Jordi")).toBeOnTheScreen();
+});
+
+it("groups the members by status", async () => {
+  await renderTour(buildTour(), [
+    buildMember("Neus", { status: "invited" }),
+    buildMember("Pau", { status: "joined" }),
+    buildMember("Laia", { status: "requested" }),
+  ]);
+
+  expect(screen.root).toHaveTextContent(/Requests.*Laia.*Joined.*Pau.*Invited.*Neus/);
+});
+
+it("offers Invite only to the host", async () => {
+  await renderTour(buildTour({ host }));
+
+  expect(screen.queryByRole("button", { name: /^Invite/ })).toBeNull();
+});
+
 it("offers the chat after joining", async () => {
   const app = await renderTour(buildTour({ host, viewerStatus: null }));
   app.answerAction("join", buildTour({ host }));
