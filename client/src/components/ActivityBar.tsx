@@ -16,7 +16,7 @@ interface ActivityBarProps {
   onPress: () => void;
 }
 
-/** Sits above the tabs and returns to a ride or a recording in progress. */
+/** Returns to a ride or a recording in progress. */
 export function ActivityBar({ icon, title, detail, tone, onPress }: ActivityBarProps): ReactNode {
   return (
     <Touchable

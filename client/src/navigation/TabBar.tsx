@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View>
       <ActiveRideBar />
-      <RecordingBar />
+      <RecordingBar onPress={() => navigation.navigate("record")} />
       <View
         role="tablist"
         className="flex-row border-t border-border bg-surface"

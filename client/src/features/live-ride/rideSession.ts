@@ -76,7 +76,7 @@ export class RideSession {
     const { ride } = this.store.getState();
     this.leaveRide();
     ride?.speaker.speakText(reason);
-    showToast("info", `${reason} Location and voice are off.`);
+    showToast("info", `${reason} The group can’t see or hear you.`);
   }
 }
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +7,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { QueryState } from "../../../components/states/QueryState";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { useTourSocket } from "../../realtime/hooks/useTourSocket";
+import { RecordingBar } from "../../recording/components/RecordingBar";
 import { useTourQuery } from "../../tours/queries";
 import { ActiveRideView } from "../components/ActiveRideView";
 import { InactiveRideMap } from "../components/InactiveRideMap";
@@ -43,6 +44,7 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
           </>
         )}
       </QueryState>
+      <RecordingBar onPress={() => router.dismissTo("/record")} />
     </Screen>
   );
 }

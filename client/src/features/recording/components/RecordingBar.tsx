@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleDot from "lucide-react-native/icons/circle-dot";
@@ -21,7 +21,7 @@ function useRecordingStatus(): { icon: LucideIcon; title: string } {
   return { icon: CircleDot, title: "Recording" };
 }
 
-export function RecordingBar(): ReactNode {
+export function RecordingBar({ onPress }: { onPress: () => void }): ReactNode {
   const recording = useRecorderState((state) => state.recording);
   const status = useRecordingStatus();
   const unitSystem = useUnitSystem();
@@ -33,7 +33,7 @@ export function RecordingBar(): ReactNode {
       {...status}
       tone="danger"
       detail={joinQuantity(formatDistance(recording.totals.distanceM, unitSystem))}
-      onPress={() => router.navigate("/record")}
+      onPress={onPress}
     />
   );
 }

@@ -180,4 +180,14 @@ describe("the toggle in Live Ride", () => {
 
     expect(adapters.location.mode).toBe("background");
   });
+
+  it("leads from the ended ride to the running recording", async () => {
+    const app = await recordDuringLiveRide();
+    app.emitFrame({ type: "tour_status", status: "finished" });
+    await screen.findByText("This ride has ended");
+
+    await pressButton(/^Recording/);
+
+    expect(app.getPathname()).toBe("/record");
+  });
 });
