@@ -37,6 +37,7 @@ const PRODUCT_IMPORT_PATTERNS = [
     allowTypeImports: true,
     message: "Import lucide-react-native/icons/NAME. The index bundles every icon.",
   },
+  { regex: "^date-fns$", message: "Import date-fns/NAME. The index bundles every function." },
 ];
 
 export default defineConfig(

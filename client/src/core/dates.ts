@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 
 /** A `Date`, an ISO string or epoch milliseconds. */
 type DateInput = Date | string | number;

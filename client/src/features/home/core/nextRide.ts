@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, differenceInMinutes, format } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
 
 import type { TourCardResponse } from "../../../api/generated";
 import { formatDay } from "../../../core/dates";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Motorbike from "lucide-react-native/icons/motorbike";

@@ -1,4 +1,5 @@
-import { format, getHours } from "date-fns";
+import { format } from "date-fns/format";
+import { getHours } from "date-fns/getHours";
 
 import type { TrackPoint } from "../../../ports/TrackStorage";
 import {

@@ -1,4 +1,4 @@
-import { startOfToday } from "date-fns";
+import { startOfToday } from "date-fns/startOfToday";
 import type { PropsWithChildren, ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";

@@ -1,4 +1,8 @@
-import { addDays, isEqual, setHours, startOfDay, subMinutes } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { isEqual } from "date-fns/isEqual";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import { subMinutes } from "date-fns/subMinutes";
 import { z } from "zod";
 
 import type { TourVisibility } from "../../../api/generated";

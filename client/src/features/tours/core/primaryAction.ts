@@ -1,4 +1,4 @@
-import { isBefore } from "date-fns";
+import { isBefore } from "date-fns/isBefore";
 
 import type { TourOrPreviewResponse } from "../../../api/generated";
 import { getEarliestStartTime, hasEnded } from "./schedule";

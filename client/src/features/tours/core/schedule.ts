@@ -1,4 +1,5 @@
-import { addSeconds, subHours } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
+import { subHours } from "date-fns/subHours";
 
 import type { RouteLegResponse, TourResponse } from "../../../api/generated";
 
