@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native";
 
 import { useThemeColors } from "../theme/useThemeColors";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const VARIANTS = {
@@ -64,6 +64,7 @@ export function Button({
         weight={size === "small" ? "semibold" : "bold"}
         color={appearance.color}
         className="shrink text-center"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
       >
         {label}
       </Text>

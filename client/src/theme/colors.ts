@@ -26,7 +26,7 @@ const DARK_COLORS = {
 
   route: "#4285f4",
   "route-casing": "#14346e",
-  "route-dimmed": "#475569",
+  "route-dimmed": "#64748b",
   "waypoint-start": "#22c55e",
   "waypoint-via": "#f59e0b",
   "waypoint-end": "#f87171",

@@ -6,7 +6,7 @@ import { useRefreshControl } from "../../hooks/useRefreshControl";
 import type { MapPadding } from "../../ports/Map";
 import { BackButton } from "../BackButton";
 import { RowListSkeleton, Skeleton } from "../states/Skeleton";
-import { Text } from "../Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../Text";
 
 const TOP_BAR_HEIGHT = 62;
 const MAP_HEIGHT_RATIO = 0.4;
@@ -71,7 +71,12 @@ export function MapDetailLayout({
         style={{ paddingTop: insets.top, height: topBarHeight }}
       >
         <BackButton />
-        <Text variant="cardTitle" numberOfLines={1} className="flex-1 pl-1">
+        <Text
+          variant="cardTitle"
+          numberOfLines={1}
+          className="flex-1 pl-1"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {isMapHidden && title}
         </Text>
         {topBarButtons}

@@ -18,7 +18,10 @@ export function MapView({ padding = {}, ...surfaceProps }: MapViewProps): ReactN
   return (
     <View testID="map" className="absolute inset-0 bg-background">
       <Surface {...surfaceProps} padding={stablePadding} />
-      <View className="pointer-events-none absolute right-3" style={{ bottom: bottom + 4 }}>
+      <View
+        className="pointer-events-none absolute right-3 rounded-full bg-background px-1.5"
+        style={{ bottom: bottom + 4 }}
+      >
         <Text color="muted" allowFontScaling={false} style={{ fontSize: 11, lineHeight: 14 }}>
           © OpenStreetMap contributors
         </Text>

@@ -40,7 +40,7 @@ export function RiderScreen(): ReactNode {
         }
       />
       <OfflineBanner detail="friend requests need a connection" />
-      <QueryState query={profileQuery} subject="rider" skeleton={<RiderOverviewSkeleton />}>
+      <QueryState query={profileQuery} subject="profile" skeleton={<RiderOverviewSkeleton />}>
         {(loadedProfile) => (
           <PostList
             authorId={riderId}

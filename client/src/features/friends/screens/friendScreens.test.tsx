@@ -137,6 +137,6 @@ describe("Rider", () => {
 
     await app.renderRoute("/riders/jordi");
 
-    expect(await screen.findByText("This rider isn’t available")).toBeVisible();
+    expect(await screen.findByText("This profile isn’t available")).toBeVisible();
   });
 });

@@ -90,13 +90,13 @@ export const RosterRow = memo(function RosterRow({
               </Text>
             )}
           </View>
-          <Text variant="secondary" weight="medium" color={color}>
-            {label}
-          </Text>
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="secondary" weight="medium" color={color} className="flex-1">
+              {label}
+            </Text>
+            <Text weight="semibold">{userId === ownUserId ? "You" : gap}</Text>
+          </View>
         </View>
-        <Text weight="semibold" className="shrink-0">
-          {userId === ownUserId ? "You" : gap}
-        </Text>
       </Touchable>
       <RiderVoiceState rider={user} isViewerHost={ride.tour.hostId === ownUserId} />
     </View>

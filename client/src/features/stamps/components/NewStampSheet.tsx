@@ -45,7 +45,7 @@ export function NewStampSheet({
 
   return (
     <Sheet title={isComplete ? "Tour complete!" : "Stamp collected!"} onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-4 px-4">
+      <ScrollView contentContainerClassName="gap-3 px-4">
         <StampAnimation isMulticolored={isComplete}>
           {isComplete ? <CompletionMedal /> : <StampSeal order={spot.order} size={144} />}
         </StampAnimation>
@@ -59,9 +59,9 @@ export function NewStampSheet({
           </Text>
         </View>
         <StampProgressBar stampCount={stampCount} spotCount={spots.length} />
-        <OfflineBanner detail="your stamp syncs when you’re back" className="rounded-control" />
       </ScrollView>
-      <View className="px-4 pt-5">
+      <View className="gap-2 px-4 pt-4">
+        <OfflineBanner detail="your stamp syncs when you’re back" className="rounded-control" />
         {isComplete ? (
           <Button label="Done" onPress={onClose} />
         ) : (

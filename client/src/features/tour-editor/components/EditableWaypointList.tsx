@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import { type FlatList, useWindowDimensions } from "react-native";
+import { type FlatList, useWindowDimensions, View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
 import type { RouteStatus } from "../core/routeStatus";
@@ -36,23 +36,27 @@ export function EditableWaypointList({
   }
 
   return (
-    <ReorderableList
-      ref={listRef}
-      data={waypoints}
-      keyExtractor={(waypoint) => waypoint.id}
-      initialNumToRender={MAX_WAYPOINT_COUNT}
-      style={{ maxHeight: visibleRowCount * WAYPOINT_ROW_HEIGHT }}
-      onContentSizeChange={scrollToChangedRow}
-      onReorder={({ from, to }) => moveWaypoint(from, to)}
-      renderItem={({ item, index }) => (
-        <EditableWaypointRow
-          name={item.name}
-          index={index}
-          waypointCount={waypoints.length}
-          status={status}
-          onPress={() => onSelect(index)}
-        />
-      )}
-    />
+    <View
+      className={`border-y ${waypoints.length > visibleRowCount ? "border-border" : "border-transparent"}`}
+    >
+      <ReorderableList
+        ref={listRef}
+        data={waypoints}
+        keyExtractor={(waypoint) => waypoint.id}
+        initialNumToRender={MAX_WAYPOINT_COUNT}
+        style={{ maxHeight: visibleRowCount * WAYPOINT_ROW_HEIGHT }}
+        onContentSizeChange={scrollToChangedRow}
+        onReorder={({ from, to }) => moveWaypoint(from, to)}
+        renderItem={({ item, index }) => (
+          <EditableWaypointRow
+            name={item.name}
+            index={index}
+            waypointCount={waypoints.length}
+            status={status}
+            onPress={() => onSelect(index)}
+          />
+        )}
+      />
+    </View>
   );
 }

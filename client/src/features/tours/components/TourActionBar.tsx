@@ -9,7 +9,7 @@ import { View } from "react-native";
 import type { TourOrPreviewResponse } from "../../../api/generated";
 import { Button, type ButtonProps } from "../../../components/Button";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useAccount } from "../../../services/useAccount";
@@ -75,7 +75,13 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
     <View className="gap-2 border-t border-border bg-background px-4 py-3">
       <OfflineBanner detail={getOfflineDetail(action)} className="rounded-control" />
       {hint !== null && (
-        <Text variant="secondary" color="muted" aria-live="polite" className="text-center">
+        <Text
+          variant="secondary"
+          color="muted"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          aria-live="polite"
+          className="text-center"
+        >
           {hint}
         </Text>
       )}

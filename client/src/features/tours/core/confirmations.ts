@@ -7,7 +7,7 @@ export const CONFIRMATION_BY_ACTION = {
   },
   cancel: {
     title: "Cancel this tour?",
-    message: "Everyone who joined is told, and open invitations expire. You can’t undo this.",
+    message: "Everyone who joined is told, and open invitations expire. This can’t be undone.",
     confirmLabel: "Cancel tour",
     cancelLabel: "Keep tour",
   },

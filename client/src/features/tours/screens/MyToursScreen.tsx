@@ -43,7 +43,7 @@ export function MyToursScreen(): ReactNode {
             <StateMessage
               icon={CalendarClock}
               title="No rides planned"
-              message="The tours you host, join or are invited to appear here, soonest first."
+              message="Your tours and invitations appear here, soonest first."
               action={createAction}
             />
           }
