@@ -3,6 +3,7 @@
 import struct
 from dataclasses import dataclass
 from io import BytesIO
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 import pillow_heif
@@ -93,9 +94,11 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
-    return output.getvalue()
+    # Pillow releases the GIL while it encodes to a file, but not while it encodes to a BytesIO.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
+        output.seek(0)
+        return output.read()
 
 
 def render_photo(file: BinaryIO) -> PhotoRenditions:
