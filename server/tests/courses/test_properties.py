@@ -1,10 +1,11 @@
 from datetime import UTC, datetime
 
+import numpy as np
 import pytest
 from hypothesis import assume, given, settings
 from hypothesis import strategies as st
 
-from byway.common.geometry import decode_polyline
+from byway.common.geometry import decode_polyline, encode_polyline
 from byway.courses.drafts import MIN_DISTANCE_M
 from byway.courses.exports import write_course_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
@@ -72,3 +73,9 @@ def test_trimmed_thumbnail_has_2_to_120_points(track):
     polylines = encode_track(trim_track(track), THUMBNAIL_RESOLUTION)
 
     assert 2 <= sum(len(decode_polyline(polyline)) for polyline in polylines) <= 120
+
+
+@seeded
+@given(st.lists(st.tuples(st.floats(-90, 90), st.floats(-180, 180)), min_size=1))
+def test_encoded_polyline_decodes_to_same_path(path):
+    assert decode_polyline(encode_polyline(path)) == pytest.approx(np.array(path), abs=1e-6)

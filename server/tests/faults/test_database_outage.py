@@ -69,6 +69,18 @@ async def test_connection_dropped_during_query_is_503(proxy, blocked_request):
     assert await blocked_request == UNAVAILABLE
 
 
+async def test_query_terminated_by_database_shutdown_is_503(blocked_request, resources):
+    async with resources.database.open_transaction() as session:
+        await session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )
+
+    assert await blocked_request == UNAVAILABLE
+
+
 async def test_unresponsive_database_is_503_for_more_requests_than_connections(
     proxy, request_profile
 ):

@@ -4,6 +4,8 @@ import { buildRideFix, buildRideFixes } from "../../../testing/courseFactories";
 import { calculateTrackStatistics } from "../../courses/core/trackStatistics";
 import { PointSampler } from "./pointSampler";
 
+const SEEDS = [11_111, 22_222, 33_333, 44_444, 55_555];
+
 function samplePoints(fixes: LocationFix[]) {
   const sampler = new PointSampler();
   return fixes.flatMap((fix) => sampler.sampleFix(fix));
@@ -17,10 +19,24 @@ function replaceFix(fixes: LocationFix[], index: number, changes: Partial<Locati
   return fixes.with(index, { ...fixes[index], ...changes });
 }
 
+function createRandomGenerator(seed: number) {
+  let state = seed;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+/** A 10 km ride in which a tenth of the fixes each are displaced, late or repeated. */
+function buildFaultyFixes(seed: number) {
+  const generateRandom = createRandomGenerator(seed);
+  return buildRideFixes(10_000).flatMap((fix) => {
+    const outlier = { ...fix, ...offsetCoordinate(fix, 5000, 360 * generateRandom()) };
+    const faults = [[outlier], [{ ...fix, ts: fix.ts - 3000 }], [fix, fix]];
+    return faults[Math.floor(generateRandom() * 10)] ?? [fix];
+  });
+}
+
 /** An hour of fixes around the end of a 1 km ride, with Gaussian noise of 3 m on each axis. */
 function buildParkedFixes(seed: number) {
-  let state = seed;
-  const generateRandom = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+  const generateRandom = createRandomGenerator(seed);
   return Array.from({ length: 3600 }, (_, index) => {
     const fix = buildRideFix(1000, 101 + index);
     const errorM = 3 * Math.sqrt(-2 * Math.log(generateRandom()));
@@ -48,14 +64,23 @@ it("repeats the previous coordinates every 5 s while stationary", () => {
   ]);
 });
 
-it.each([11_111, 22_222, 33_333, 44_444, 55_555])(
-  "adds under 20 m while parked for an hour with 3 m of noise (seed %i)",
-  (seed) => {
-    const { distanceM } = measureRide([...buildRideFixes(1000), ...buildParkedFixes(seed)]);
+it.each(SEEDS)("keeps timestamps increasing despite faulty fixes (seed %i)", (seed) => {
+  const timestamps = samplePoints(buildFaultyFixes(seed)).map(({ ts }) => ts);
 
-    expect(distanceM).toBeLessThan(1020);
-  },
-);
+  expect(timestamps).toEqual([...new Set(timestamps)].sort((a, b) => a - b));
+});
+
+it.each(SEEDS)("measures 10 km within 200 m despite faulty fixes (seed %i)", (seed) => {
+  const { distanceM } = measureRide(buildFaultyFixes(seed));
+
+  expect(Math.abs(distanceM - 10_000)).toBeLessThan(200);
+});
+
+it.each(SEEDS)("adds under 20 m while parked for an hour with 3 m of noise (seed %i)", (seed) => {
+  const { distanceM } = measureRide([...buildRideFixes(1000), ...buildParkedFixes(seed)]);
+
+  expect(distanceM).toBeLessThan(1020);
+});
 
 it.each([
   ["first", 0, 9],
