@@ -53,8 +53,14 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
       </View>
       <Card className="gap-3 p-4">
         <View className="flex-row flex-wrap justify-between gap-2">
-          <Figure value={String(profile.finishedTourCount)} label="Tours ridden" />
-          <Figure value={String(profile.friendCount)} label="Friends" />
+          <Figure
+            value={String(profile.finishedTourCount)}
+            label={profile.finishedTourCount === 1 ? "Tour ridden" : "Tours ridden"}
+          />
+          <Figure
+            value={String(profile.friendCount)}
+            label={profile.friendCount === 1 ? "Friend" : "Friends"}
+          />
           <Figure value={format(profile.joinedAt, "MMM yyyy")} label="On Byway since" />
         </View>
         {mutualFriends.length > 0 && friendshipState !== "self" && (

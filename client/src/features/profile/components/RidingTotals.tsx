@@ -19,8 +19,14 @@ export function RidingTotals(): ReactNode {
       <Card className="min-h-[74px] flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
         <Figure {...formatDistance(totals.distanceM, unitSystem)} label="Distance" />
         <Figure {...formatTotalTime(totals.movingTimeS)} label="Ride time" />
-        <Figure value={String(totals.courseCount)} label="Rides" />
-        <Figure value={String(totals.tourCount)} label="Tours" />
+        <Figure
+          value={String(totals.courseCount)}
+          label={totals.courseCount === 1 ? "Ride" : "Rides"}
+        />
+        <Figure
+          value={String(totals.tourCount)}
+          label={totals.tourCount === 1 ? "Tour" : "Tours"}
+        />
       </Card>
     );
   }
