@@ -9,6 +9,7 @@ import { useAdapters } from "../../../services/useServices";
 import { ChatDrawer } from "../../chat/components/ChatDrawer";
 import { SignalDeliveryBanner } from "../../chat/components/SignalDeliveryBanner";
 import { SignalSheet } from "../../chat/components/SignalSheet";
+import { useMarkRideStartRead } from "../../notifications/hooks/useMarkRideStartRead";
 import { useMembersQuery } from "../../tours/queries";
 import type { ActiveRide } from "../activeRide";
 import { useMapFocus } from "../hooks/useMapFocus";
@@ -36,6 +37,7 @@ export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   useFocusEffect(useCallback(() => wakeLock.acquireLock(), [wakeLock]));
+  useMarkRideStartRead(tourId);
 
   const closeSheet = (): void => setOpenSheet(null);
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { buildFix, buildRider } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
 import { joinLiveRide, openLiveRide } from "../../../testing/liveRide";
 import {
@@ -37,6 +38,14 @@ describe("before joining", () => {
 
     expect(screen.getByText("This ride has ended")).toBeVisible();
   });
+});
+
+it("marks the notification of the ride's start read on joining", async () => {
+  const { api } = await joinLiveRide();
+
+  expect(listRequestBodies(api, "post", "/notifications/read")).toEqual([
+    { type: "tour_started", targetId: "garraf" },
+  ]);
 });
 
 describe("guidance", () => {
@@ -79,6 +88,25 @@ describe("guidance", () => {
 });
 
 describe("the map", () => {
+  it("draws the route", async () => {
+    await joinLiveRide();
+
+    expect(screen.getAllByTestId("map-polyline")[0]?.props.path).toHaveLength(3);
+  });
+
+  it.each([
+    ["granted", 1],
+    ["denied", 0],
+  ] as const)("with location %s, shows %i own marker", async (status, expectedCount) => {
+    const app = createTestApp();
+    app.adapters.permissions.statuses.location = status;
+    const { emitFix } = await joinLiveRide({ app });
+
+    emitFix(buildRidingFix(100));
+
+    expect(screen.queryAllByLabelText("Your position")).toHaveLength(expectedCount);
+  });
+
   it("shows when a rider was last seen once their fix is older than 60 s", async () => {
     const { emitFrame } = await joinLiveRide();
 

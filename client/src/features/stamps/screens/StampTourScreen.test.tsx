@@ -61,13 +61,31 @@ it.each([
   },
 );
 
-it("offers system settings when location is denied", async () => {
-  const app = createApp();
-  app.adapters.permissions.statuses.location = "denied";
+describe("with location denied", () => {
+  async function renderWithoutLocation() {
+    const app = createApp();
+    app.adapters.permissions.statuses.location = "denied";
+    await app.renderRoute(PATH);
+    await screen.findByText("Location is off.");
+  }
 
-  await app.renderRoute(PATH);
+  it("offers system settings", async () => {
+    await renderWithoutLocation();
 
-  expect(await screen.findByRole("button", { name: "Open settings" })).toBeVisible();
+    expect(screen.getByRole("button", { name: "Open settings" })).toBeVisible();
+  });
+
+  it("disables Check in", async () => {
+    await renderWithoutLocation();
+
+    expect(screen.getByRole("button", { name: "Check in" })).toBeDisabled();
+  });
+
+  it("shows no arrow", async () => {
+    await renderWithoutLocation();
+
+    expect(screen.queryByTestId("compass-arrow")).toBeNull();
+  });
 });
 
 it("confirms a new stamp with a sheet", async () => {
