@@ -52,6 +52,14 @@ describe("Course Detail", () => {
     expect(screen.getByText(/200 m hidden at each end/)).toBeOnTheScreen();
   });
 
+  it("opens the Tour Editor with waypoints from the track", async () => {
+    await renderCourse();
+
+    await pressButton("Plan tour from this course");
+
+    expect(await screen.findAllByLabelText(/^Drag .* to reorder$/)).toHaveLength(2);
+  });
+
   it("renames the course", async () => {
     const app = await renderCourse();
     await pressButton("More actions");
