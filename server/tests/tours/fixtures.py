@@ -20,41 +20,51 @@ from byway.tours.models import (
 ROUTE_POLYLINE = encode_polyline([(41.306, 2.001), (41.32, 1.97), (41.332, 1.922)])
 
 
-@pytest.fixture
-def insert_member(resources, clock):
-    async def insert_with_status(tour, rider, status="joined"):
-        async with resources.database.open_transaction() as session:
-            stored_tour = await session.get_one(Tour, tour.id)
-            member = TourMember(
+def add_member(session, tour, rider, status, now):
+    member = TourMember(
+        tour_id=tour.id,
+        user_id=rider.user.id,
+        role=MemberRole.HOST if rider.user.id == tour.host_id else MemberRole.RIDER,
+        status=MemberStatus(status),
+    )
+    if status == MemberStatus.JOINED:
+        member.joined_at = now
+        member.join_order = tour.member_count
+        tour.member_count += 1
+        tour.popularity_score += 1
+    if status == MemberStatus.INVITED:
+        session.add(
+            Invitation(
                 tour_id=tour.id,
-                user_id=rider.user.id,
-                role=MemberRole.HOST if rider.user.id == tour.host_id else MemberRole.RIDER,
-                status=MemberStatus(status),
+                from_id=tour.host_id,
+                to_id=rider.user.id,
+                status=InvitationStatus.PENDING,
             )
-            if status == MemberStatus.JOINED:
-                member.joined_at = clock.now
-                member.join_order = stored_tour.member_count
-                stored_tour.member_count += 1
-                stored_tour.popularity_score += 1
-            if status == MemberStatus.INVITED:
-                session.add(
-                    Invitation(
-                        tour_id=tour.id,
-                        from_id=tour.host_id,
-                        to_id=rider.user.id,
-                        status=InvitationStatus.PENDING,
-                    )
-                )
-            session.add(member)
+        )
+    session.add(member)
+
+
+@pytest.fixture
+def insert_member(database, clock):
+    async def insert_with_status(tour, rider, status="joined"):
+        async with database.open_transaction() as session:
+            add_member(session, await session.get_one(Tour, tour.id), rider, status, clock.now)
 
     return insert_with_status
 
 
 @pytest.fixture
-def insert_tour(insert_rows, insert_member, clock):
+def insert_tour(database, clock):
     async def insert_with_members(
-        host, *, status="planned", visibility="public", members=(), **overrides
+        host,
+        *,
+        status="planned",
+        visibility="public",
+        members=(),
+        status_by_rider=None,
+        **overrides,
     ):
+        """The host and `members` have joined. `status_by_rider` adds riders of any status."""
         columns = {
             "host_id": host.user.id,
             "title": "Garraf bends",
@@ -76,9 +86,12 @@ def insert_tour(insert_rows, insert_member, clock):
             ],
         }
         tour = Tour(**(columns | overrides))
-        await insert_rows(tour)
-        for rider in (host, *members):
-            await insert_member(tour, rider)
+        member_statuses = dict.fromkeys([host, *members], "joined") | (status_by_rider or {})
+        async with database.open_transaction() as session:
+            session.add(tour)
+            await session.flush()
+            for rider, member_status in member_statuses.items():
+                add_member(session, tour, rider, member_status, clock.now)
         return tour
 
     return insert_with_members

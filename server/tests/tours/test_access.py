@@ -47,24 +47,19 @@ async def requester(rider, other_rider, create_friendship):
 
 @pytest.fixture
 async def viewers(
-    rider,
-    requester,
-    visibility,
-    tour_status,
-    create_rider,
-    create_friendship,
-    insert_tour,
-    insert_member,
+    rider, requester, visibility, tour_status, create_rider, create_friendship, insert_tour
 ):
     viewer_by_kind = {}
     for kind in ALL_KINDS:
-        tour = await insert_tour(rider, visibility=visibility, status=tour_status)
-        await insert_member(tour, requester, "requested")
         viewer = rider if kind == "host" else await create_rider(kind)
+        status_by_rider = {requester: "requested"}
+        if kind in MEMBER_KINDS:
+            status_by_rider[viewer] = kind
         if kind == "friend":
             await create_friendship(rider, viewer)
-        if kind in MEMBER_KINDS:
-            await insert_member(tour, viewer, kind)
+        tour = await insert_tour(
+            rider, visibility=visibility, status=tour_status, status_by_rider=status_by_rider
+        )
         viewer_by_kind[kind] = Viewer(viewer, str(tour.id))
     return viewer_by_kind
 

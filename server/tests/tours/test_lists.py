@@ -61,7 +61,8 @@ async def test_leave_lowers_rank(rider, other_rider, insert_tour):
 async def test_joins_count_for_7_days(
     rider, other_rider, insert_tour, clock, resources, age_days, expected_titles
 ):
-    await insert_tour(rider, title="Older", members=[other_rider])
+    start_at = clock.now + timedelta(days=30)
+    await insert_tour(rider, title="Older", members=[other_rider], start_at=start_at)
     clock.advance_time(days=age_days)
     await insert_tour(rider, title="Newer")
 
