@@ -3,8 +3,8 @@ import { offsetCoordinate } from "../../client/src/core/geometry";
 import { postMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { buildFixOnRoute, createLiveTour, getRiderMarker } from "../support/liveRide";
-import type { Phone } from "../support/Phone";
-import type { Rider } from "../support/Rider";
+import type { Phone } from "../support/phone";
+import type { Rider } from "../support/rider";
 
 /** Shares one position of a rider who has no phone, over a socket that `phone`'s page opens. */
 async function sharePosition(

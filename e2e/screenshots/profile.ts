@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures";
-import { Rider } from "../support/Rider";
+import { Rider } from "../support/rider";
 
 test("profile and settings with demo content", async ({ server, createRider, openPhone }) => {
   await server.post("/dev/demo-content");

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import type { ChatMessageRequest } from "../../client/src/api/generated";
-import type { Phone } from "./Phone";
-import type { Rider } from "./Rider";
+import type { Phone } from "./phone";
+import type { Rider } from "./rider";
 
 export async function postMessage(
   rider: Rider,

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import type { CourseResponse } from "../../client/src/api/generated";
 import { offsetCoordinate } from "../../client/src/core/geometry";
 import type { SimulatedFix } from "../../dev/preview/simulation/simulator";
-import type { Phone } from "./Phone";
-import type { Rider } from "./Rider";
+import type { Phone } from "./phone";
+import type { Rider } from "./rider";
 
 const SPEED_MPS = 10;
 

@@ -7,8 +7,8 @@ import {
 
 import type { SimulatedDevice } from "../../dev/preview/simulation/simulator";
 import { type DevServer, startDevServer } from "./devServer";
-import { Phone } from "./Phone";
-import { Rider } from "./Rider";
+import { Phone } from "./phone";
+import { Rider } from "./rider";
 
 interface TestFixtures {
   /** The dev server, emptied before each test. */

@@ -1,4 +1,4 @@
-import type { Rider } from "./Rider";
+import type { Rider } from "./rider";
 
 export async function createFriendship(requester: Rider, addressee: Rider) {
   await requester.callApi("PUT", `/friend-requests/${addressee.id}`);

@@ -1,4 +1,4 @@
-import type { Phone } from "./Phone";
+import type { Phone } from "./phone";
 
 const MOVE_COUNT = 20;
 const MOVE_INTERVAL_S = 0.016;

@@ -2,8 +2,8 @@ import type { TourResponse } from "../../client/src/api/generated";
 import { offsetCoordinate } from "../../client/src/core/geometry";
 import { buildGuidanceRoute } from "../../client/src/features/guidance/core/guidanceRoute";
 import type { SimulatedFix } from "../../dev/preview/simulation/simulator";
-import type { Phone } from "./Phone";
-import type { Rider } from "./Rider";
+import type { Phone } from "./phone";
+import type { Rider } from "./rider";
 import { createTour } from "./tours";
 
 export async function createLiveTour(host: Rider, members: Rider[]): Promise<TourResponse> {

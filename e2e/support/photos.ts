@@ -1,4 +1,4 @@
-import type { Phone } from "./Phone";
+import type { Phone } from "./phone";
 
 /** Presses a button that opens the photo picker, and selects `images` in it. */
 export async function pickPhotos(phone: Phone, buttonName: string, images: Buffer[]) {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { decodePolyline } from "../../client/src/core/geometry";
-import type { Phone } from "./Phone";
-import type { Rider } from "./Rider";
+import type { Phone } from "./phone";
+import type { Rider } from "./rider";
 import { BEGUES, GAVA, VALLIRANA } from "./tours";
 
 // Longer than the 500 ms after which the map reports a long press.

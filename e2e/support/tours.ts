@@ -1,5 +1,5 @@
 import type { TourCreateRequest, TourResponse } from "../../client/src/api/generated";
-import type { Rider } from "./Rider";
+import type { Rider } from "./rider";
 
 export const GAVA = { name: "Gavà", lat: 41.305, lon: 2.006 };
 export const BEGUES = { name: "Begues", lat: 41.333, lon: 1.925 };

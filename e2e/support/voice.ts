@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import type { Phone } from "./Phone";
+import type { Phone } from "./phone";
 
 declare global {
   interface Window {

@@ -2,7 +2,7 @@ import type { TourResponse } from "../../client/src/api/generated";
 import { buildGuidanceRoute } from "../../client/src/features/guidance/core/guidanceRoute";
 import { expect, test as base } from "../support/fixtures";
 import { buildFixOnRoute, getRiderMarker } from "../support/liveRide";
-import type { Phone } from "../support/Phone";
+import type { Phone } from "../support/phone";
 import { createTour } from "../support/tours";
 
 /** Marta has started the ride and Jordi has joined it. Both are at the meeting point. */

@@ -1,6 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { performTouchGesture } from "../support/gestures";
-import type { Phone } from "../support/Phone";
+import type { Phone } from "../support/phone";
 import { createJpeg, pickPhotos } from "../support/photos";
 
 const SCREEN_WIDTH = 390;

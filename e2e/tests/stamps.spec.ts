@@ -1,7 +1,7 @@
 import { offsetCoordinate } from "../../client/src/core/geometry";
 import { expect, test } from "../support/fixtures";
-import type { Phone } from "../support/Phone";
-import type { Rider } from "../support/Rider";
+import type { Phone } from "../support/phone";
+import type { Rider } from "../support/rider";
 import { createStampTour, GELIDA_SPOT } from "../support/stamps";
 
 function getArrowDegrees(phone: Phone) {

@@ -1,7 +1,7 @@
 import type { TourResponse } from "../../client/src/api/generated";
 import { calculateDistanceMeters, decodePolyline } from "../../client/src/core/geometry";
 import { expect, test } from "../support/fixtures";
-import type { Phone } from "../support/Phone";
+import type { Phone } from "../support/phone";
 import {
   addPlaces,
   buildLongestItinerary,

@@ -3,7 +3,7 @@ import type { APIRequestContext } from "@playwright/test";
 import { postMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { createFriendship } from "../support/friends";
-import type { Phone } from "../support/Phone";
+import type { Phone } from "../support/phone";
 import { createTour } from "../support/tours";
 
 async function signUp(phone: Phone, server: APIRequestContext, nickname: string) {

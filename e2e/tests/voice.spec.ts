@@ -1,6 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { createLiveTour } from "../support/liveRide";
-import type { Phone } from "../support/Phone";
+import type { Phone } from "../support/phone";
 import { GAVA } from "../support/tours";
 import { joinRideWithVoice, readAudioStats } from "../support/voice";
 
