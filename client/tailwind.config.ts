@@ -5,6 +5,7 @@ import { FONT_FAMILIES } from "./src/theme/fonts";
 
 export default {
   content: { relative: true, files: ["./app/**/*.tsx", "./src/**/*.{ts,tsx}"] },
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Its type declaration is empty.
   presets: [require("nativewind/preset")],
   // With the default, "media", NativeWind throws when the preview's stylesheet loads.
   darkMode: "class",
