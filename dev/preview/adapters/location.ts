@@ -2,7 +2,7 @@ import type { FixListener, LocationProvider } from "../../../client/src/ports/Lo
 import { simulator } from "../simulation/simulator";
 
 // Slightly longer than the playback's interval, so that a moving phone reports each position once.
-const PARKED_FIX_INTERVAL_MS = 1200;
+const PARKED_FIX_INTERVAL_MS = 1050;
 
 export function createSimulatedLocation(): LocationProvider {
   let fixListener: FixListener | null = null;
