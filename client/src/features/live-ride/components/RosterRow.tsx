@@ -90,8 +90,8 @@ export const RosterRow = memo(function RosterRow({
               </Text>
             )}
           </View>
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="secondary" weight="medium" color={color} className="flex-1">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="secondary" weight="medium" color={color} className="shrink">
               {label}
             </Text>
             <Text weight="semibold">{userId === ownUserId ? "You" : gap}</Text>
