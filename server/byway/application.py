@@ -10,6 +10,7 @@ from byway.common.body_limits import MAX_BODY_BYTES, BodyLimitMiddleware
 from byway.common.error_handlers import register_error_handlers
 from byway.common.logs import RequestLogMiddleware
 from byway.ports import Adapters
+from byway.realtime.compression import FastDeflateProtocol
 from byway.resources import open_resources
 from byway.settings import Settings
 
@@ -42,6 +43,7 @@ def create_http_server(app: FastAPI, *, host: str, port: int) -> uvicorn.Server:
         port=port,
         log_config=None,
         access_log=False,
+        ws=FastDeflateProtocol,
         ws_max_size=MAX_BODY_BYTES,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
     )
