@@ -5,7 +5,7 @@ from struct import Struct
 
 OPUS_CLOCK_RATE_HZ = 48_000
 # The packet duration that the SFU's answer asks clients for.
-PACKET_DURATION_MS = 40
+PACKET_DURATION_MS = 60
 SAMPLES_PER_PACKET = OPUS_CLOCK_RATE_HZ * PACKET_DURATION_MS // 1000
 
 SEQUENCE_NUMBER_MODULUS = 2**16

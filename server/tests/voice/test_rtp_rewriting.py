@@ -66,7 +66,7 @@ def test_new_source_continues_after_the_highest_sequence_number(rewrite_packet, 
 
 @pytest.mark.parametrize(
     ("arrival_time_s", "expected_timestamp"),
-    [pytest.param(12.0, 96_000, id="after a pause"), pytest.param(10.0, 1920, id="at once")],
+    [pytest.param(12.0, 96_000, id="after a pause"), pytest.param(10.0, 2880, id="at once")],
 )
 def test_new_source_starts_after_the_previous_audio(
     rewrite_packet, arrival_time_s, expected_timestamp

@@ -36,5 +36,5 @@ def test_answer_asks_for_error_correction_and_no_packets_during_silence():
     assert add_opus_parameters("a=rtpmap:111 opus/48000/2\r\n").splitlines() == [
         "a=rtpmap:111 opus/48000/2",
         "a=fmtp:111 useinbandfec=1;usedtx=1",
-        "a=ptime:40",
+        "a=ptime:60",
     ]
