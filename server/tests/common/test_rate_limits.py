@@ -1,12 +1,12 @@
 """The limits per rider. tests/auth covers sign-in codes, and tests/realtime socket frames."""
 
-from uuid import uuid4
-
 import pytest
 
 from tests.routing.waypoints import BEGUES, GAVA
 
-ANY_ID = str(uuid4())
+UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
+
+ANY_ID = UNKNOWN_ID
 REPORT = {"targetType": "post", "targetId": ANY_ID, "reason": "spam"}
 
 
