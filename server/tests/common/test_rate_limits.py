@@ -4,9 +4,8 @@ import pytest
 
 from tests.routing.waypoints import BEGUES, GAVA
 
-UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
+ANY_ID = "00000000-0000-4000-8000-000000000000"
 
-ANY_ID = UNKNOWN_ID
 REPORT = {"targetType": "post", "targetId": ANY_ID, "reason": "spam"}
 
 
