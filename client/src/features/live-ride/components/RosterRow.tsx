@@ -82,7 +82,7 @@ export const RosterRow = memo(function RosterRow({
               numberOfLines={1}
               className="shrink"
             >
-              {user.nickname}
+              {userId === ownUserId ? `${user.nickname} (you)` : user.nickname}
             </Text>
             {role === "host" && (
               <Text variant="caption" weight="semibold" color="muted">
@@ -94,7 +94,7 @@ export const RosterRow = memo(function RosterRow({
             <Text variant="secondary" weight="medium" color={color} className="shrink">
               {label}
             </Text>
-            <Text weight="semibold">{userId === ownUserId ? "You" : gap}</Text>
+            {userId !== ownUserId && <Text weight="semibold">{gap}</Text>}
           </View>
         </View>
       </Touchable>

@@ -245,8 +245,8 @@ describe("the roster", () => {
 
     await pressButton("3 of 3 live");
 
-    const gaps = screen.getAllByText(/ahead|^You$|behind/).map((text) => text.props.children);
-    expect(gaps).toEqual(["400 m ahead", "You", "1.2 km behind"]);
+    const gaps = screen.getAllByText(/ahead|\(you\)|behind/).map((text) => text.props.children);
+    expect(gaps).toEqual(["400 m ahead", "Marta (you)", "1.2 km behind"]);
   });
 
   it.each([
