@@ -89,3 +89,15 @@ export function isLabelCovered(
     horizontalM <= LABEL_AREA.maxHorizontalM
   );
 }
+
+/** Changes sides only for fewer obstacles, so that a label does not jump with every position. */
+export function selectLabelSide(
+  position: Coordinate,
+  currentSide: LabelSide,
+  obstacles: readonly Coordinate[],
+): LabelSide {
+  const countObstacles = (side: LabelSide): number =>
+    obstacles.filter((obstacle) => isLabelCovered(position, side, obstacle)).length;
+  const otherSide = currentSide === "below" ? "above" : "below";
+  return countObstacles(otherSide) < countObstacles(currentSide) ? otherSide : currentSide;
+}

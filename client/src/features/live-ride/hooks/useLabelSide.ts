@@ -3,27 +3,28 @@ import { useStore } from "zustand";
 
 import type { Coordinate } from "../../../core/geometry";
 import { useAccount } from "../../../services/useAccount";
-import { isLabelCovered, type LabelSide } from "../core/markerSelection";
+import { type LabelSide, selectLabelSide } from "../core/markerSelection";
 import type { RideTracker } from "../rideTracker";
 
-/**
- * Keeps a label clear of the signal's pin, or else of this phone's marker. It changes sides only
- * when it is covered, so that it does not jump with every position.
- */
+/** A larger group shows only the labels that have room. */
+const MAX_OBSTACLE_RIDER_COUNT = 5;
+
+/** Keeps a label clear of the signal's pin, this phone's marker and a small group's markers. */
 export function useLabelSide(
   tracker: RideTracker,
   userId: string,
   signalCoordinate: Coordinate | null,
 ): LabelSide {
   const { userId: ownUserId } = useAccount();
-  const [side, setSide] = useState<LabelSide>("below");
-  const isCovered = useStore(tracker.store, ({ riders }) => {
+  const [previousSide, setPreviousSide] = useState<LabelSide>("below");
+  const side = useStore(tracker.store, ({ riders }) => {
     const position = riders.get(userId)?.position;
-    const obstacle = signalCoordinate ?? riders.get(ownUserId)?.position;
-    return (
-      position !== undefined && obstacle !== undefined && isLabelCovered(position, side, obstacle)
-    );
+    if (position === undefined) return previousSide;
+    const riderIds = riders.size <= MAX_OBSTACLE_RIDER_COUNT ? [...riders.keys()] : [ownUserId];
+    const obstacles: Coordinate[] = riderIds.flatMap((id) => riders.get(id)?.position ?? []);
+    if (signalCoordinate !== null) obstacles.push(signalCoordinate);
+    return selectLabelSide(position, previousSide, obstacles);
   });
-  if (isCovered) setSide(side === "below" ? "above" : "below");
+  if (side !== previousSide) setPreviousSide(side);
   return side;
 }
