@@ -13,7 +13,7 @@ export default defineConfig({
     { name: "screenshots", testDir: "screenshots", testMatch: "*.ts" },
   ],
   globalSetup: "./support/buildPreviewBundle.ts",
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",

@@ -21,13 +21,11 @@ it.each([
   [{ granted: false, canAskAgain: false }, "denied"],
 ])("reports %j as %s", async (response, expectedStatus) => {
   jest.replaceProperty(Platform, "OS", "ios");
-  jest
-    .mocked(Location.getForegroundPermissionsAsync)
-    .mockResolvedValueOnce({
-      ...response,
-      status: response.granted ? GRANTED : DENIED,
-      expires: "never",
-    });
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce({
+    ...response,
+    status: response.granted ? GRANTED : DENIED,
+    expires: "never",
+  });
 
   expect(await permissions.getStatus("location")).toBe(expectedStatus);
 });
