@@ -9,6 +9,6 @@ module.exports = {
   moduleNameMapper: { "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js` },
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
-  // The first test of a file compiles the routes.
-  testTimeout: 120_000,
+  // With an empty cache, the first test compiles React Native and the routes.
+  testTimeout: 600_000,
 };
