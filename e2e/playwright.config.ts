@@ -38,7 +38,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npx expo start --no-dev --port ${PREVIEW_PORT} --host localhost`,
+    command: `npx expo start --port ${PREVIEW_PORT} --host localhost`,
     cwd: "../dev/preview",
     url: previewUrl,
     reuseExistingServer: process.env.PREVIEW_URL !== undefined,
