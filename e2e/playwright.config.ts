@@ -4,7 +4,7 @@ import { findChromium } from "./support/chromium";
 
 const PREVIEW_PORT = 8083;
 // PREVIEW_URL reuses the preview of a running `npm run dev`, which skips the bundling.
-const previewUrl = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
+const previewUrl = process.env.PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({
   outputDir: "../test-results",
@@ -12,7 +12,6 @@ export default defineConfig({
     { name: "tests", testDir: "tests" },
     { name: "screenshots", testDir: "screenshots", testMatch: "*.ts" },
   ],
-  globalSetup: "./support/buildPreviewBundle.ts",
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -38,11 +37,11 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npx expo start --port ${PREVIEW_PORT} --host localhost`,
+    command: `npx expo export --platform web --no-minify && npx tsx ../../e2e/support/servePreview.ts ${PREVIEW_PORT}`,
     cwd: "../dev/preview",
     url: previewUrl,
     reuseExistingServer: process.env.PREVIEW_URL !== undefined,
-    timeout: 180_000,
+    timeout: 600_000,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
   },
 });

@@ -77,8 +77,8 @@ export const test = base.extend<TestFixtures, { devServer: DevServer; apiUrl: st
       });
       contexts.push(context);
       const page = await context.newPage();
-      // Metro would reload the page whenever a source file is saved.
-      await page.routeWebSocket(/\/(hot|message)$/, () => {});
+      // A reused preview would reload the page whenever a source file is saved.
+      if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)$/, () => {});
       page.on("pageerror", (error) => uncaughtErrors.push(error.stack ?? error.message));
       page.on("console", (message) => {
         // Messages without arguments are the browser's own, such as one per expected error status.
