@@ -10,7 +10,7 @@ from byway.chat.models import ChatMessage, MessageKind
 from byway.chat.schemas import ChatMessageRequest
 from byway.resources import Resources
 from byway.tours.models import TourStatus
-from byway.tours.schemas import TourCardPage, TourResponse
+from byway.tours.schemas import TourPage, TourResponse
 from dev.server.riders import Rider
 from dev.server.seed.riders import RidersByNickname
 
@@ -49,8 +49,8 @@ MESSAGES_BY_TOUR_STATUS = {
 
 async def fetch_first_tour(rider: Rider, status: TourStatus) -> TourResponse:
     list_path = "/tours/past" if status is TourStatus.FINISHED else "/tours/upcoming"
-    cards = TourCardPage.model_validate_json((await rider.get(list_path)).content).items
-    tour_id = next(card.id for card in cards if card.status is status)
+    summaries = TourPage.model_validate_json((await rider.get(list_path)).content).items
+    tour_id = next(summary.id for summary in summaries if summary.status is status)
     return TourResponse.model_validate_json((await rider.get(f"/tours/{tour_id}")).content)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from byway.courses.queries import load_course_summaries
 from byway.posts.models import Post
 from byway.posts.schemas import PostResponse
-from byway.tours.responses import load_tour_cards
+from byway.tours.responses import load_tour_summaries
 from byway.users.schemas import UserSummary
 
 
@@ -17,7 +17,7 @@ async def build_post_responses(
 ) -> list[PostResponse]:
     tour_ids = {post.tour_id for post in posts if post.tour_id}
     course_ids = {post.course_id for post in posts if post.course_id}
-    tours_by_id = await load_tour_cards(session, tour_ids, viewer_id)
+    tours_by_id = await load_tour_summaries(session, tour_ids, viewer_id)
     courses_by_id = await load_course_summaries(session, course_ids, viewer_id)
 
     def build_response(post: Post) -> PostResponse:

@@ -8,7 +8,7 @@ from byway.common.pagination import Page
 from byway.common.schemas import MULTI_LINE, ApiModel
 from byway.courses.schemas import CourseSummary
 from byway.media.schemas import PhotoUrl
-from byway.tours.schemas import TourCardResponse
+from byway.tours.schemas import TourSummary
 from byway.users.schemas import UserSummary
 
 MAX_POST_TEXT_LENGTH = 2000
@@ -49,7 +49,7 @@ class PostResponse(ApiModel):
     text: str
     photo_urls: list[str]
     tour_id: UUID | None
-    tour: TourCardResponse | None
+    tour: TourSummary | None
     course_id: UUID | None
     course: CourseSummary | None
     has_hidden_link: bool = Field(

@@ -17,8 +17,8 @@ from byway.tours.models import (
     TourStatus,
     TourVisibility,
 )
-from byway.tours.responses import build_tour_cards
-from byway.tours.schemas import TourCardPage, TourCardResponse, TourMemberPage, TourMemberResponse
+from byway.tours.responses import build_tour_summaries
+from byway.tours.schemas import TourMemberPage, TourMemberResponse, TourPage, TourSummary
 from byway.users.visibility import is_user_visible_to
 
 POPULAR_TOUR_COUNT = 50
@@ -46,7 +46,7 @@ async def fetch_card_page(
     page_request: PageRequest,
     *conditions: ColumnElement[bool],
     ascending: bool,
-) -> TourCardPage:
+) -> TourPage:
     tours, next_cursor = await fetch_page(
         session,
         select_visible_tours(viewer_id).where(*conditions),
@@ -55,25 +55,25 @@ async def fetch_card_page(
         id_column=Tour.id,
         ascending=ascending,
     )
-    cards = await build_tour_cards(session, tours, viewer_id)
-    return TourCardPage(items=cards, next_cursor=next_cursor)
+    summaries = await build_tour_summaries(session, tours, viewer_id)
+    return TourPage(items=summaries, next_cursor=next_cursor)
 
 
 async def list_popular_tours(
     session: AsyncSession, viewer_id: UUID, now: datetime
-) -> list[TourCardResponse]:
+) -> list[TourSummary]:
     tours = await session.scalars(
         select_visible_tours(viewer_id)
         .where(IS_PUBLIC_AND_ACTIVE, is_upcoming(now))
         .order_by(Tour.popularity_score.desc(), Tour.created_at.desc())
         .limit(POPULAR_TOUR_COUNT)
     )
-    return await build_tour_cards(session, tours.all(), viewer_id)
+    return await build_tour_summaries(session, tours.all(), viewer_id)
 
 
 async def list_friends_tours(
     session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
-) -> TourCardPage:
+) -> TourPage:
     return await fetch_card_page(
         session,
         viewer_id,
@@ -87,7 +87,7 @@ async def list_friends_tours(
 
 async def list_upcoming_tours(
     session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
-) -> TourCardPage:
+) -> TourPage:
     tour_ids = select_member_tour_ids(viewer_id, MemberStatus.JOINED, MemberStatus.INVITED)
     is_member = Tour.id == build_any_of(tour_ids)
     return await fetch_card_page(
@@ -97,7 +97,7 @@ async def list_upcoming_tours(
 
 async def list_past_tours(
     session: AsyncSession, viewer_id: UUID, page_request: PageRequest, now: datetime
-) -> TourCardPage:
+) -> TourPage:
     is_member = Tour.id == build_any_of(select_member_tour_ids(viewer_id, MemberStatus.JOINED))
     return await fetch_card_page(
         session, viewer_id, page_request, is_member, ~is_upcoming(now), ascending=False

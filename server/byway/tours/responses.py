@@ -10,11 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from byway.tours.access import is_tour_visible, load_route, select_visible_tours
 from byway.tours.models import MemberStatus, Tour, TourMember
 from byway.tours.schemas import (
-    TourCardResponse,
     TourMemberSummary,
     TourOrPreviewResponse,
     TourPreviewResponse,
     TourResponse,
+    TourSummary,
 )
 from byway.users.models import User
 from byway.users.visibility import is_user_visible_to
@@ -58,30 +58,33 @@ async def fetch_first_members(
 
 
 async def add_member_fields(
-    session: AsyncSession, cards: Sequence[TourCardResponse], viewer_id: UUID
+    session: AsyncSession, summaries: Sequence[TourSummary], viewer_id: UUID
 ) -> None:
-    tour_ids = [card.id for card in cards]
+    tour_ids = [summary.id for summary in summaries]
     viewer_statuses = await fetch_viewer_statuses(session, tour_ids, viewer_id)
     first_members = await fetch_first_members(session, tour_ids, viewer_id)
-    for card in cards:
-        card.viewer_status = viewer_statuses.get(card.id)
-        card.first_members = first_members[card.id]
+    for summary in summaries:
+        summary.viewer_status = viewer_statuses.get(summary.id)
+        summary.first_members = first_members[summary.id]
 
 
-async def build_tour_cards(
+async def build_tour_summaries(
     session: AsyncSession, tours: Sequence[Tour], viewer_id: UUID
-) -> list[TourCardResponse]:
-    cards = [TourCardResponse.model_validate(tour) for tour in tours]
-    await add_member_fields(session, cards, viewer_id)
-    return cards
+) -> list[TourSummary]:
+    summaries = [TourSummary.model_validate(tour) for tour in tours]
+    await add_member_fields(session, summaries, viewer_id)
+    return summaries
 
 
-async def load_tour_cards(
+async def load_tour_summaries(
     session: AsyncSession, tour_ids: Collection[UUID], viewer_id: UUID
-) -> dict[UUID, TourCardResponse]:
-    """Return the cards of those `tour_ids` that `viewer_id` may see, by id."""
+) -> dict[UUID, TourSummary]:
+    """Return the summaries of those `tour_ids` that `viewer_id` may see, by id."""
     tours = await session.scalars(select_visible_tours(viewer_id).where(Tour.id.in_(tour_ids)))
-    return {card.id: card for card in await build_tour_cards(session, tours.all(), viewer_id)}
+    return {
+        summary.id: summary
+        for summary in await build_tour_summaries(session, tours.all(), viewer_id)
+    }
 
 
 async def build_tour_response(session: AsyncSession, tour: Tour, viewer_id: UUID) -> TourResponse:

@@ -11,10 +11,10 @@ from byway.tours.detail_router import router as detail_router
 from byway.tours.member_router import router as member_router
 from byway.tours.responses import build_tour_response
 from byway.tours.schemas import (
-    TourCardPage,
-    TourCardResponse,
     TourCreateRequest,
+    TourPage,
     TourResponse,
+    TourSummary,
 )
 
 router = APIRouter(prefix="/tours", tags=["tours"])
@@ -23,7 +23,7 @@ router = APIRouter(prefix="/tours", tags=["tours"])
 @router.get("/popular")
 async def list_popular_tours(
     user: CurrentUser, session: SessionDependency, resources: ResourcesDependency
-) -> list[TourCardResponse]:
+) -> list[TourSummary]:
     """The 50 planned or live public tours that most riders joined in the last 7 days."""
     return await lists.list_popular_tours(session, user.id, resources.get_current_time())
 
@@ -34,7 +34,7 @@ async def list_friends_tours(
     session: SessionDependency,
     resources: ResourcesDependency,
     page_request: PageRequestDependency,
-) -> TourCardPage:
+) -> TourPage:
     """The upcoming tours that the rider's friends host, soonest first."""
     now = resources.get_current_time()
     return await lists.list_friends_tours(session, user.id, page_request, now)
@@ -46,7 +46,7 @@ async def list_upcoming_tours(
     session: SessionDependency,
     resources: ResourcesDependency,
     page_request: PageRequestDependency,
-) -> TourCardPage:
+) -> TourPage:
     """The upcoming tours that the rider has joined or is invited to, soonest first."""
     now = resources.get_current_time()
     return await lists.list_upcoming_tours(session, user.id, page_request, now)
@@ -58,7 +58,7 @@ async def list_past_tours(
     session: SessionDependency,
     resources: ResourcesDependency,
     page_request: PageRequestDependency,
-) -> TourCardPage:
+) -> TourPage:
     """The rider's finished, cancelled and never started tours, latest first."""
     now = resources.get_current_time()
     return await lists.list_past_tours(session, user.id, page_request, now)

@@ -86,7 +86,7 @@ class TourPreviewResponse(TourBasics):
     access: Literal["preview"] = "preview"
 
 
-class TourCardResponse(TourBasics):
+class TourSummary(TourBasics):
     duration_s: int
     member_count: int
     thumbnail_polyline: str
@@ -95,11 +95,11 @@ class TourCardResponse(TourBasics):
     first_members: list[TourMemberSummary] = Field(default_factory=list)
 
 
-class TourCardPage(Page[TourCardResponse]):
+class TourPage(Page[TourSummary]):
     pass
 
 
-class TourResponse(TourCardResponse):
+class TourResponse(TourSummary):
     access: Literal["full"] = "full"
     description: str
     started_at: datetime | None

@@ -14,10 +14,10 @@ async def test_block_hides_listed_tours_in_both_directions(
 
     await create_block(rider, other_rider)
 
-    cards_of_blocker = (await rider.get("/tours/popular")).json()
-    cards_of_blocked = (await other_rider.get("/tours/popular")).json()
-    assert [card["hostId"] for card in cards_of_blocker] == [rider.id]
-    assert [card["hostId"] for card in cards_of_blocked] == [other_rider.id]
+    tours_of_blocker = (await rider.get("/tours/popular")).json()
+    tours_of_blocked = (await other_rider.get("/tours/popular")).json()
+    assert [tour["hostId"] for tour in tours_of_blocker] == [rider.id]
+    assert [tour["hostId"] for tour in tours_of_blocked] == [other_rider.id]
 
 
 @pytest.mark.parametrize("visibility", ["public", "invite_only"])

@@ -6,11 +6,11 @@ from byway.tours.jobs import refresh_popularity_scores
 
 
 async def list_popular_titles(rider):
-    return [card["title"] for card in (await rider.get("/tours/popular")).json()]
+    return [tour["title"] for tour in (await rider.get("/tours/popular")).json()]
 
 
 async def list_titles(rider, path):
-    return [card["title"] for card in (await rider.get(path)).json()["items"]]
+    return [tour["title"] for tour in (await rider.get(path)).json()["items"]]
 
 
 async def test_popular_holds_only_public_tours_that_are_planned_or_live(rider, insert_tour):
@@ -76,9 +76,9 @@ async def test_card_has_first_three_members_of_its_own_tour(rider, create_rider,
     await insert_tour(rider, members=members)
     await insert_tour(members[2])
 
-    cards = (await rider.get("/tours/popular")).json()
+    tours = (await rider.get("/tours/popular")).json()
 
-    assert [[member["user"]["nickname"] for member in card["firstMembers"]] for card in cards] == [
+    assert [[member["user"]["nickname"] for member in tour["firstMembers"]] for tour in tours] == [
         ["Marta", "Jordi", "Neus"],
         ["Pau"],
     ]
@@ -88,9 +88,9 @@ async def test_card_has_status_of_viewer(rider, other_rider, insert_tour):
     await insert_tour(other_rider, members=[rider])
     await insert_tour(other_rider)
 
-    cards = (await rider.get("/tours/popular")).json()
+    tours = (await rider.get("/tours/popular")).json()
 
-    assert [card["viewerStatus"] for card in cards] == ["joined", None]
+    assert [tour["viewerStatus"] for tour in tours] == ["joined", None]
 
 
 async def test_friends_list_holds_listed_upcoming_tours_of_friends(

@@ -25,7 +25,7 @@ import {
   type MemberStatus,
   removeTourMember,
   startTour,
-  type TourCardResponse,
+  type TourSummary,
   type TourMemberResponse,
   type TourOrPreviewResponse,
   type TourResponse,
@@ -69,11 +69,11 @@ type MembersQueryOptions = UseQueryOptions<TourMemberResponse[]> & {
   queryKey: DataTag<QueryKey, TourMemberResponse[], Error>;
 };
 
-export function usePopularToursQuery(): UseQueryResult<TourCardResponse[]> {
+export function usePopularToursQuery(): UseQueryResult<TourSummary[]> {
   return useQuery(listPopularToursOptions());
 }
 
-export function useFriendsToursQuery(): UseInfiniteQueryResult<TourCardResponse[]> {
+export function useFriendsToursQuery(): UseInfiniteQueryResult<TourSummary[]> {
   return useInfiniteQuery({
     ...listFriendsToursInfiniteOptions(),
     ...CURSOR_PAGINATION,
@@ -82,7 +82,7 @@ export function useFriendsToursQuery(): UseInfiniteQueryResult<TourCardResponse[
 }
 
 /** The tours that the rider has joined or is invited to, soonest first. */
-export function useUpcomingToursQuery(): UseInfiniteQueryResult<TourCardResponse[]> {
+export function useUpcomingToursQuery(): UseInfiniteQueryResult<TourSummary[]> {
   return useInfiniteQuery({
     ...listUpcomingToursInfiniteOptions(),
     ...CURSOR_PAGINATION,
@@ -90,7 +90,7 @@ export function useUpcomingToursQuery(): UseInfiniteQueryResult<TourCardResponse
   });
 }
 
-export function usePastToursQuery(): UseInfiniteQueryResult<TourCardResponse[]> {
+export function usePastToursQuery(): UseInfiniteQueryResult<TourSummary[]> {
   return useInfiniteQuery({
     ...listPastToursInfiniteOptions(),
     ...CURSOR_PAGINATION,

@@ -5,7 +5,7 @@ import Radio from "lucide-react-native/icons/radio";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
@@ -14,7 +14,7 @@ import { describeNextRide } from "../core/nextRide";
 
 const CLOCK_INTERVAL_MS = 30_000;
 
-export function NextRideBanner({ tour }: { tour: TourCardResponse }): ReactNode {
+export function NextRideBanner({ tour }: { tour: TourSummary }): ReactNode {
   const { heading, detail } = describeNextRide(tour, useCurrentTime(CLOCK_INTERVAL_MS));
   return (
     <Touchable

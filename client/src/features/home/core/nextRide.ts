@@ -2,14 +2,12 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { formatDay } from "../../../core/dates";
 import { formatCount } from "../../../core/quantities";
 
 /** `upcomingTours` is ordered soonest first. A ride in progress comes before any planned one. */
-export function findNextRide(
-  upcomingTours: readonly TourCardResponse[],
-): TourCardResponse | undefined {
+export function findNextRide(upcomingTours: readonly TourSummary[]): TourSummary | undefined {
   const joinedTours = upcomingTours.filter((tour) => tour.viewerStatus === "joined");
   return joinedTours.find((tour) => tour.status === "live") ?? joinedTours[0];
 }
@@ -24,7 +22,7 @@ function formatTimeUntil(startAt: string, now: number): string {
 }
 
 export function describeNextRide(
-  tour: TourCardResponse,
+  tour: TourSummary,
   now: number,
 ): { heading: string; detail: string } {
   if (tour.status === "live") {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { buildCourse } from "../../../testing/courseFactories";
 import { buildPage, buildRider } from "../../../testing/factories";
 import { createTestApp, type TestApp } from "../../../testing/testApp";
@@ -8,7 +8,7 @@ import { advanceTime } from "../../../testing/timers";
 import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
-type Lists = Partial<Record<"popular" | "friends" | "upcoming", TourCardResponse[]>>;
+type Lists = Partial<Record<"popular" | "friends" | "upcoming", TourSummary[]>>;
 
 function createApp({ popular = [], friends = [], upcoming = [] }: Lists = {}) {
   const app = createTestApp();

@@ -1,4 +1,4 @@
-import type { CourseSummary, PostResponse, TourCardResponse } from "../../../api/generated";
+import type { CourseSummary, PostResponse, TourSummary } from "../../../api/generated";
 
 /** A post's tour or course, reduced to what both have in common. */
 export interface PostLink {
@@ -19,7 +19,7 @@ const AUDIENCE_NOTE_BY_VISIBILITY = {
   invite_only: "Only riders on this tour or invited to it will see this link.",
 };
 
-export function buildTourLink(tour: TourCardResponse): PostLink {
+export function buildTourLink(tour: TourSummary): PostLink {
   return {
     type: "tour",
     id: tour.id,

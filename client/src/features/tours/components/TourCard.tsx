@@ -3,7 +3,7 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { Badge } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
@@ -18,7 +18,7 @@ import { getCardBadge } from "../core/badges";
 import { describeHost } from "../core/labels";
 import { MemberAvatars } from "./MemberAvatars";
 
-function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
+function RouteEndpoints({ tour }: { tour: TourSummary }): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
       <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
@@ -32,7 +32,7 @@ function RouteEndpoints({ tour }: { tour: TourCardResponse }): ReactNode {
   );
 }
 
-export function TourCard({ tour }: { tour: TourCardResponse }): ReactNode {
+export function TourCard({ tour }: { tour: TourSummary }): ReactNode {
   const { userId: viewerId } = useAccount();
   const unitSystem = useUnitSystem();
   const polylines = useMemo(() => [tour.thumbnailPolyline], [tour.thumbnailPolyline]);

@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { QueryList, type QueryListProps } from "../../../components/states/QueryList";
 import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { TourCard } from "./TourCard";
 
-type TourListProps = Pick<
-  QueryListProps<TourCardResponse>,
-  "query" | "emptyState" | "bottomPadding"
->;
+type TourListProps = Pick<QueryListProps<TourSummary>, "query" | "emptyState" | "bottomPadding">;
 
 export function TourList(listProps: TourListProps): ReactNode {
   return (

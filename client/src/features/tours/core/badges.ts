@@ -1,12 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
 import Radio from "lucide-react-native/icons/radio";
 
-import type {
-  MemberStatus,
-  TourCardResponse,
-  TourStatus,
-  TourVisibility,
-} from "../../../api/generated";
+import type { MemberStatus, TourSummary, TourStatus, TourVisibility } from "../../../api/generated";
 import type { BadgeProps } from "../../../components/Badge";
 
 export const BADGE_BY_VISIBILITY: Record<TourVisibility, BadgeProps> = {
@@ -27,7 +22,7 @@ export const BADGE_BY_MEMBER_STATUS: Partial<Record<MemberStatus, BadgeProps>> =
 };
 
 /** A card has room for one badge, and the tour's status outranks the viewer's. */
-export function getCardBadge(tour: TourCardResponse, viewerId: string): BadgeProps | undefined {
+export function getCardBadge(tour: TourSummary, viewerId: string): BadgeProps | undefined {
   if (tour.status !== "planned") return BADGE_BY_TOUR_STATUS[tour.status];
   if (tour.hostId === viewerId) return { label: "Hosting" };
   return tour.viewerStatus === null ? undefined : BADGE_BY_MEMBER_STATUS[tour.viewerStatus];

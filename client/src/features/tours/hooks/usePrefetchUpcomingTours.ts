@@ -1,14 +1,14 @@
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import type { TourCardResponse } from "../../../api/generated";
+import type { TourSummary } from "../../../api/generated";
 import { getTourOptions } from "../../../api/generated/@tanstack/react-query.gen";
 import { buildHistoryQueryOptions } from "../../chat/queries";
 import { buildMembersQueryOptions, useUpcomingToursQuery } from "../queries";
 
 const PREFETCH_OPTIONS = { staleTime: 10 * 60_000 };
 
-function prefetchTour(queryClient: QueryClient, { id, viewerStatus }: TourCardResponse): void {
+function prefetchTour(queryClient: QueryClient, { id, viewerStatus }: TourSummary): void {
   const tourOptions = getTourOptions({ path: { tour_id: id } });
   void queryClient.prefetchQuery({ ...tourOptions, ...PREFETCH_OPTIONS });
   void queryClient.prefetchQuery({ ...buildMembersQueryOptions(id), ...PREFETCH_OPTIONS });
