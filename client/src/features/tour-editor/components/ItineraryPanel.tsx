@@ -1,15 +1,14 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
+import { MapPanel } from "../../../components/map/MapPanel";
 import type { DraftRoute } from "../hooks/useDraftRoute";
 import type { Itinerary } from "../hooks/useItinerary";
 import { AddWaypointRow } from "./AddWaypointRow";
 import { EditableWaypointList } from "./EditableWaypointList";
-import { PanelHandle } from "./PanelHandle";
 import { RouteStatusHeader } from "./RouteStatusHeader";
 import { WaypointActionSheet } from "./WaypointActionSheet";
 
@@ -28,20 +27,22 @@ export function ItineraryPanel({
   onChangePlace,
   onContinue,
 }: ItineraryPanelProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(true);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const waypointCount = itinerary.waypoints.length;
   const isListVisible = isExpanded || status.type === "legFailed";
 
   return (
-    <View
-      className="rounded-t-sheet border border-b-0 border-border bg-surface"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-    >
-      <PanelHandle isExpanded={isListVisible} onExpandedChange={setIsExpanded}>
+    <MapPanel
+      handle={{
+        accessibilityLabel: isListVisible ? "Hide the waypoints" : "Show the waypoints",
+        pullDirection: isListVisible ? "down" : "up",
+        onActivate: () => setIsExpanded(!isListVisible),
+      }}
+      header={
         <RouteStatusHeader status={status} hasStart={waypointCount > 0} onRetry={retryRequest} />
-      </PanelHandle>
+      }
+    >
       {isListVisible && (
         <>
           <EditableWaypointList itinerary={itinerary} status={status} onSelect={setSelectedIndex} />
@@ -72,6 +73,6 @@ export function ItineraryPanel({
           onClose={() => setSelectedIndex(null)}
         />
       )}
-    </View>
+    </MapPanel>
   );
 }
