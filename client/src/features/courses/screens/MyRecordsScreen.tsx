@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryList } from "../../../components/states/QueryList";
@@ -36,6 +36,7 @@ const SWIPE_HINT = (
 );
 
 export function MyRecordsScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const isOnline = useIsOnline();
   const query = useOwnCoursesQuery();
   const localCourses = useLocalCourses();
@@ -45,7 +46,7 @@ export function MyRecordsScreen(): ReactNode {
   const courses = hasData ? mergeOwnCourses(localCourses, query.data ?? []) : undefined;
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader
         title="My Records"
         parentHref="/profile"
@@ -74,6 +75,7 @@ export function MyRecordsScreen(): ReactNode {
       <QueryList
         query={{ ...query, data: courses }}
         skeleton={<CardListSkeleton />}
+        bottomPadding={bottomPadding}
         emptyState={EMPTY_STATE}
         header={courses?.length ? SWIPE_HINT : undefined}
         getItemKey={(course) => course.id}

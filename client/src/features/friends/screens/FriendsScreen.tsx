@@ -18,7 +18,7 @@ export function FriendsScreen(): ReactNode {
   const nickname = truncateText(normalizeText(searchText), MAX_SEARCH_LENGTH);
 
   return (
-    <Screen isTab>
+    <Screen hasBottomInset={false}>
       <KeyboardAvoidingArea>
         <TabHeader title="Friends" />
         <SearchField

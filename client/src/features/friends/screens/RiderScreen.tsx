@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 
 import { isNotFoundError } from "../../../api/errors";
 import { IconButton } from "../../../components/IconButton";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
@@ -18,6 +18,7 @@ import { RiderOverview, RiderOverviewSkeleton } from "../components/RiderOvervie
 import { useRiderProfileQuery } from "../queries";
 
 export function RiderScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const { riderId } = useLocalSearchParams<{ riderId: string }>();
   const profileQuery = useRiderProfileQuery(riderId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -25,7 +26,7 @@ export function RiderScreen(): ReactNode {
   const hasMenu = profile !== undefined && profile.friendshipState !== "self";
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader
         title="Rider"
         parentHref="/friends"
@@ -44,6 +45,7 @@ export function RiderScreen(): ReactNode {
         {(loadedProfile) => (
           <PostList
             authorId={riderId}
+            bottomPadding={bottomPadding}
             header={
               <>
                 <RiderOverview profile={loadedProfile} />

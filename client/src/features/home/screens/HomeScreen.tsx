@@ -27,7 +27,7 @@ export function HomeScreen(): ReactNode {
   usePrefetchUpcomingTours();
 
   return (
-    <Screen isTab>
+    <Screen hasBottomInset={false}>
       <TabHeader title="Tours" trailing={<BellButton />} />
       <OfflineBanner detail="connect to create or join tours" />
       {nextRide && <NextRideBanner tour={nextRide} />}

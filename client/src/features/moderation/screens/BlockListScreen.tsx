@@ -6,7 +6,7 @@ import { Avatar } from "../../../components/Avatar";
 import { Button } from "../../../components/Button";
 import { ListRow } from "../../../components/ListRow";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryList } from "../../../components/states/QueryList";
@@ -57,13 +57,15 @@ function BlockedRiderRow({ rider }: { rider: UserSummary }): ReactNode {
 }
 
 export function BlockListScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const blockedRidersQuery = useBlockedRidersQuery();
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="Blocked riders" parentHref="/settings" />
       <OfflineBanner detail="unblocking needs a connection" />
       <QueryList
         query={blockedRidersQuery}
+        bottomPadding={bottomPadding}
         header={blockedRidersQuery.data?.length ? BLOCK_HINT : undefined}
         getItemKey={(rider) => rider.id}
         renderItem={(rider) => <BlockedRiderRow key={rider.id} rider={rider} />}

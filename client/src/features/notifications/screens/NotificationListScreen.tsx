@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import type { NotificationResponse } from "../../../api/generated";
 import { Button } from "../../../components/Button";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
@@ -26,6 +26,7 @@ import {
 const AGE_UPDATE_INTERVAL_MS = 60_000;
 
 export function NotificationListScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const notificationsQuery = useNotificationsQuery();
   const unreadCount = useUnreadCount();
   const markReadMutation = useMarkReadMutation();
@@ -39,7 +40,7 @@ export function NotificationListScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader
         title="Notifications"
         subtitle={unreadCount > 0 ? `${unreadCount} unread` : undefined}
@@ -59,6 +60,7 @@ export function NotificationListScreen(): ReactNode {
       <OfflineBanner detail="answering needs a connection" />
       <QueryList
         query={notificationsQuery}
+        bottomPadding={bottomPadding}
         header={
           <PermissionPrompt
             permission="notifications"

@@ -21,7 +21,7 @@ function openPostEditor(): void {
 export function FeedScreen(): ReactNode {
   const { newPostId } = useLocalSearchParams<{ newPostId?: string }>();
   return (
-    <Screen isTab>
+    <Screen hasBottomInset={false}>
       <TabHeader title="Feed" trailing={<BellButton />} />
       <OfflineBanner />
       <PostList

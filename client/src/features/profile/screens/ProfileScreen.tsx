@@ -20,7 +20,7 @@ export function ProfileScreen(): ReactNode {
   useCurrentUserSync();
 
   return (
-    <Screen isTab>
+    <Screen hasBottomInset={false}>
       <TabHeader
         title="Profile"
         trailing={

@@ -6,7 +6,7 @@ import { ScrollView, View } from "react-native";
 
 import { ListRow } from "../../../components/ListRow";
 import { RowGroup } from "../../../components/RowGroup";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { Text } from "../../../components/Text";
@@ -42,39 +42,42 @@ function Section({ title, description, children }: SectionProps): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const { email } = useCurrentUser();
   const version = Constants.expoConfig?.version;
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="Settings" parentHref="/profile" />
-      <ScrollView contentContainerClassName="gap-6 px-4 pb-6 pt-2">
-        <Section
-          title="Permissions"
-          description="All optional. Tap one to change it in your phone’s settings."
-        >
-          <RowGroup>
-            {PERMISSION_NAMES.map((name) => (
-              <PermissionRow key={name} name={name} />
-            ))}
-          </RowGroup>
-        </Section>
-        <Section title="Distances">
-          <UnitSystemPicker />
-        </Section>
-        <Section title="Account" description={`Signed in as ${email}`}>
-          <AccountRows />
-        </Section>
-        <Section title="About" description={version && `Byway ${version}`}>
-          <RowGroup>
-            <ListRow
-              icon={MapIcon}
-              title="Roads and places"
-              subtitle="© OpenStreetMap contributors, ODbL"
-              onPress={() => runDetached("openURL", openURL(OSM_COPYRIGHT_URL))}
-            />
-          </RowGroup>
-        </Section>
+      <ScrollView contentContainerStyle={{ paddingBottom: bottomPadding }}>
+        <View className="gap-6 px-4 pt-2">
+          <Section
+            title="Permissions"
+            description="All optional. Tap one to change it in your phone’s settings."
+          >
+            <RowGroup>
+              {PERMISSION_NAMES.map((name) => (
+                <PermissionRow key={name} name={name} />
+              ))}
+            </RowGroup>
+          </Section>
+          <Section title="Distances">
+            <UnitSystemPicker />
+          </Section>
+          <Section title="Account" description={`Signed in as ${email}`}>
+            <AccountRows />
+          </Section>
+          <Section title="About" description={version && `Byway ${version}`}>
+            <RowGroup>
+              <ListRow
+                icon={MapIcon}
+                title="Roads and places"
+                subtitle="© OpenStreetMap contributors, ODbL"
+                onPress={() => runDetached("openURL", openURL(OSM_COPYRIGHT_URL))}
+              />
+            </RowGroup>
+          </Section>
+        </View>
       </ScrollView>
     </Screen>
   );

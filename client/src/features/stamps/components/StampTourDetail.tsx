@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import type { StampTourResponse } from "../../../api/generated";
 import { Card } from "../../../components/Card";
+import { useScrollEndPadding } from "../../../components/Screen";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { Text } from "../../../components/Text";
@@ -23,6 +24,7 @@ interface StampTourDetailProps {
 
 export function StampTourDetail({ stampTour, spots }: StampTourDetailProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const bottomPadding = useScrollEndPadding();
   const fix = useCurrentFix();
   const checkIn = useCheckIn();
   const [chosenSpotId, setChosenSpotId] = useState<string | null>(null);
@@ -40,7 +42,7 @@ export function StampTourDetail({ stampTour, spots }: StampTourDetailProps): Rea
   }
 
   return (
-    <ScrollView ref={scrollViewRef} contentContainerClassName="pb-4">
+    <ScrollView ref={scrollViewRef} contentContainerStyle={{ paddingBottom: bottomPadding }}>
       <SpotMap
         spots={spots}
         selectedSpotId={selectedSpot.id}

@@ -34,7 +34,7 @@ export function StampTourScreen(): ReactNode {
   const stampCount = spots.filter(isStamped).length;
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader
         title={query.data?.title ?? "Stamp tour"}
         subtitle={query.data && formatProgress(stampCount, spots.length)}

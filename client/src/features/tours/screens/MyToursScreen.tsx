@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Chip } from "../../../components/Chip";
-import { Screen } from "../../../components/Screen";
+import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { StateMessage } from "../../../components/states/StateMessage";
@@ -14,6 +14,7 @@ import { TourList } from "../components/TourList";
 import { usePastToursQuery, useUpcomingToursQuery } from "../queries";
 
 export function MyToursScreen(): ReactNode {
+  const bottomPadding = useScrollEndPadding();
   const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
   const isOnline = useIsOnline();
   const upcomingQuery = useUpcomingToursQuery();
@@ -25,7 +26,7 @@ export function MyToursScreen(): ReactNode {
   };
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <ScreenHeader title="My Tours" parentHref="/profile" />
       <OfflineBanner detail="connect to create or join tours" />
       <View role="tablist" className="flex-row gap-2 px-4 pb-3">
@@ -39,6 +40,7 @@ export function MyToursScreen(): ReactNode {
       {period === "upcoming" && (
         <TourList
           query={upcomingQuery}
+          bottomPadding={bottomPadding}
           emptyState={
             <StateMessage
               icon={CalendarClock}
@@ -52,6 +54,7 @@ export function MyToursScreen(): ReactNode {
       {period === "past" && (
         <TourList
           query={pastQuery}
+          bottomPadding={bottomPadding}
           emptyState={
             <StateMessage
               icon={Flag}
