@@ -2,9 +2,15 @@ import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./support/chromium";
 
-const PREVIEW_PORT = 8083;
-// PREVIEW_URL reuses the preview of a running `npm run dev`, which skips the bundling.
-const previewUrl = process.env.PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
+const exportedPreviewServer = {
+  command:
+    "npx expo export --platform web --no-minify && npx tsx ../../e2e/support/servePreview.ts",
+  cwd: "../dev/preview",
+  // Playwright passes the named group to its workers as EXPORTED_PREVIEW_URL.
+  wait: { stdout: /Preview: (?<exported_preview_url>\S+)/ },
+  timeout: 600_000,
+  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+};
 
 export default defineConfig({
   outputDir: "../test-results",
@@ -17,7 +23,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: "list",
   use: {
-    baseURL: previewUrl,
+    baseURL: process.env.PREVIEW_URL ?? process.env.EXPORTED_PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     // Without this permission, Chromium announces its ICE candidates over multicast DNS.
@@ -36,12 +42,6 @@ export default defineConfig({
       ],
     },
   },
-  webServer: {
-    command: `npx expo export --platform web --no-minify && npx tsx ../../e2e/support/servePreview.ts ${PREVIEW_PORT}`,
-    cwd: "../dev/preview",
-    url: previewUrl,
-    reuseExistingServer: process.env.PREVIEW_URL !== undefined,
-    timeout: 600_000,
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
-  },
+  // Setting PREVIEW_URL reuses the preview of a running `npm run dev`, which skips the bundling.
+  webServer: process.env.PREVIEW_URL ? undefined : exportedPreviewServer,
 });

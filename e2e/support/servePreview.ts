@@ -1,6 +1,7 @@
 /** Serves the exported preview. Unlike `expo serve`, it answers the app's routes with index.html. */
 import { createReadStream, statSync } from "node:fs";
 import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
 import path from "node:path";
 
 const EXPORT_DIRECTORY = path.resolve(__dirname, "../../dev/preview/dist");
@@ -16,9 +17,13 @@ function resolveFile(url = "/") {
   return isFile ? file : path.join(EXPORT_DIRECTORY, "index.html");
 }
 
-const [port] = process.argv.slice(2);
-createServer((request, response) => {
+const server = createServer((request, response) => {
   const file = resolveFile(request.url);
   const contentType = CONTENT_TYPE_BY_EXTENSION[path.extname(file)] ?? "application/octet-stream";
   createReadStream(file).pipe(response.setHeader("Content-Type", contentType));
-}).listen(Number(port), "127.0.0.1");
+});
+
+server.listen(0, "127.0.0.1", () => {
+  const { port } = server.address() as AddressInfo;
+  console.log(`Preview: http://127.0.0.1:${port}`);
+});
