@@ -23,7 +23,6 @@ function ToastCard({ type, message }: { type: ToastType; message?: string }): Re
   return (
     <View
       role="alert"
-      aria-live="polite"
       className={`mx-4 flex-row items-center gap-3 self-stretch rounded-control px-4 py-3.5 ${className}`}
     >
       <Icon icon={icon} color={color} />
