@@ -23,7 +23,7 @@ export function ChatDrawer({ tourId, onClose, onShowPosition }: ChatDrawerProps)
         }}
         onShowRider={(riderId) => {
           onClose();
-          router.push(`/riders/${riderId}`);
+          router.navigate(`/riders/${riderId}`);
         }}
       />
     </Sheet>

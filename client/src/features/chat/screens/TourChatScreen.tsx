@@ -19,7 +19,6 @@ export function TourChatScreen(): ReactNode {
       <ScreenHeader
         title={tour?.title ?? "Chat"}
         subtitle={tour?.access === "full" ? formatCount(tour.memberCount, "rider") : undefined}
-        parentHref={`/tours/${tourId}`}
         trailing={isLive && <Badge label="Live" />}
       />
       <KeyboardAvoidingArea>
@@ -29,7 +28,7 @@ export function TourChatScreen(): ReactNode {
           onShowPosition={({ lat, lon }) =>
             router.navigate(`/tours/${tourId}/ride?lat=${lat}&lon=${lon}`)
           }
-          onShowRider={(riderId) => router.push(`/riders/${riderId}`)}
+          onShowRider={(riderId) => router.navigate(`/riders/${riderId}`)}
         />
       </KeyboardAvoidingArea>
     </Screen>

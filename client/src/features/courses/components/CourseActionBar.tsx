@@ -36,7 +36,7 @@ export function CourseActionBar({
             label="Plan tour from this course"
             icon={Route}
             isDisabled={!isSynced || !isOnline}
-            onPress={() => router.push(`/tours/new?courseId=${courseId}`)}
+            onPress={() => router.navigate(`/tours/new?courseId=${courseId}`)}
           />
         </>
       )}

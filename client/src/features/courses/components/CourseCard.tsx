@@ -27,7 +27,7 @@ interface CourseCardProps {
 export function CourseCard({
   course,
   footer,
-  onPress = () => router.push(`/courses/${course.id}`),
+  onPress = () => router.navigate(`/courses/${course.id}`),
 }: CourseCardProps): ReactNode {
   const unitSystem = useUnitSystem();
   return (

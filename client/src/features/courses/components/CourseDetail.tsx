@@ -32,7 +32,7 @@ function OwnerCard({ course }: { course: CourseResponse }): ReactNode {
         leading={<Avatar rider={course.owner} />}
         title={`Shared by ${course.owner.nickname}`}
         subtitle={describePopularity(course)}
-        onPress={() => router.push(`/riders/${course.ownerId}`)}
+        onPress={() => router.navigate(`/riders/${course.ownerId}`)}
       />
     </Card>
   );

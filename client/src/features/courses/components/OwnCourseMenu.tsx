@@ -34,7 +34,7 @@ function RenameSheet({ course, onClose }: { course: OwnCourse; onClose: () => vo
 export function OwnCourseMenu({ course }: { course: OwnCourse }): ReactNode {
   const [openSheet, setOpenSheet] = useState<"menu" | "rename" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const requestDeletion = useCourseDeletion(() => navigateBack("/my-records"));
+  const requestDeletion = useCourseDeletion(() => navigateBack());
 
   const actions: SheetAction[] = [
     {

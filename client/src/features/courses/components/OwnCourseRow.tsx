@@ -22,7 +22,7 @@ export function OwnCourseRow({ course, onDelete }: OwnCourseRowProps): ReactNode
   const isSwipedRef = useRef(false);
 
   function handleCardPress(): void {
-    if (!isSwipedRef.current) router.push(`/courses/${course.id}`);
+    if (!isSwipedRef.current) router.navigate(`/courses/${course.id}`);
   }
 
   function renderDeleteButton(): ReactNode {

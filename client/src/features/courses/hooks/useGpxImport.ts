@@ -28,7 +28,7 @@ export function useGpxImport(): GpxImport {
       return;
     }
     mutation.mutate(document, {
-      onSuccess: (course) => router.push(`/courses/${course.id}`),
+      onSuccess: (course) => router.navigate(`/courses/${course.id}`),
       onError: showError,
     });
   }

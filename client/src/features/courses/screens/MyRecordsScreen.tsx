@@ -49,7 +49,6 @@ export function MyRecordsScreen(): ReactNode {
     <Screen hasBottomInset={false}>
       <ScreenHeader
         title="My Records"
-        parentHref="/profile"
         trailing={
           <Button
             label="Import GPX"

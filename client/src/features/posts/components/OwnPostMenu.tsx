@@ -38,7 +38,7 @@ export function OwnPostMenu({ post, onClose }: OwnPostMenuProps): ReactNode {
           title: "Edit post",
           icon: Pencil,
           disabledReason,
-          onPress: () => router.push(`/posts/${post.id}/edit`),
+          onPress: () => router.navigate(`/posts/${post.id}/edit`),
         },
         {
           title: "Delete post",

@@ -39,7 +39,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
   function handleSaved(savedPost: PostResponse): void {
     markSaved();
     showToast("success", post ? "Post updated." : "Posted.");
-    if (post) navigateBack("/feed");
+    if (post) navigateBack();
     else router.dismissTo({ pathname: "/feed", params: { newPostId: savedPost.id } });
   }
 

@@ -58,7 +58,7 @@ export function PostListItem({ post, now, onOpenMenu, onOpenPhoto }: PostListIte
       {link && (
         <Touchable
           onPress={() =>
-            router.push(link.type === "tour" ? `/tours/${link.id}` : `/courses/${link.id}`)
+            router.navigate(link.type === "tour" ? `/tours/${link.id}` : `/courses/${link.id}`)
           }
           className="flex-row items-center gap-2"
         >

@@ -28,11 +28,7 @@ export function EditPostScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Edit post"
-        subtitle="Every rider on Byway can see it"
-        parentHref="/feed"
-      />
+      <ScreenHeader title="Edit post" subtitle="Every rider on Byway can see it" />
       <QueryState query={postQuery} subject="post" skeleton={<PostFormSkeleton />}>
         {(post) =>
           post.authorId === userId ? <PostForm post={post} /> : <UnavailableState subject="post" />

@@ -7,11 +7,7 @@ import { PostForm } from "../components/PostForm";
 export function NewPostScreen(): ReactNode {
   return (
     <Screen>
-      <ScreenHeader
-        title="New post"
-        subtitle="Every rider on Byway can see it"
-        parentHref="/feed"
-      />
+      <ScreenHeader title="New post" subtitle="Every rider on Byway can see it" />
       <PostForm post={null} />
     </Screen>
   );

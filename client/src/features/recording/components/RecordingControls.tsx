@@ -20,7 +20,7 @@ export function RecordingControls(): ReactNode {
   const recorder = useRecorder();
   const isLocationDenied = usePermissionStatus("location") === "denied";
   const { isRecording, isPaused, toggleRecording, dialog } = useRecordToggle((courseId) =>
-    router.push(`/courses/${courseId}`),
+    router.navigate(`/courses/${courseId}`),
   );
 
   return (

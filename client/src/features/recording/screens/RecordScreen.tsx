@@ -66,7 +66,11 @@ export function RecordScreen(): ReactNode {
           )}
           {recording === null && (
             <View className="self-end">
-              <Chip label="My Records" icon={Route} onPress={() => router.push("/my-records")} />
+              <Chip
+                label="My Records"
+                icon={Route}
+                onPress={() => router.navigate("/my-records")}
+              />
             </View>
           )}
           <LocationPrompt />

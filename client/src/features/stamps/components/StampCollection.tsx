@@ -21,7 +21,7 @@ function StampTile({ spot, createdAt }: Stamp): ReactNode {
   return (
     <Touchable
       className="w-[88px] items-center px-1 pt-1"
-      onPress={() => router.push(`/stamp-tours/${spot.stampTourId}`)}
+      onPress={() => router.navigate(`/stamp-tours/${spot.stampTourId}`)}
     >
       <StampSeal order={spot.order} size={72} />
       <Text variant="caption" weight="semibold" numberOfLines={2} className="mt-2 text-center">

@@ -26,7 +26,7 @@ export function StampTourCard({ stampTour }: { stampTour: StampTourSummary }): R
     <Card
       className="mx-4 mb-3 flex-row gap-3 p-3"
       accessibilityLabel={`${title}, ${progress}`}
-      onPress={() => router.push(`/stamp-tours/${id}`)}
+      onPress={() => router.navigate(`/stamp-tours/${id}`)}
     >
       <SpotsThumbnail spotsPolyline={spotsPolyline} stampedOrders={stampedOrders} />
       <View className="flex-1 gap-2 pb-1">
