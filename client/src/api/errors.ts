@@ -1,4 +1,4 @@
-import { isAxiosError, isCancel } from "axios";
+import { type AxiosError, isAxiosError, isCancel } from "axios";
 
 import { MESSAGE_BY_ERROR_CODE } from "./errorMessages";
 import type { ErrorResponse } from "./generated";
@@ -33,6 +33,11 @@ export function getErrorCode(error: unknown): ErrorCode | null {
 /** The target is deleted or hidden from the rider, so its cached data must not be shown. */
 export function isNotFoundError(error: unknown): boolean {
   return getErrorCode(error) === "not_found";
+}
+
+/** The server refused the request's token. */
+export function isUnauthenticatedError(error: unknown): error is AxiosError {
+  return isAxiosError(error) && error.response?.status === 401;
 }
 
 /** The rider's text for `error`. `overrides` holds text that is specific to one screen. */

@@ -1,7 +1,7 @@
-import { create, isAxiosError } from "axios";
+import { create } from "axios";
 
 import type { Adapters } from "../ports/Adapters";
-import { isConnectionError } from "./errors";
+import { isConnectionError, isUnauthenticatedError } from "./errors";
 import { client } from "./generated/client.gen";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -20,8 +20,7 @@ export function configureHttpClient(adapters: Adapters, callbacks: HttpCallbacks
     if (isConnectionError(error)) callbacks.onConnectionError();
     // A late 401 for an earlier session's token must not end the current session.
     if (
-      isAxiosError(error) &&
-      error.response?.status === 401 &&
+      isUnauthenticatedError(error) &&
       error.config?.headers.Authorization === `Bearer ${callbacks.getToken()}`
     ) {
       callbacks.onUnauthenticated();

@@ -1,9 +1,11 @@
 import { createTestDevice } from "../../testing/testDevice";
 import { startPushRegistration } from "./pushRegistration";
 
+const PUSH_TOKEN_PATH = "/auth/sessions/current/push-token";
+
 function createPushDevice() {
   const { api, adapters, openAccount } = createTestDevice();
-  api.onPut("/auth/sessions/current/push-token").reply(204);
+  api.onPut(PUSH_TOKEN_PATH).reply(204);
 
   async function startRegistration() {
     const account = await openAccount();
@@ -17,7 +19,7 @@ function createPushDevice() {
     return api.history.put.map((request) => JSON.parse(request.data).token);
   }
 
-  return { adapters, startRegistration, listSentTokens };
+  return { api, adapters, startRegistration, listSentTokens };
 }
 
 it("registers the device’s token once", async () => {
@@ -37,11 +39,19 @@ it("registers a token that the provider replaced", async () => {
   expect(await listSentTokens()).toEqual(["device-token", "new-token"]);
 });
 
-it("registers only after the rider grants the permission", async () => {
+it("does not register without the permission", async () => {
+  const { adapters, startRegistration, listSentTokens } = createPushDevice();
+  adapters.permissions.statuses.notifications = "undetermined";
+
+  await startRegistration();
+
+  expect(await listSentTokens()).toEqual([]);
+});
+
+it("registers when the rider grants the permission", async () => {
   const { adapters, startRegistration, listSentTokens } = createPushDevice();
   adapters.permissions.statuses.notifications = "undetermined";
   const account = await startRegistration();
-  expect(await listSentTokens()).toEqual([]);
 
   await account.device.permissions.requestPermission("notifications");
 
@@ -49,14 +59,40 @@ it("registers only after the rider grants the permission", async () => {
 });
 
 it("registers when the connection returns after an offline launch", async () => {
-  const { adapters, startRegistration, listSentTokens } = createPushDevice();
+  const { api, adapters, startRegistration, listSentTokens } = createPushDevice();
   adapters.network.isAvailable = false;
   await startRegistration();
-  expect(await listSentTokens()).toEqual([]);
+  api.resetHistory();
 
   adapters.network.setAvailable(true);
 
   expect(await listSentTokens()).toEqual(["device-token"]);
+});
+
+it("repeats a failed registration when the permissions are read again", async () => {
+  const { api, startRegistration, listSentTokens } = createPushDevice();
+  api.onPut(PUSH_TOKEN_PATH).reply(503);
+  const account = await startRegistration();
+  api.onPut(PUSH_TOKEN_PATH).reply(204);
+  api.resetHistory();
+
+  await account.device.permissions.refreshStatuses();
+
+  expect(await listSentTokens()).toEqual(["device-token"]);
+});
+
+it.each([
+  { status: 401, expectedCount: 0 },
+  { status: 503, expectedCount: 0 },
+  { status: 422, expectedCount: 1 },
+])("logs $expectedCount warnings for a $status", async ({ status, expectedCount }) => {
+  const { api, startRegistration } = createPushDevice();
+  api.onPut(PUSH_TOKEN_PATH).reply(status);
+  const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
+
+  await startRegistration();
+
+  expect(warnSpy).toHaveBeenCalledTimes(expectedCount);
 });
 
 it("dismisses the account’s pushes on sign-out", async () => {

@@ -1,3 +1,4 @@
+import { isTransientError, isUnauthenticatedError } from "../../api/errors";
 import { registerPushToken } from "../../api/generated";
 import { runDetached } from "../../core/logging";
 import type { PushToken } from "../../ports/PushNotifications";
@@ -20,7 +21,8 @@ export function startPushRegistration(account: Account): void {
       await registerPushToken({ body: pushToken });
     } catch (error) {
       sentToken = null;
-      throw error;
+      // A transient failure is retried below, and a 401 has already ended the session.
+      if (!isTransientError(error) && !isUnauthenticatedError(error)) throw error;
     }
   }
 
