@@ -1,4 +1,4 @@
-import { PortalHost, PortalProvider } from "@gorhom/portal";
+import { PortalProvider } from "@gorhom/portal";
 import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
@@ -8,8 +8,10 @@ import { useStore } from "zustand";
 
 import { ConfirmationProvider } from "../src/components/overlays/ConfirmationProvider";
 import { ToastHost } from "../src/components/overlays/ToastHost";
+import { useLeaveRideOnUnmount } from "../src/features/live-ride/hooks/useLeaveRideOnUnmount";
 import { FailureScreen } from "../src/navigation/FailureScreen";
 import { RootNavigator } from "../src/navigation/RootNavigator";
+import { SheetHost } from "../src/navigation/SheetHost";
 import { SessionProvider } from "../src/services/SessionProvider";
 import { useServices } from "../src/services/useServices";
 import { ThemeRoot } from "../src/theme/ThemeRoot";
@@ -23,6 +25,7 @@ export default function RootLayout(): ReactNode {
   const { session } = useServices();
   const sessionStatus = useStore(session.store, (state) => state.status);
   const isReady = useAppFonts() && sessionStatus !== "loading";
+  useLeaveRideOnUnmount();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -40,7 +43,7 @@ export default function RootLayout(): ReactNode {
             <PortalProvider shouldAddRootHost={false}>
               <ConfirmationProvider>
                 <RootNavigator />
-                <PortalHost name="root" />
+                <SheetHost />
               </ConfirmationProvider>
             </PortalProvider>
           </SessionProvider>

@@ -2,6 +2,7 @@ import { getErrorCode } from "../api/errors";
 import { getCurrentUser } from "../api/generated";
 import { buildCurrentUser, buildErrorBody } from "../testing/factories";
 import { createTestDevice } from "../testing/testDevice";
+import type { Account } from "./account";
 
 const UNSYNCED_DATA_KEY = "accounts/marta/unsynced";
 
@@ -94,4 +95,44 @@ it("revokes the token of an offline sign-out when the connection returns", async
   await jest.advanceTimersByTimeAsync(0);
 
   expect(api.history.delete).toMatchObject([{ headers: { Authorization: "Bearer first" } }]);
+});
+
+it("revokes the token at the next launch when the app is killed during sign-out", async () => {
+  const { api, launchApp } = createTestDevice();
+  const { session } = await launchApp(async (account) => {
+    account.onClose(() => new Promise(() => {}));
+  });
+  await session.signIn({ token: "first", user: buildCurrentUser() });
+  void session.endSession("signedOut");
+
+  await launchApp();
+
+  expect(api.history.delete).toMatchObject([{ headers: { Authorization: "Bearer first" } }]);
+});
+
+describe("a second account on the same phone", () => {
+  async function switchAccount() {
+    const accounts: Account[] = [];
+    const { session } = await createTestDevice().launchApp(async (account) => {
+      accounts.push(account);
+    });
+    await session.signIn({ token: "first", user: buildCurrentUser() });
+    accounts[0].queryClient.setQueryData(["tour"], "Garraf bends");
+    await accounts[0].storage.setItem("unsynced", "ride");
+    await session.endSession("signedOut");
+    await session.signIn({ token: "second", user: buildCurrentUser({ id: "jordi" }) });
+    return accounts[1];
+  }
+
+  it("starts with an empty query cache", async () => {
+    const { queryClient } = await switchAccount();
+
+    expect(queryClient.getQueriesData({})).toEqual([]);
+  });
+
+  it("cannot read the first account's unsynced data", async () => {
+    const { storage } = await switchAccount();
+
+    expect(await storage.getItem("unsynced")).toBeNull();
+  });
 });

@@ -15,7 +15,10 @@ export interface SignedInState {
 }
 
 /** "unreadable" means that secure storage failed, which is not a sign-out. */
-type SessionState = { status: "loading" | "unreadable" | "signedOut" } | SignedInState;
+type SessionState =
+  | { status: "loading" | "unreadable" }
+  | { status: "signedOut"; reason?: CloseReason }
+  | SignedInState;
 
 export type AccountInitializer = (account: Account) => Promise<void>;
 
@@ -85,12 +88,11 @@ export class SessionService {
     const reason =
       cause === "expired" && account === this.accountPendingDeletion ? "deleted" : cause;
     this.account = null;
-    this.store.setState({ status: "signedOut" }, true);
-    await Promise.all([account.close(reason), this.credentials.clearCredentials()]);
-    if (reason === "signedOut") {
-      await this.credentials.queueRevocation(account.token);
-      this.sendQueuedRevocation();
-    }
+    this.store.setState({ status: "signedOut", reason }, true);
+    const tasks = [account.close(reason), this.credentials.clearCredentials()];
+    if (reason === "signedOut") tasks.push(this.credentials.queueRevocation(account.token));
+    await Promise.all(tasks);
+    this.sendQueuedRevocation();
   }
 
   private async openAccount({ token, user }: SignInResponse): Promise<void> {

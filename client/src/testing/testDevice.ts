@@ -1,5 +1,5 @@
 import { createAppServices } from "../services/appServices";
-import type { SignedInState } from "../services/session";
+import type { AccountInitializer, SignedInState } from "../services/session";
 import { buildCurrentUser } from "./factories";
 import { createFakeAdapters } from "./fakeAdapters";
 import { createFakeApi } from "./fakeApi";
@@ -10,8 +10,8 @@ export function createTestDevice() {
   const adapters = createFakeAdapters(httpAdapter);
 
   /** Starts a process on this phone. Storage survives from one launch to the next. */
-  async function launchApp() {
-    const services = createAppServices(adapters, async () => {});
+  async function launchApp(initializeAccount: AccountInitializer = async () => {}) {
+    const services = createAppServices(adapters, initializeAccount);
     await jest.advanceTimersByTimeAsync(0);
     return services;
   }

@@ -29,7 +29,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
     signInMutation.mutate(
       { email, code: completeCode },
       {
-        // A refused code makes room for the next. After a connection failure it can be sent again.
+        // After a transient failure, the same code can be submitted again.
         onError: (error) => {
           if (!isTransientError(error)) setCode("");
         },
@@ -41,6 +41,11 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
     if (signInMutation.isPending || nextCode === code) return;
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
+  }
+
+  function discardAttempt(): void {
+    setCode("");
+    signInMutation.reset();
   }
 
   return (
@@ -69,7 +74,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
         </View>
         <CodeInput code={code} onChange={handleCodeChange} />
         <ErrorBanner error={signInMutation.error} />
-        <ResendCodeButton email={email} />
+        <ResendCodeButton email={email} onCodeSent={discardAttempt} />
       </FormLayout>
     </Screen>
   );

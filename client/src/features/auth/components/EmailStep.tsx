@@ -13,9 +13,10 @@ import { Text } from "../../../components/Text";
 import { CODE_LENGTH, emailFormSchema } from "../core/signInInput";
 import { useRequestCodeMutation } from "../queries";
 import { BrandMark } from "./BrandMark";
+import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 import { SignInArtwork } from "./SignInArtwork";
 
-// Keeps the button below the field above the keyboard too.
+// Keeps the submit button, which follows the focused field, above the keyboard.
 const KEYBOARD_CLEARANCE = 130;
 
 interface EmailStepProps {
@@ -54,6 +55,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         <Text variant="subheading" weight="regular" color="muted" className="mb-4">
           Take the good roads.{"\n"}Keep your group together.
         </Text>
+        <ExpiredSessionBanner />
         <FormTextField
           control={form.control}
           name="email"

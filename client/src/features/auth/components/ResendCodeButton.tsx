@@ -9,7 +9,12 @@ import { useRequestCodeMutation } from "../queries";
 
 const RESEND_DELAY_S = 30;
 
-export function ResendCodeButton({ email }: { email: string }): ReactNode {
+interface ResendCodeButtonProps {
+  email: string;
+  onCodeSent: () => void;
+}
+
+export function ResendCodeButton({ email, onCodeSent }: ResendCodeButtonProps): ReactNode {
   const now = useCurrentTime(1000);
   const [sentTime, setSentTime] = useState(now);
   const codeMutation = useRequestCodeMutation();
@@ -20,6 +25,7 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
       onSuccess: () => {
         setSentTime(Date.now());
         showToast("success", "A new code is on its way.");
+        onCodeSent();
       },
       onError: showErrorToast,
     });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildErrorBody } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { createTestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
@@ -20,13 +21,17 @@ async function submitEmail(email = "marta@example.com") {
 async function submitEmailAndCode() {
   await submitEmail();
   fireEvent.changeText(await screen.findByLabelText("Sign-in code"), "123 456");
+  await advanceTime(100);
 }
 
-it("redirects a guest to sign-in", async () => {
-  const app = await renderAsGuest("/");
+it.each(["/", "/tours/garraf", "/profile-setup"])(
+  "redirects a guest from %s to sign-in",
+  async (url) => {
+    const app = await renderAsGuest(url);
 
-  expect(app.getPathname()).toBe("/sign-in");
-});
+    expect(app.getPathname()).toBe("/sign-in");
+  },
+);
 
 it("explains an incomplete address beside the field", async () => {
   await renderAsGuest();
@@ -57,6 +62,24 @@ it.each([
   await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
 });
 
+it("submits a pasted code with its address", async () => {
+  const app = await renderAsGuest();
+
+  await submitEmailAndCode();
+
+  expect(listRequestBodies(app.api, "post", "/auth/sessions")).toEqual([
+    { email: "marta@example.com", code: "123456" },
+  ]);
+});
+
+it("lets the system autofill the code", async () => {
+  await renderAsGuest();
+
+  await submitEmail();
+
+  expect(screen.getByLabelText("Sign-in code")).toHaveProp("autoComplete", "one-time-code");
+});
+
 it("clears an incorrect code and says why", async () => {
   const app = await renderAsGuest();
   app.api.onPost("/auth/sessions").reply(400, buildErrorBody("code_incorrect"));
@@ -85,4 +108,34 @@ it("offers a new code after 30 s", async () => {
   await advanceTime(30_000);
 
   expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled();
+});
+
+it("removes the error of an expired code once a new code is sent", async () => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/sessions").reply(400, buildErrorBody("code_expired"));
+  await submitEmailAndCode();
+  await screen.findByText(/no longer valid/);
+  await advanceTime(30_000);
+
+  await pressButton("Send a new code");
+
+  expect(screen.queryByText(/no longer valid/)).toBeNull();
+});
+
+it("keeps the address when the rider returns to change it", async () => {
+  await renderAsGuest();
+  await submitEmail();
+
+  await pressButton("Change email");
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("marta@example.com");
+});
+
+it("tells a rider whose session has expired that they were signed out", async () => {
+  const app = createTestApp();
+  app.api.onGet("/tours/popular").reply(401, buildErrorBody("unauthenticated"));
+
+  await app.renderRoute("/");
+
+  expect(await screen.findByText(/^You were signed out/)).toBeVisible();
 });
