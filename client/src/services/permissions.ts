@@ -40,4 +40,10 @@ export class PermissionService {
     }
     return this.isGranted(name);
   }
+
+  /** The dialog comes first, because iOS lists a permission in its settings only after a request. */
+  async requestOrOpenSettings(name: PermissionName): Promise<void> {
+    if (this.store.getState()[name] === "undetermined") await this.requestPermission(name);
+    else await this.provider.openSystemSettings();
+  }
 }

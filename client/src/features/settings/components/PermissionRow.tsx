@@ -27,20 +27,16 @@ const BADGE_BY_STATUS = {
 } as const;
 
 export function PermissionRow({ name }: { name: PermissionName }): ReactNode {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
   const status = usePermissionStatus(name);
   const row = ROW_BY_PERMISSION[name];
   const badge = BADGE_BY_STATUS[status];
 
-  function changePermission(): void {
-    // iOS lists a permission in its settings only after the app has requested it.
-    if (status === "undetermined")
-      runDetached("requestPermission", permissions.requestPermission(name));
-    else runDetached("openSystemSettings", adapters.permissions.openSystemSettings());
-  }
-
   return (
-    <Touchable accessibilityLabel={`${row.title}, ${badge.label}`} onPress={changePermission}>
+    <Touchable
+      accessibilityLabel={`${row.title}, ${badge.label}`}
+      onPress={() => runDetached("requestOrOpenSettings", permissions.requestOrOpenSettings(name))}
+    >
       <ListRow {...row} trailing={<Badge {...badge} />} />
     </Touchable>
   );

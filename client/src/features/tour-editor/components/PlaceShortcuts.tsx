@@ -16,20 +16,16 @@ interface OwnPositionRowProps {
 }
 
 function OwnPositionRow({ position, onChoose }: OwnPositionRowProps): ReactNode {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
   const permissionStatus = usePermissionStatus("location");
+  const requestLocation = (): void =>
+    runDetached("requestOrOpenSettings", permissions.requestOrOpenSettings("location"));
   const rowPropsByStatus = {
     granted: position
       ? { subtitle: "Where you are now", onPress: () => onChoose(position) }
       : { subtitle: "Waiting for GPS…" },
-    undetermined: {
-      subtitle: "Allow location to use it",
-      onPress: () => runDetached("requestPermission", permissions.requestPermission("location")),
-    },
-    denied: {
-      subtitle: "Allow location in system settings to use it",
-      onPress: () => runDetached("openSystemSettings", adapters.permissions.openSystemSettings()),
-    },
+    undetermined: { subtitle: "Allow location to use it", onPress: requestLocation },
+    denied: { subtitle: "Allow location in system settings to use it", onPress: requestLocation },
   };
   return (
     <PlaceRow icon={LocateFixed} title="My location" {...rowPropsByStatus[permissionStatus]} />
