@@ -20,7 +20,7 @@ export function useTourLinkAfterSignIn(hasAccess: boolean): void {
 
   useEffect(() => {
     if (!hasAccess || pendingPathRef.current === undefined) return;
-    router.push(pendingPathRef.current, { withAnchor: true });
+    router.navigate(pendingPathRef.current, { withAnchor: true });
     pendingPathRef.current = undefined;
   }, [hasAccess]);
 }

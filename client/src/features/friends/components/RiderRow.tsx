@@ -17,7 +17,7 @@ export function RiderRow({ rider, trailing }: RiderRowProps): ReactNode {
       title={rider.nickname}
       subtitle={rider.bikeModel}
       trailing={trailing}
-      onPress={() => router.push(`/riders/${rider.id}`)}
+      onPress={() => router.navigate(`/riders/${rider.id}`)}
     />
   );
 }

@@ -29,7 +29,6 @@ export function RiderScreen(): ReactNode {
     <Screen hasBottomInset={false}>
       <ScreenHeader
         title="Rider"
-        parentHref="/friends"
         trailing={
           hasMenu && (
             <IconButton
@@ -60,7 +59,7 @@ export function RiderScreen(): ReactNode {
         <ModerationSheet
           rider={profile.user}
           onClose={() => setIsMenuOpen(false)}
-          onBlocked={() => navigateBack("/friends")}
+          onBlocked={navigateBack}
         />
       )}
     </Screen>

@@ -18,7 +18,7 @@ export function NextRideBanner({ tour }: { tour: TourSummary }): ReactNode {
   const { heading, detail } = describeNextRide(tour, useCurrentTime(CLOCK_INTERVAL_MS));
   return (
     <Touchable
-      onPress={() => router.push(`/tours/${tour.id}`)}
+      onPress={() => router.navigate(`/tours/${tour.id}`)}
       className="mx-4 mb-3 flex-row items-center gap-3 rounded-control border border-accent-border bg-accent-soft px-3.5 py-2.5"
     >
       <Icon icon={tour.status === "live" ? Radio : CalendarClock} color="accent-text" size={24} />

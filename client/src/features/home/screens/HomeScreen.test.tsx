@@ -43,6 +43,19 @@ it("opens a tour from its card", async () => {
   expect(app.getPathname()).toBe("/tours/garraf");
 });
 
+it("opens a tour only once for a double tap", async () => {
+  const app = createApp({ popular: [buildTour()] });
+  await app.renderRoute("/");
+  const card = await screen.findByRole("button", { name: /Garraf bends/ });
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await advanceTime(100);
+
+  await pressButton("Back");
+
+  expect(app.getPathname()).toBe("/");
+});
+
 describe("a popular course’s card", () => {
   async function renderCard() {
     const app = createApp();

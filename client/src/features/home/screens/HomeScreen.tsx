@@ -23,7 +23,7 @@ export function HomeScreen(): ReactNode {
   const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
   const isOnline = useIsOnline();
   const nextRide = findNextRide(useUpcomingToursQuery().data ?? []);
-  const createProps = { isDisabled: !isOnline, onPress: () => router.push("/tours/new") };
+  const createProps = { isDisabled: !isOnline, onPress: () => router.navigate("/tours/new") };
   usePrefetchUpcomingTours();
 
   return (

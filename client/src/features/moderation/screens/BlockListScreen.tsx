@@ -61,7 +61,7 @@ export function BlockListScreen(): ReactNode {
   const blockedRidersQuery = useBlockedRidersQuery();
   return (
     <Screen hasBottomInset={false}>
-      <ScreenHeader title="Blocked riders" parentHref="/settings" />
+      <ScreenHeader title="Blocked riders" />
       <OfflineBanner detail="unblocking needs a connection" />
       <QueryList
         query={blockedRidersQuery}

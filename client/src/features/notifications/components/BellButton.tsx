@@ -18,7 +18,7 @@ export function BellButton(): ReactNode {
         accessibilityLabel={
           unreadCount > 0 ? `Notifications, ${unreadCount} unread` : "Notifications"
         }
-        onPress={() => router.push("/notifications")}
+        onPress={() => router.navigate("/notifications")}
       />
       {unreadCount > 0 && (
         <View

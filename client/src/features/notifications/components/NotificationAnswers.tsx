@@ -69,7 +69,7 @@ function InvitationAnswers({ tourId, actor }: TourAnswersProps): ReactNode {
   function answerInvitation(action: TourAction): void {
     mutation.mutate(action, {
       onSuccess: () => {
-        if (action === "join") router.push(`/tours/${tourId}`);
+        if (action === "join") router.navigate(`/tours/${tourId}`);
       },
     });
   }

@@ -31,7 +31,7 @@ export function useIncomingPushes(): void {
     invalidateAnnouncedData(data);
     const target = parsePushData(data);
     if (target) markReadMutation.mutate(target);
-    for (const path of listPathsToOpen(target, currentPath)) router.push(path);
+    for (const path of listPathsToOpen(target, currentPath)) router.navigate(path);
   });
 
   useEffect(

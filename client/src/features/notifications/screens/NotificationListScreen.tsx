@@ -36,7 +36,7 @@ export function NotificationListScreen(): ReactNode {
 
   function openTarget(notification: NotificationResponse): void {
     if (!notification.read) markReadMutation.mutate(notification);
-    router.push(buildTargetPath(notification));
+    router.navigate(buildTargetPath(notification));
   }
 
   return (

@@ -19,12 +19,12 @@ export function EditProfileScreen(): ReactNode {
   function handleSaved(): void {
     markSaved();
     showToast("success", "Profile saved.");
-    navigateBack("/profile");
+    navigateBack();
   }
 
   return (
     <Screen>
-      <ScreenHeader title="Edit profile" parentHref="/profile" />
+      <ScreenHeader title="Edit profile" />
       <ProfileForm form={form} submitLabel="Save" onSaved={handleSaved} />
     </Screen>
   );

@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen hasBottomInset={false}>
-      <ScreenHeader title="Settings" parentHref="/profile" />
+      <ScreenHeader title="Settings" />
       <ScrollView contentContainerStyle={{ paddingBottom: bottomPadding }}>
         <View className="gap-6 px-4 pt-2">
           <Section

@@ -26,7 +26,7 @@ export function EditTourScreen(): ReactNode {
           action={{
             label: "Back to the tour",
             variant: "secondary",
-            onPress: () => navigateBack(`/tours/${tourId}`),
+            onPress: navigateBack,
           }}
         />
       </SourceStateScreen>

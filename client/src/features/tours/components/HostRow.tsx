@@ -27,7 +27,7 @@ export function HostRow({ tour }: { tour: TourResponse }): ReactNode {
             icon={UserPlus}
             variant="secondary"
             size="small"
-            onPress={() => router.push(`/tours/${tour.id}/invite`)}
+            onPress={() => router.navigate(`/tours/${tour.id}/invite`)}
           />
         )
       }

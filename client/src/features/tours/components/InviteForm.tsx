@@ -66,7 +66,7 @@ export function InviteForm({ tour }: { tour: TourResponse }): ReactNode {
     mutation.mutate(selectedIds, {
       onSuccess: () => {
         showToast("success", `${formatCount(selectedIds.length, "invitation")} sent`);
-        navigateBack(`/tours/${tour.id}`);
+        navigateBack();
       },
     });
   }

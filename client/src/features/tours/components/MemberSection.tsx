@@ -33,7 +33,7 @@ function MemberRow({
       title={user.id === viewerId ? `${user.nickname} (you)` : user.nickname}
       subtitle={user.bikeModel}
       trailing={member.role === "host" ? <Badge label="Host" /> : actions}
-      onPress={() => router.push(`/riders/${user.id}`)}
+      onPress={() => router.navigate(`/riders/${user.id}`)}
     />
   );
 }

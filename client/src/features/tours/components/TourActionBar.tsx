@@ -56,18 +56,18 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
     openChat: {
       label: "Chat",
       icon: MessageCircle,
-      onPress: () => router.push(`/tours/${tour.id}/chat`),
+      onPress: () => router.navigate(`/tours/${tour.id}/chat`),
     },
     inviteFriends: {
       label: "Invite friends",
       icon: UserPlus,
-      onPress: () => router.push(`/tours/${tour.id}/invite`),
+      onPress: () => router.navigate(`/tours/${tour.id}/invite`),
     },
     rideAgain: {
       label: "Ride again",
       icon: Repeat,
       isDisabled: !isOnline,
-      onPress: () => router.push(`/tours/new?copyTourId=${tour.id}`),
+      onPress: () => router.navigate(`/tours/new?copyTourId=${tour.id}`),
     },
   };
 

@@ -39,7 +39,7 @@ export function TourCard({ tour }: { tour: TourSummary }): ReactNode {
   const badge = getCardBadge(tour, viewerId);
 
   return (
-    <Card className="mx-4 mb-3 gap-2.5 p-3" onPress={() => router.push(`/tours/${tour.id}`)}>
+    <Card className="mx-4 mb-3 gap-2.5 p-3" onPress={() => router.navigate(`/tours/${tour.id}`)}>
       <View className="flex-row gap-3">
         <RouteThumbnail polylines={polylines} />
         <View className="flex-1">

@@ -42,12 +42,12 @@ export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
     edit: {
       title: "Edit tour",
       icon: Pencil,
-      onPress: () => router.push(`/tours/${tour.id}/edit`),
+      onPress: () => router.navigate(`/tours/${tour.id}/edit`),
     },
     copy: {
       title: "Copy to a new tour",
       icon: Copy,
-      onPress: () => router.push(`/tours/new?copyTourId=${tour.id}`),
+      onPress: () => router.navigate(`/tours/new?copyTourId=${tour.id}`),
     },
     exportGpx: { title: "Export GPX", icon: FileDown, onPress: exportGpx },
     leave: { title: "Leave tour", icon: LogOut, ...buildDestructiveProps("leave") },

@@ -32,7 +32,7 @@ export function TourPreview({ tour }: { tour: TourOrPreviewResponse }): ReactNod
               title={host.nickname}
               subtitle="Host"
               trailing={<Figure {...formatDistance(tour.distanceM, unitSystem)} label="Distance" />}
-              onPress={() => router.push(`/riders/${host.id}`)}
+              onPress={() => router.navigate(`/riders/${host.id}`)}
             />
           </Card>
         )}

@@ -17,11 +17,7 @@ export function InviteFriendsScreen(): ReactNode {
   const { userId: viewerId } = useAccount();
   return (
     <Screen>
-      <ScreenHeader
-        title="Invite friends"
-        subtitle={query.data?.title}
-        parentHref={`/tours/${tourId}`}
-      />
+      <ScreenHeader title="Invite friends" subtitle={query.data?.title} />
       <OfflineBanner detail="inviting needs a connection" />
       <QueryState query={query} skeleton={<RowListSkeleton />} subject="tour">
         {(tour) =>

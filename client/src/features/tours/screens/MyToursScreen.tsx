@@ -22,12 +22,12 @@ export function MyToursScreen(): ReactNode {
   const createAction = {
     label: "Create a tour",
     isDisabled: !isOnline,
-    onPress: () => router.push("/tours/new"),
+    onPress: () => router.navigate("/tours/new"),
   };
 
   return (
     <Screen hasBottomInset={false}>
-      <ScreenHeader title="My Tours" parentHref="/profile" />
+      <ScreenHeader title="My Tours" />
       <OfflineBanner detail="connect to create or join tours" />
       <View role="tablist" className="flex-row gap-2 px-4 pb-3">
         <Chip
