@@ -50,6 +50,7 @@ class CourseSync {
   }
 
   private async syncCourses(): Promise<void> {
+    await this.localCourses.restoreCourses();
     for (const course of this.localCourses.courses) {
       if (this.isStopped || !this.account.device.connectivity.isOnline) return;
       if (course.syncState === "local") await this.attemptUpload(course);

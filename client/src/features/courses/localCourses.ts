@@ -33,8 +33,11 @@ export class LocalCourses {
   /** Precedes a write too: after a failed read at launch, writing would erase the stored list. */
   async restoreCourses(): Promise<void> {
     if (this.isRestored) return;
+    const json = await this.storage.getItem(STORAGE_KEY);
+    // A concurrent call has finished first.
+    if (this.isRestored) return;
     // Only setCourses writes this key, whose name has the format's version.
-    const courses = JSON.parse((await this.storage.getItem(STORAGE_KEY)) ?? "[]") as LocalCourse[];
+    const courses = JSON.parse(json ?? "[]") as LocalCourse[];
     this.store.setState({
       courses: courses.map((course) =>
         course.syncState === "uploading" ? { ...course, syncState: "local" } : course,

@@ -26,7 +26,7 @@ function createPhone(firstReplies: Reply[] = []) {
   }
 
   const getPostedIds = () => api.history.post.map((request) => JSON.parse(request.data).clientId);
-  return { adapters, openOutbox, getPostedIds };
+  return { adapters, openAccount, openOutbox, getPostedIds };
 }
 
 async function createPhoneWithUnsentMessage() {
@@ -74,6 +74,20 @@ it("does not send a stored item in another account's session", async () => {
   await phone.openOutbox("jordi");
 
   expect(phone.getPostedIds()).toEqual([]);
+});
+
+it("does not overwrite a stored item that could not be read at launch", async () => {
+  const phone = await createPhoneWithUnsentMessage();
+  phone.adapters.network.setAvailable(false);
+  const account = await phone.openAccount();
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  jest.spyOn(phone.adapters.deviceStorage, "getItem").mockRejectedValueOnce(new Error("I/O error"));
+  await startOutbox(account);
+
+  getOutbox(account).enqueueItem(buildMessageItem("b"));
+
+  const { outbox } = await phone.openOutbox();
+  expect(outbox.store.getState().items).toMatchObject([{ id: "a" }, { id: "b" }]);
 });
 
 it("keeps an item whose request ended the session", async () => {

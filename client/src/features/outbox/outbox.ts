@@ -3,6 +3,7 @@ import { createStore } from "zustand";
 import { getErrorCode, getErrorMessage, isTransientError } from "../../api/errors";
 import { calculateBackoffDelayMs } from "../../core/backoff";
 import { DeadlineTimer } from "../../core/deadlineTimer";
+import { logError } from "../../core/logging";
 import type { KeyValueStorage } from "../../ports/KeyValueStorage";
 import type { OutboxItem } from "./core/items";
 
@@ -32,6 +33,7 @@ function isRetryable(error: unknown): boolean {
 export class Outbox {
   readonly store = createStore<{ items: readonly OutboxItem[] }>(() => ({ items: [] }));
   private readonly retryTimer = new DeadlineTimer();
+  private isRestored = false;
   private isStopped = false;
   private isFlushing = false;
   private retryCount = 0;
@@ -39,9 +41,7 @@ export class Outbox {
   constructor(private readonly options: OutboxOptions) {}
 
   async start(): Promise<void> {
-    const json = await this.options.storage.getItem(STORAGE_KEY);
-    // Only saveItems writes this key, whose name has the format's version.
-    if (json !== null) this.store.setState({ items: JSON.parse(json) as OutboxItem[] });
+    await this.restoreItems().catch((error: unknown) => logError("restoreItems", error));
     void this.flushItems();
   }
 
@@ -124,8 +124,22 @@ export class Outbox {
     // A late response must not overwrite the items of the account's next session.
     if (this.isStopped) return;
     this.store.setState({ items });
-    this.options.storage
-      .setItem(STORAGE_KEY, JSON.stringify(items))
-      .catch(this.options.onStorageError);
+    this.writeItems().catch(this.options.onStorageError);
+  }
+
+  private async writeItems(): Promise<void> {
+    // After a failed read at launch, writing would erase the stored items.
+    if (!this.isRestored) await this.restoreItems();
+    await this.options.storage.setItem(STORAGE_KEY, JSON.stringify(this.items));
+  }
+
+  private async restoreItems(): Promise<void> {
+    const json = await this.options.storage.getItem(STORAGE_KEY);
+    // A concurrent call has finished first.
+    if (this.isRestored) return;
+    // Only writeItems writes this key, whose name has the format's version.
+    const storedItems = JSON.parse(json ?? "[]") as OutboxItem[];
+    this.store.setState({ items: [...storedItems, ...this.items] });
+    this.isRestored = true;
   }
 }
