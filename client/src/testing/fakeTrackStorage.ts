@@ -5,13 +5,22 @@ class FakeTrackStorage implements TrackStorage {
   isFull = false;
 
   async appendPoints(trackId: string, points: readonly TrackPoint[]) {
-    if (this.isFull) throw new Error("database or disk is full");
+    this.assertWritable();
     this.tracks.set(trackId, [...(this.tracks.get(trackId) ?? []), ...points]);
   }
 
+  async deleteTrack(trackId: string) {
+    // SQLite needs space in its log for a deletion too.
+    this.assertWritable();
+    this.tracks.delete(trackId);
+  }
+
   readPoints = async (trackId: string) => this.tracks.get(trackId) ?? [];
-  deleteTrack = async (trackId: string) => void this.tracks.delete(trackId);
   deleteAllTracks = async () => this.tracks.clear();
+
+  private assertWritable() {
+    if (this.isFull) throw new Error("database or disk is full");
+  }
 }
 
 /** Returns a `createTrackStorage` whose tracks survive from one launch to the next. */

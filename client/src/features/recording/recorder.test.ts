@@ -182,6 +182,14 @@ describe("after a launch that could not read the storage", () => {
   });
 });
 
+it("saves one course when saving is requested twice", async () => {
+  const { recorder, getCourses } = await recordFixes(buildRideFixes(1000));
+
+  await Promise.all([recorder.saveRecording("Ordal pass"), recorder.saveRecording("Ordal pass")]);
+
+  expect(getCourses()).toHaveLength(1);
+});
+
 it("leaves no points after discarding", async () => {
   const { recorder } = await recordFixes(buildRideFixes(1000));
 
@@ -198,6 +206,15 @@ describe("with a full disk", () => {
     const { recorder } = await recordFixes(buildRideFixes(1000));
 
     expect(recorder.store.getState().hasStorageError).toBe(true);
+  });
+
+  it("does not continue a discarded recording at the next launch", async () => {
+    fillDisk();
+    const { recorder } = await recordFixes(buildRideFixes(1000));
+
+    recorder.discardRecording();
+
+    expect((await launchApp()).getRecording()).toBeNull();
   });
 
   it("saves the whole ride once there is space again", async () => {

@@ -33,6 +33,7 @@ export class Recorder {
   readonly store = createStore<RecorderState>(() => ({ recording: null, hasStorageError: false }));
   private isRestored = false;
   private sampler = new PointSampler();
+  private runningSave: Promise<string> | null = null;
   private unsubscribeFromFixes: (() => void) | null = null;
 
   constructor(private readonly options: RecorderOptions) {}
@@ -45,7 +46,7 @@ export class Recorder {
     this.isRestored = true;
     if (stored === null) return;
     const { header, points } = stored;
-    // The process ended between the two writes of `saveRecording`.
+    // The process ended between the two writes of `convertToCourse`.
     if (localCourses.hasCourse(header.id)) return storage.deleteHeader();
 
     this.sampler = new PointSampler(points.at(-1));
@@ -82,17 +83,10 @@ export class Recorder {
   }
 
   /** Resolves to the course's id. If it rejects, the recording remains, paused. */
-  async saveRecording(name: string): Promise<string> {
-    this.pauseRecording();
-    if (this.recording === null) throw new Error("saveRecording was called without a recording");
-    const { header } = this.recording;
-    const { storage, localCourses, onCourseSaved } = this.options;
-    await storage.writeChanges(header, []);
-    await localCourses.addCourse({ id: header.id, startedAt: header.startedAt, name });
-    this.setRecording(null);
-    runDetached("deleteHeader", storage.deleteHeader());
-    onCourseSaved();
-    return header.id;
+  saveRecording(name: string): Promise<string> {
+    // A double tap shares one save, since two would list the course twice.
+    this.runningSave ??= this.convertToCourse(name).finally(() => (this.runningSave = null));
+    return this.runningSave;
   }
 
   discardRecording(): void {
@@ -107,6 +101,19 @@ export class Recorder {
 
   private get remainingPointCount(): number {
     return MAX_POINT_COUNT - (this.recording?.totals.pointCount ?? 0);
+  }
+
+  private async convertToCourse(name: string): Promise<string> {
+    this.pauseRecording();
+    if (this.recording === null) throw new Error("saveRecording was called without a recording");
+    const { header } = this.recording;
+    const { storage, localCourses, onCourseSaved } = this.options;
+    await storage.writeChanges(header, []);
+    await localCourses.addCourse({ id: header.id, startedAt: header.startedAt, name });
+    this.setRecording(null);
+    runDetached("deleteHeader", storage.deleteHeader());
+    onCourseSaved();
+    return header.id;
   }
 
   private limitPoints(points: readonly TrackPoint[]): TrackPoint[] {

@@ -46,8 +46,9 @@ export class RecordingStorage {
   deleteRecording(recordingId: string): Promise<void> {
     return this.writeQueue.enqueueTask(async () => {
       this.unstoredPoints = [];
-      await this.tracks.deleteTrack(recordingId);
+      // The header is first: if it remained, the next launch would continue the recording.
       await this.storage.removeItem(HEADER_KEY);
+      await this.tracks.deleteTrack(recordingId);
     });
   }
 }

@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button, type ButtonProps } from "../../../components/Button";
-import { usePermissionStatus } from "../../../services/useServices";
+import { useAdapters, usePermissionStatus } from "../../../services/useServices";
 import { useRecorder } from "../hooks/useRecorder";
 import { useRecordToggle } from "../hooks/useRecordToggle";
 
@@ -18,10 +18,17 @@ function ControlButton(buttonProps: ButtonProps): ReactNode {
 /** Stop stays enabled without permission, so that a ride recorded so far can still be saved. */
 export function RecordingControls(): ReactNode {
   const recorder = useRecorder();
+  const { haptics } = useAdapters();
   const isLocationDenied = usePermissionStatus("location") === "denied";
   const { isRecording, isPaused, toggleRecording, dialog } = useRecordToggle((courseId) =>
     router.navigate(`/courses/${courseId}`),
   );
+
+  function togglePause(): void {
+    haptics.playTap();
+    if (isPaused) recorder.resumeRecording();
+    else recorder.pauseRecording();
+  }
 
   return (
     <View className="flex-row gap-3">
@@ -38,16 +45,11 @@ export function RecordingControls(): ReactNode {
           label="Resume"
           icon={Play}
           isDisabled={isLocationDenied}
-          onPress={() => recorder.resumeRecording()}
+          onPress={togglePause}
         />
       )}
       {isRecording && !isPaused && (
-        <ControlButton
-          label="Pause"
-          icon={Pause}
-          variant="secondary"
-          onPress={() => recorder.pauseRecording()}
-        />
+        <ControlButton label="Pause" icon={Pause} variant="secondary" onPress={togglePause} />
       )}
       {isRecording && (
         <ControlButton label="Stop" icon={Square} variant="danger" onPress={toggleRecording} />

@@ -52,7 +52,7 @@ export function RecordingMap({ liveTrack, fix, padding }: RecordingMapProps): Re
           <IconButton
             icon={LocateFixed}
             size="glove"
-            accessibilityLabel="Recenter the map"
+            accessibilityLabel="Re-centre"
             onPress={() => setIsFollowing(true)}
           />
         </View>

@@ -41,6 +41,11 @@ export function StopRecordingSheet({
   const { header, totals } = recording;
   const distance = joinQuantity(formatDistance(totals.distanceM, unitSystem));
 
+  // The controls behind the sheet could resume or discard the recording that is being saved.
+  function closeUnlessPending(): void {
+    if (!saveMutation.isPending) onClose();
+  }
+
   function keepRecording(): void {
     onClose();
     recorder.resumeRecording();
@@ -77,7 +82,7 @@ export function StopRecordingSheet({
   }
 
   return (
-    <Sheet title="Save your ride" onClose={onClose}>
+    <Sheet title="Save your ride" onClose={closeUnlessPending}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4">
         <CourseFigures {...totals} />
         <CourseNameForm

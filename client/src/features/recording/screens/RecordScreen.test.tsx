@@ -39,15 +39,55 @@ it("stops the time while paused", async () => {
   expect(screen.getByLabelText("Time 2:30")).toBeOnTheScreen();
 });
 
-it("requests location permission only when Start is pressed", async () => {
-  const app = createTestApp();
-  app.adapters.permissions.statuses.location = "undetermined";
-  await app.renderRoute("/record");
-  expect(app.adapters.permissions.requestPermission).not.toHaveBeenCalled();
+it("adds distance again after Resume", async () => {
+  const { adapters } = await renderRecordingOf(1500);
+  await pressButton("Pause");
 
-  await pressButton("Start recording");
+  await pressButton("Resume");
+  await act(async () => adapters.location.emitFixes(buildRideFixes(500, { fromM: 3000 })));
 
-  expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Distance 2.0 km")).toBeOnTheScreen();
+});
+
+it("confirms Pause with haptic feedback", async () => {
+  const { haptics } = (await renderRecordingOf(1500)).adapters;
+  haptics.playTap.mockClear();
+
+  await pressButton("Pause");
+
+  expect(haptics.playTap).toHaveBeenCalledTimes(1);
+});
+
+describe("before location permission is decided", () => {
+  async function renderWithoutPermission() {
+    const app = createTestApp();
+    app.adapters.permissions.statuses.location = "undetermined";
+    await app.renderRoute("/record");
+    return app.adapters.permissions;
+  }
+
+  it("does not request it on opening", async () => {
+    const permissions = await renderWithoutPermission();
+
+    expect(permissions.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it("starts recording when the rider grants it", async () => {
+    await renderWithoutPermission();
+
+    await pressButton("Start recording");
+
+    expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen();
+  });
+
+  it("explains why nothing is recorded when the rider denies it", async () => {
+    const permissions = await renderWithoutPermission();
+    permissions.dialogAnswer = "denied";
+
+    await pressButton("Start recording");
+
+    expect(screen.getByRole("heading", { name: "Location is off" })).toBeOnTheScreen();
+  });
 });
 
 it("explains approximate location", async () => {
@@ -58,13 +98,25 @@ it("explains approximate location", async () => {
   expect(screen.getByText(/precise location/)).toBeOnTheScreen();
 });
 
+it.each([
+  { distanceM: 90, expectedTitle: "Too short to save" },
+  { distanceM: 110, expectedTitle: "Save your ride" },
+])("answers Stop after $distanceM m with: $expectedTitle", async ({ distanceM, expectedTitle }) => {
+  await renderRecordingOf(distanceM);
+
+  await pressButton("Stop");
+
+  expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+});
+
 it("continues a short recording on Keep recording", async () => {
-  await renderRecordingOf(50);
+  const { adapters } = await renderRecordingOf(50);
   await pressButton("Stop");
 
   await pressButton("Keep recording");
+  await act(async () => adapters.location.emitFixes(buildRideFixes(100, { fromM: 50 })));
 
-  expect(screen.getByLabelText("Distance 50 m")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Distance 150 m")).toBeOnTheScreen();
 });
 
 it("names the distance before discarding a ride", async () => {
@@ -84,6 +136,29 @@ it("requires a course name", async () => {
   await pressButton("Save course");
 
   expect(screen.getByText("Give the course a name.")).toBeOnTheScreen();
+});
+
+it("keeps the sheet open while the course is being saved", async () => {
+  const { adapters } = await renderRecordingOf(1500);
+  const trackStorage = adapters.createTrackStorage("marta");
+  jest.spyOn(trackStorage, "readPoints").mockReturnValue(new Promise(() => {}));
+  await pressButton("Stop");
+  await pressButton("Save course");
+
+  await pressButton("Close");
+
+  expect(screen.getByRole("button", { name: "Save course" })).toBeBusy();
+});
+
+it("says that the ride is still there when it cannot be saved", async () => {
+  const { adapters } = await renderRecordingOf(1500);
+  const trackStorage = adapters.createTrackStorage("marta");
+  jest.spyOn(trackStorage, "readPoints").mockRejectedValue(new Error("I/O error"));
+  await pressButton("Stop");
+
+  await pressButton("Save course");
+
+  expect(screen.getByText(/Your ride is still here/)).toBeOnTheScreen();
 });
 
 it("opens the saved course offline before its points have been read", async () => {
