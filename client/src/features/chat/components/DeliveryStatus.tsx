@@ -5,13 +5,12 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { formatTimeOfDay } from "../../../core/dates";
 import { useIsOnline } from "../../../services/useServices";
 import type { ColorName } from "../../../theme/colors";
-import { useOutbox } from "../../outbox/hooks/useOutbox";
+import { RejectedItemActions } from "../../outbox/components/RejectedItemActions";
 import type { TimelineMessage } from "../core/timeline";
 
 interface StatusLineProps {
@@ -34,7 +33,6 @@ function StatusLine({ icon, text, color = "muted" }: StatusLineProps): ReactNode
 /** Goes under one of the rider's own messages. */
 export function DeliveryStatus({ message }: { message: TimelineMessage }): ReactNode {
   const isOnline = useIsOnline();
-  const outbox = useOutbox();
 
   switch (message.deliveryStatus) {
     case "sent":
@@ -49,20 +47,7 @@ export function DeliveryStatus({ message }: { message: TimelineMessage }): React
             color="danger-text"
             text={`Not sent. ${message.rejectionReason}`}
           />
-          <View className="mt-2 flex-row justify-end gap-2">
-            <Button
-              label="Delete"
-              size="small"
-              variant="dangerOutline"
-              onPress={() => outbox.removeItem(message.clientId)}
-            />
-            <Button
-              label="Retry"
-              size="small"
-              variant="secondary"
-              onPress={() => outbox.retryItem(message.clientId)}
-            />
-          </View>
+          <RejectedItemActions itemId={message.clientId} />
         </>
       );
   }

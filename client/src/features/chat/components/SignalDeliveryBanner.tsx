@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
-import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
+import { Text } from "../../../components/Text";
 import { type Tone, TONES } from "../../../components/tones";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
 import { compareNewestFirst, getMessageTime } from "../core/history";
-import { EMERGENCY_NOTE, isSignal, SIGNALS } from "../core/signals";
+import { isSignal, SIGNALS } from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
 import { useTimeline } from "../hooks/useTimeline";
 import { useMessageHistoryQuery } from "../queries";
@@ -63,8 +63,8 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
           {text}
         </Text>
         {signal.kind === "need_help" && (
-          <Text variant="secondary" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
-            {EMERGENCY_NOTE}
+          <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+            Byway doesn’t call emergency services.
           </Text>
         )}
       </View>

@@ -5,12 +5,22 @@ import { joinLiveRide } from "../../../testing/liveRide";
 import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
 
-it("counts a message as unread until the drawer opens", async () => {
+async function receiveMessageDuringRide() {
   const { emitFrame } = await joinLiveRide();
   emitFrame({ type: "chat", message: buildMessage("Regroup", { tourId: "garraf" }) });
   await advanceTime(100);
+}
 
-  await pressButton("Chat, 1 unread");
+it("counts a message as unread while the drawer is closed", async () => {
+  await receiveMessageDuringRide();
+
+  expect(screen.getByLabelText("Chat, 1 unread")).toBeVisible();
+});
+
+it("clears the unread count when the drawer opens", async () => {
+  await receiveMessageDuringRide();
+
+  await pressButton(/^Chat/);
   await pressButton("Close");
 
   expect(screen.getByLabelText("Chat")).toBeVisible();

@@ -35,7 +35,7 @@ export const SIGNALS: Record<SignalKind, Signal> = {
   need_help: { label: "Need help", description: "needs help", icon: TriangleAlert, tone: "danger" },
 };
 
-/** Shown wherever "Need help" is. */
+/** Accompanies "Need help". */
 export const EMERGENCY_NOTE = "Byway alerts only this group. It doesn’t call emergency services.";
 
 /** "Jordi needs fuel". */

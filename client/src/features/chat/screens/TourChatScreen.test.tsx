@@ -71,6 +71,29 @@ it("loads earlier messages", async () => {
   expect(screen.getByText("Older")).toBeVisible();
 });
 
+it("still offers Retry for a failed history after the rider has sent a message", async () => {
+  const app = createApp();
+  app.api.onGet(MESSAGES_PATH).reply(503, buildErrorBody("service_unavailable"));
+  await renderChat(app);
+  await submitMessage("Hello");
+  app.api.onGet(MESSAGES_PATH).reply(200, buildPage([buildMessage("Earlier")]));
+
+  await pressButton("Retry");
+
+  expect(screen.getByText("Earlier")).toBeVisible();
+});
+
+it.each(["planned", "live", "finished"] as const)(
+  "sends a message in a %s tour",
+  async (status) => {
+    const app = await renderChat(createApp([], status));
+
+    await submitMessage("Hello");
+
+    expect(listRequestBodies(app.api, "post", MESSAGES_PATH)).toMatchObject([{ text: "Hello" }]);
+  },
+);
+
 it("marks the tour's chat notification read", async () => {
   const app = await renderChat(createApp([buildMessage("Hello")]));
 
@@ -93,6 +116,7 @@ it.each([
 });
 
 it.each([
+  { emojiCount: 0, isDisabled: true },
   { emojiCount: 500, isDisabled: false },
   { emojiCount: 501, isDisabled: true },
 ])(

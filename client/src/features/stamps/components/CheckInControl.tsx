@@ -11,8 +11,8 @@ import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import type { LocationFix } from "../../../ports/LocationProvider";
 import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
+import { RejectedItemActions } from "../../outbox/components/RejectedItemActions";
 import type { CheckInItem } from "../../outbox/core/items";
-import { useOutbox } from "../../outbox/hooks/useOutbox";
 import { getCheckInEligibility, MAX_ACCURACY_M } from "../core/checkInRules";
 import { describeStamp } from "../core/labels";
 import type { SpotProgress } from "../core/spotProgress";
@@ -26,7 +26,6 @@ interface CheckInControlProps {
 }
 
 export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): ReactNode {
-  const outbox = useOutbox();
   const unitSystem = useUnitSystem();
   const isLocationGranted = useIsLocationGranted();
   const eligibility = getCheckInEligibility(spot, fix, useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS));
@@ -54,14 +53,9 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   return (
     <>
       {spot.rejectionReason !== undefined && (
-        <View className="flex-row items-center gap-2">
-          <Banner tone="danger" message={spot.rejectionReason} className="flex-1 rounded-control" />
-          <Button
-            label="Retry"
-            size="small"
-            variant="secondary"
-            onPress={() => outbox.retryItem(spot.id)}
-          />
+        <View>
+          <Banner tone="danger" message={`Check-in not accepted. ${spot.rejectionReason}`} />
+          <RejectedItemActions itemId={spot.id} />
         </View>
       )}
       <Button

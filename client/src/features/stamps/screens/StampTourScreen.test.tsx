@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { StampTourResponse, StampTourSummary } from "../../../api/generated";
 import { offsetCoordinate } from "../../../core/geometry";
 import { buildErrorBody, buildFix, buildPage } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { buildStampTour, GELIDA_SPOT } from "../../../testing/stampFactories";
 import { createTestApp, type TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
@@ -38,6 +39,22 @@ it("selects the nearest spot without a stamp", async () => {
   await renderSouthOfGelida({ distanceM: 300 });
 
   expect(screen.getByRole("radio", { checked: true })).toHaveTextContent("Gelida300 m");
+});
+
+it("shows the distance to the spot that the rider selects", async () => {
+  await renderSouthOfGelida({ distanceM: 300 });
+
+  fireEvent.press(screen.getByRole("radio", { name: /Begues/ }));
+
+  expect(screen.getByLabelText("12.9 km")).toBeVisible();
+});
+
+it("selects a spot by its pin on the map", async () => {
+  await renderSouthOfGelida({ distanceM: 300 });
+
+  fireEvent.press(screen.getByLabelText("Begues on the map"));
+
+  expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(/Begues/);
 });
 
 it("points the arrow at the bearing minus the heading", async () => {
@@ -131,13 +148,35 @@ it("counts a check-in made offline", async () => {
   expect(screen.getByText("1 of 2 stamps")).toBeVisible();
 });
 
-it("shows why the server refused a check-in", async () => {
-  const app = await renderSouthOfGelida();
-  app.api.onPost(CHECK_IN_PATH).reply(422, buildErrorBody("check_in_out_of_range"));
+describe("a refused check-in", () => {
+  async function renderWithRefusedCheckIn() {
+    const app = await renderSouthOfGelida();
+    app.api.onPost(CHECK_IN_PATH).reply(422, buildErrorBody("check_in_out_of_range"));
+    await pressButton("Check in");
+    return app;
+  }
 
-  await pressButton("Check in");
+  it("shows the reason", async () => {
+    await renderWithRefusedCheckIn();
 
-  expect(screen.getByText("You were too far from the spot to check in.")).toBeVisible();
+    expect(screen.getByText(/^Check-in not accepted. You were too far/)).toBeVisible();
+  });
+
+  it("is sent again on Retry", async () => {
+    const app = await renderWithRefusedCheckIn();
+
+    await pressButton("Retry");
+
+    expect(listRequestBodies(app.api, "post", CHECK_IN_PATH)).toHaveLength(2);
+  });
+
+  it("is removed on Delete", async () => {
+    await renderWithRefusedCheckIn();
+
+    await pressButton("Delete");
+
+    expect(screen.queryByText(/Check-in not accepted/)).toBeNull();
+  });
 });
 
 describe("on a weak signal", () => {
