@@ -17,7 +17,12 @@ import {
   listCollectedStampsInfiniteOptions,
   listStampToursInfiniteOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
-import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
+import {
+  CURSOR_PAGINATION,
+  flattenPages,
+  prependPageItem,
+  updatePageItems,
+} from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
 import type { CheckInItem } from "../outbox/core/items";
 
@@ -63,21 +68,15 @@ function addStampToList(queryClient: QueryClient, { spot }: CollectedStamp): voi
     summary.id === spot.stampTourId
       ? { ...summary, stampedSpotOrders: [...summary.stampedSpotOrders, spot.order] }
       : summary;
-  queryClient.setQueryData(listStampToursInfiniteOptions().queryKey, (list) => {
-    if (list === undefined) return list;
-    const pages = list.pages.map((page) => ({ ...page, items: page.items.map(updateSummary) }));
-    return { ...list, pages };
-  });
+  queryClient.setQueryData(listStampToursInfiniteOptions().queryKey, (data) =>
+    updatePageItems(data, (summaries) => summaries.map(updateSummary)),
+  );
 }
 
 function addStampToCollection(queryClient: QueryClient, stamp: CollectedStamp): void {
-  queryClient.setQueryData(listCollectedStampsInfiniteOptions().queryKey, (list) => {
-    if (list === undefined || flattenPages(list).some(({ id }) => id === stamp.id)) return list;
-    const pages = list.pages.map((page, pageIndex) =>
-      pageIndex === 0 ? { ...page, items: [stamp, ...page.items] } : page,
-    );
-    return { ...list, pages };
-  });
+  queryClient.setQueryData(listCollectedStampsInfiniteOptions().queryKey, (data) =>
+    prependPageItem(data, stamp),
+  );
 }
 
 export async function deliverCheckIn(queryClient: QueryClient, item: CheckInItem): Promise<void> {

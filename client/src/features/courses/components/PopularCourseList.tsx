@@ -29,7 +29,10 @@ function PopularCourseCard({ course }: { course: CourseSummary }): ReactNode {
   );
 }
 
-type PopularCourseListProps = Pick<QueryListProps<CourseSummary>, "emptyState" | "bottomPadding">;
+type PopularCourseListProps = Pick<
+  QueryListProps<CourseSummary>,
+  "emptyState" | "bottomPadding" | "onRefresh"
+>;
 
 export function PopularCourseList(listProps: PopularCourseListProps): ReactNode {
   return (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { buildCourse } from "../../../testing/courseFactories";
 import { buildErrorBody, buildPage } from "../../../testing/factories";
 import { listRequestBodies } from "../../../testing/fakeApi";
 import { buildPost, servePosts } from "../../../testing/postFactories";
@@ -38,14 +39,24 @@ async function writePostWithTourLink(app: TestApp) {
   await pressButton(/Garraf bends/);
 }
 
+async function writePostWithCourseLink(app: TestApp) {
+  app.api.onGet("/courses/mine").reply(200, buildPage([buildCourse({ isPublic: false })]));
+  await app.renderRoute("/posts/new");
+  await enterText("Worth the detour.");
+  await pressButton("Link a tour or course");
+  fireEvent.press(screen.getByRole("tab", { name: "Courses" }));
+  await pressButton(/Ordal pass/);
+}
+
 describe("a new post", () => {
-  it("appears in the feed", async () => {
+  it("appears in the feed although the feed fails to reload", async () => {
     const app = createEditorApp();
     servePosts(app.api, []);
     await app.renderRoute("/feed");
     await pressButton("New post");
     await enterText("Fresh tarmac.");
-    servePosts(app.api, [buildPost({ text: "Fresh tarmac." })]);
+    app.api.onPost("/posts").reply(201, buildPost({ text: "Fresh tarmac." }));
+    app.api.onGet("/posts").reply(500);
 
     await pressButton("Post");
 
@@ -71,6 +82,27 @@ describe("a new post", () => {
     await pressButton("Post");
 
     expect(listPublishedBodies(app)).toMatchObject([{ tourId: "garraf", courseId: null }]);
+  });
+
+  it("sends the linked course", async () => {
+    const app = createEditorApp();
+    await writePostWithCourseLink(app);
+
+    await pressButton("Post");
+
+    expect(listPublishedBodies(app)).toMatchObject([{ tourId: null, courseId: "ordal" }]);
+  });
+
+  it("says that others will not see its link to a private course", async () => {
+    await writePostWithCourseLink(createEditorApp());
+
+    expect(screen.getByText(/Only you will see this link/)).toBeVisible();
+  });
+
+  it("says that every rider can see it", async () => {
+    await createEditorApp().renderRoute("/posts/new");
+
+    expect(screen.getByText("Every rider on Byway can see it")).toBeVisible();
   });
 
   it("explains a link that is no longer available", async () => {

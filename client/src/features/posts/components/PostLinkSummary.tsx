@@ -12,7 +12,7 @@ const LABEL_BY_TYPE = { tour: "Tour", course: "Course" };
 
 export function PostLinkSummary({ link }: { link: PostLink }): ReactNode {
   const quantities = [formatDistance(link.distanceM, useUnitSystem())];
-  if (link.durationS !== null) quantities.push(formatRideTime(link.durationS));
+  if (link.rideTimeS !== null) quantities.push(formatRideTime(link.rideTimeS));
 
   return (
     <View className="flex-1 flex-row items-center gap-3">

@@ -7,17 +7,12 @@ import { useAccount } from "../../../services/useAccount";
 import { PhotoViewer } from "../../media/components/PhotoViewer";
 import { ModerationSheet } from "../../moderation/components/ModerationSheet";
 import { usePostsQuery } from "../queries";
+import { DeletePostSheet } from "./DeletePostSheet";
 import { OwnPostMenu } from "./OwnPostMenu";
 import { PostListItem } from "./PostListItem";
 import { PostListSkeleton } from "./PostListSkeleton";
 
 const AGE_UPDATE_INTERVAL_MS = 60_000;
-
-function PostMenu({ post, onClose }: { post: PostResponse; onClose: () => void }): ReactNode {
-  const { userId } = useAccount();
-  if (post.authorId === userId) return <OwnPostMenu post={post} onClose={onClose} />;
-  return <ModerationSheet rider={post.author} postId={post.id} onClose={onClose} />;
-}
 
 interface PostListProps extends Pick<
   QueryListProps<PostResponse>,
@@ -28,12 +23,15 @@ interface PostListProps extends Pick<
 }
 
 export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {
+  const { userId } = useAccount();
   const postsQuery = usePostsQuery(authorId);
   const now = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
   const [menuPost, setMenuPost] = useState<PostResponse | null>(null);
+  const [postToDelete, setPostToDelete] = useState<PostResponse | null>(null);
   const [openedPhotos, setOpenedPhotos] = useState<{ urls: string[]; initialIndex: number } | null>(
     null,
   );
+  const closeMenu = (): void => setMenuPost(null);
 
   return (
     <>
@@ -51,7 +49,19 @@ export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {
           />
         )}
       />
-      {menuPost && <PostMenu post={menuPost} onClose={() => setMenuPost(null)} />}
+      {menuPost && menuPost.authorId === userId && (
+        <OwnPostMenu
+          postId={menuPost.id}
+          onDelete={() => setPostToDelete(menuPost)}
+          onClose={closeMenu}
+        />
+      )}
+      {menuPost && menuPost.authorId !== userId && (
+        <ModerationSheet rider={menuPost.author} postId={menuPost.id} onClose={closeMenu} />
+      )}
+      {postToDelete && (
+        <DeletePostSheet post={postToDelete} onClose={() => setPostToDelete(null)} />
+      )}
       {openedPhotos && <PhotoViewer {...openedPhotos} onClose={() => setOpenedPhotos(null)} />}
     </>
   );

@@ -7,7 +7,7 @@ export interface PostLink {
   title: string;
   date: string;
   distanceM: number;
-  durationS: number | null;
+  rideTimeS: number | null;
   polylines: string[];
   /** Who sees the link, unless every rider does. */
   audienceNote: string | null;
@@ -26,7 +26,7 @@ export function buildTourLink(tour: TourSummary): PostLink {
     title: tour.title,
     date: tour.startAt,
     distanceM: tour.distanceM,
-    durationS: tour.durationS,
+    rideTimeS: tour.durationS,
     polylines: [tour.thumbnailPolyline],
     audienceNote: AUDIENCE_NOTE_BY_VISIBILITY[tour.visibility],
   };
@@ -39,7 +39,7 @@ export function buildCourseLink(course: CourseSummary): PostLink {
     title: course.name,
     date: course.startedAt ?? course.createdAt,
     distanceM: course.distanceM,
-    durationS: course.durationS,
+    rideTimeS: course.movingTimeS,
     polylines: course.thumbnailPolylines,
     audienceNote: course.isPublic
       ? null

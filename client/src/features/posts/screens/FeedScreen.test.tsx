@@ -1,7 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { PostResponse } from "../../../api/generated";
-import { buildRider } from "../../../testing/factories";
+import { buildCourse } from "../../../testing/courseFactories";
+import { buildErrorBody, buildRider } from "../../../testing/factories";
 import { buildPost, servePosts } from "../../../testing/postFactories";
 import { createTestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
@@ -59,6 +61,39 @@ it("opens the viewer at the tapped photo", async () => {
   expect(await screen.findByText("2 of 3")).toBeVisible();
 });
 
+it("says that a photo did not load in the viewer", async () => {
+  await renderFeed([buildPost({ photoUrls: ["/media/a.jpg"] })]);
+  await pressButton("Open photo 1 of 1");
+
+  fireEvent(screen.getByTestId("fitted-photo"), "error", { nativeEvent: { error: "timeout" } });
+
+  expect(screen.getByText(/This photo didn’t load/)).toBeOnTheScreen();
+});
+
+it("hides the viewer when a notification opens another screen", async () => {
+  await renderFeed([buildPost({ photoUrls: ["/media/a.jpg"] })]);
+  await pressButton("Open photo 1 of 1");
+
+  act(() => router.navigate("/notifications"));
+  await advanceTime(100);
+
+  expect(screen.queryByLabelText("Photos")).toBeNull();
+});
+
+it("shows a linked course's moving time, as Course Detail does", async () => {
+  await renderFeed([buildPost({ course: buildCourse({ movingTimeS: 2400, durationS: 3000 }) })]);
+
+  expect(screen.getByText("36.0 km · 40 min")).toBeVisible();
+});
+
+it("opens the linked course", async () => {
+  const app = await renderFeed([buildPost({ course: buildCourse() })]);
+
+  await pressButton(/Ordal pass/);
+
+  expect(app.getPathname()).toBe("/courses/ordal");
+});
+
 it("opens the linked tour", async () => {
   const tour = buildTour({ id: "garraf", title: "Garraf bends" });
   const app = await renderFeed([buildPost({ tourId: tour.id, tour })]);
@@ -78,16 +113,52 @@ it("offers only report and block for another rider's post", async () => {
   expect(screen.queryByText("Delete post")).toBeNull();
 });
 
-it("deletes an own post after confirmation", async () => {
+it("shows an edited post although the feed fails to reload", async () => {
   const app = await renderFeed([buildPost({ id: "own" })]);
-  app.api.onDelete("/posts/own").reply(() => {
-    servePosts(app.api, []);
-    return [204];
-  });
+  app.api.onGet("/posts/own").reply(200, buildPost({ id: "own" }));
+  app.api.onPatch("/posts/own").reply(200, buildPost({ id: "own", text: "Wet after all." }));
+  app.api.onGet("/posts").reply(500);
   await pressButton("Options for Marta’s post");
-  await pressButton("Delete post");
+  await pressButton("Edit post");
 
-  await pressButton("Delete");
+  await pressButton("Save");
 
-  expect(await screen.findByText("No posts yet")).toBeVisible();
+  expect(screen.getByText("Wet after all.")).toBeVisible();
+});
+
+describe("deleting an own post", () => {
+  async function openConfirmation() {
+    const app = await renderFeed([buildPost({ id: "own" })]);
+    await pressButton("Options for Marta’s post");
+    await pressButton("Delete post");
+    return app;
+  }
+
+  it.each([204, 404])("removes it on a %i although the feed fails to reload", async (status) => {
+    const app = await openConfirmation();
+    app.api.onDelete("/posts/own").reply(status, buildErrorBody("not_found"));
+    app.api.onGet("/posts").reply(500);
+
+    await pressButton("Delete post");
+
+    expect(screen.getByText("No posts yet")).toBeVisible();
+  });
+
+  it("is busy until the server answers", async () => {
+    const app = await openConfirmation();
+    app.api.onDelete("/posts/own").withDelayInMs(5000).reply(204);
+
+    await pressButton("Delete post");
+
+    expect(screen.getByRole("button", { name: "Delete post" })).toBeBusy();
+  });
+
+  it("shows why it failed", async () => {
+    const app = await openConfirmation();
+    app.api.onDelete("/posts/own").reply(503, buildErrorBody("service_unavailable"));
+
+    await pressButton("Delete post");
+
+    expect(screen.getByText(/server isn’t available/)).toBeOnTheScreen();
+  });
 });

@@ -6,7 +6,10 @@ import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { useStampToursQuery } from "../queries";
 import { StampTourCard } from "./StampTourCard";
 
-type StampTourListProps = Pick<QueryListProps<StampTourSummary>, "emptyState" | "bottomPadding">;
+type StampTourListProps = Pick<
+  QueryListProps<StampTourSummary>,
+  "emptyState" | "bottomPadding" | "onRefresh"
+>;
 
 export function StampTourList(listProps: StampTourListProps): ReactNode {
   return (
