@@ -1,43 +1,22 @@
 import { Portal } from "@gorhom/portal";
-import { Image } from "expo-image";
+import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
-import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
-import { useMediaUrl } from "../../../api/useMediaUrl";
 import { Icon } from "../../../components/Icon";
 import { Photo } from "../../../components/Photo";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
+import { FittedPhoto } from "./FittedPhoto";
 
 const CLOSE_PULL_DISTANCE = 80;
-
-/** Takes the photo's own shape, which the gallery uses as the bounds for panning. */
-function FittedPhoto({ url }: { url: string }): ReactNode {
-  const frame = useSafeAreaFrame();
-  const displayUri = useMediaUrl(url, "display");
-  const thumbnailUri = useMediaUrl(url, "thumbnail");
-  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
-  return (
-    <Image
-      source={{ uri: displayUri }}
-      placeholder={{ uri: thumbnailUri }}
-      contentFit="contain"
-      placeholderContentFit="contain"
-      // By default the photo is decoded at the size of its view, which blurs it when zoomed.
-      allowDownscaling={false}
-      accessibilityLabel=""
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      style={fitContainer(aspectRatio, frame)}
-    />
-  );
-}
 
 interface PhotoViewerProps {
   urls: string[];
@@ -51,8 +30,11 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): 
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const pullDistance = useSharedValue(0);
-  useAndroidBackButton(onClose);
+  // A push or a link can open another screen above the one that owns this viewer.
+  const isVisible = useIsFocused();
+  useAndroidBackButton(onClose, isVisible);
 
+  if (!isVisible) return null;
   return (
     <Portal>
       <View
@@ -65,7 +47,7 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): 
         <Gallery
           ref={galleryRef}
           data={urls}
-          initialIndex={initialIndex}
+          initialIndex={currentIndex}
           gap={16}
           keyExtractor={(url) => url}
           renderItem={(url) => <FittedPhoto url={url} />}
