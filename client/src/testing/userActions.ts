@@ -1,9 +1,20 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { advanceTime } from "./timers";
 
 /** Presses a button, and lets the requests that it causes finish. */
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(100);
+}
+
+export async function selectTab(name: string) {
+  fireEvent.press(screen.getByRole("tab", { name }));
+  await advanceTime(100);
+}
+
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
   await advanceTime(100);
 }

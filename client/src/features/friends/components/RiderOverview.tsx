@@ -1,7 +1,6 @@
 import { format } from "date-fns/format";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
-import Motorbike from "lucide-react-native/icons/motorbike";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -11,9 +10,9 @@ import { Avatar } from "../../../components/Avatar";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
-import { Icon } from "../../../components/Icon";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { Text } from "../../../components/Text";
+import { RiderIdentity } from "../../profile/components/RiderIdentity";
 import { describeMutualFriends, MAX_NAMED_FRIEND_COUNT } from "../core/mutualFriends";
 import { FriendshipPanel } from "./FriendshipPanel";
 
@@ -29,28 +28,14 @@ export function RiderOverview({ profile }: { profile: RiderProfileResponse }): R
   const { user, friendshipState, mutualFriends } = profile;
   const badge = BADGE_BY_STATE[friendshipState];
   return (
-    <View className="gap-4 px-4 pt-1">
-      <View className="flex-row items-center gap-4">
-        <Avatar rider={user} size={84} />
-        <View className="flex-1 gap-1">
-          <Text role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {user.nickname}
-          </Text>
-          {user.bikeModel !== null && (
-            <View className="flex-row items-center gap-1.5">
-              <Icon icon={Motorbike} color="muted" size={18} />
-              <Text weight="medium" numberOfLines={2} className="flex-1">
-                {user.bikeModel}
-              </Text>
-            </View>
-          )}
-          {badge && (
-            <View className="flex-row pt-0.5">
-              <Badge {...badge} />
-            </View>
-          )}
-        </View>
-      </View>
+    <View className="gap-3 px-4 pt-1">
+      <RiderIdentity rider={user}>
+        {badge && (
+          <View className="flex-row pt-0.5">
+            <Badge {...badge} />
+          </View>
+        )}
+      </RiderIdentity>
       <Card className="gap-3 p-4">
         <View className="flex-row flex-wrap justify-between gap-2">
           <Figure

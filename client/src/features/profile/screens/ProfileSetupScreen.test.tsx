@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildErrorBody } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import { createTestApp } from "../../../testing/testApp";
 import { pressButton } from "../../../testing/userActions";
 
@@ -34,12 +35,9 @@ it("saves the nickname, the bike model and the uploaded picture", async () => {
 
   await submitNickname(" Marta ");
 
-  await waitFor(() => expect(app.api.history.patch).toHaveLength(1));
-  expect(JSON.parse(app.api.history.patch[0].data)).toEqual({
-    nickname: "Marta",
-    bikeModel: "Tracer 9",
-    photoUrl: "/media/first.jpg",
-  });
+  expect(listRequestBodies(app.api, "patch", "/users/me")).toEqual([
+    { nickname: "Marta", bikeModel: "Tracer 9", photoUrl: "/media/first.jpg" },
+  ]);
 });
 
 it.each([

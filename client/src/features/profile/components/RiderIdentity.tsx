@@ -1,0 +1,36 @@
+import Motorbike from "lucide-react-native/icons/motorbike";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { UserSummary } from "../../../api/generated";
+import { Avatar } from "../../../components/Avatar";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+
+interface RiderIdentityProps {
+  rider: UserSummary;
+  /** The line below the bike model. */
+  children: ReactNode;
+}
+
+export function RiderIdentity({ rider, children }: RiderIdentityProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-4 pb-1">
+      <Avatar rider={rider} size={84} />
+      <View className="flex-1 gap-1">
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {rider.nickname}
+        </Text>
+        {rider.bikeModel !== null && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon icon={Motorbike} color="muted" size={18} />
+            <Text weight="medium" numberOfLines={2} className="flex-1">
+              {rider.bikeModel}
+            </Text>
+          </View>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildCurrentUser } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
+import { createTestApp } from "../../../testing/testApp";
+import { pressButton } from "../../../testing/userActions";
+
+async function openEditor(user = buildCurrentUser()) {
+  const app = createTestApp({ user });
+  app.api.onPatch("/users/me").reply(({ data }) => [200, { ...user, ...JSON.parse(data) }]);
+  await app.renderRoute("/profile");
+  await pressButton("Edit profile");
+  return app;
+}
+
+it("returns to the profile with the saved nickname", async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+
+  await pressButton("Save");
+
+  expect(await screen.findByRole("heading", { name: "Martona" })).toBeVisible();
+});
+
+it("removes the picture", async () => {
+  const app = await openEditor(buildCurrentUser({ photoUrl: "/media/marta.jpg" }));
+  await pressButton("Change picture");
+  await pressButton("Remove picture");
+
+  await pressButton("Save");
+
+  expect(listRequestBodies(app.api, "patch", "/users/me")).toMatchObject([{ photoUrl: null }]);
+});
+
+it("asks before discarding a change", async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeVisible();
+});
