@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import type { FriendshipState, UserSummary } from "../../../api/generated";
 import { CountedSectionTitle } from "../../../components/CountedSectionTitle";
 import { QueryList } from "../../../components/states/QueryList";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { useFriendRequestsQuery, useFriendsQuery } from "../queries";
@@ -50,6 +51,13 @@ export function FriendList({ onFindRiders }: { onFindRiders: () => void }): Reac
       query={{ data: friendsQuery.data, error: friendsQuery.error, refetch: refetchAll }}
       header={
         <>
+          {friendsQuery.data && requestsQuery.isLoadingError && (
+            <SectionErrorCard
+              subject="Your requests"
+              onRetry={requestsQuery.refetch}
+              className="mx-4 my-2"
+            />
+          )}
           <RequestSection
             title="Requests"
             riders={requestsQuery.data?.received}
