@@ -22,7 +22,7 @@ import { invalidateTags } from "../../api/queryClient";
 import { showErrorToast } from "../../components/overlays/toasts";
 import { runDetached } from "../../core/logging";
 import { useAdapters } from "../../services/useServices";
-import { isKnownPush, isPushForTarget } from "./core/targets";
+import { isKnownPush, isKnownType, isPushForTarget } from "./core/targets";
 
 // Polling keeps the in-app entries current when push is denied or not configured.
 const POLL_INTERVAL_MS = 30_000;
@@ -31,7 +31,7 @@ export function useNotificationsQuery(): UseInfiniteQueryResult<NotificationResp
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
     ...CURSOR_PAGINATION,
-    select: flattenPages,
+    select: (data) => flattenPages(data).filter(({ type }) => isKnownType(type)),
     staleTime: 0,
     refetchInterval: POLL_INTERVAL_MS,
   });

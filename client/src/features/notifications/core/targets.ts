@@ -17,8 +17,13 @@ const PATH_BUILDER_BY_TYPE: Record<NotificationType, (targetId: string) => strin
   chat: (tourId) => `${buildTourPath(tourId)}/chat`,
 };
 
+/** A newer server can send a type that this version of the app does not know. */
+export function isKnownType(type: unknown): boolean {
+  return Object.hasOwn(PATH_BUILDER_BY_TYPE, String(type));
+}
+
 const pushDataSchema = z.object({
-  type: z.custom<NotificationType>((type) => Object.hasOwn(PATH_BUILDER_BY_TYPE, String(type))),
+  type: z.custom<NotificationType>(isKnownType),
   targetId: z.string(),
 });
 

@@ -83,7 +83,11 @@ export function NotificationListScreen(): ReactNode {
             icon={Bell}
             title="You’re all caught up"
             message="Friend requests, invitations and tour chat show up here."
-            action={{ label: "Find friends", onPress: () => router.dismissTo("/friends") }}
+            action={{
+              label: "Find friends",
+              variant: "secondary",
+              onPress: () => router.dismissTo("/friends"),
+            }}
           />
         }
       />
