@@ -13,6 +13,7 @@ import { useFriendsToursQuery, usePopularToursQuery } from "../../tours/queries"
 interface ListProps {
   emptyState: ReactNode;
   bottomPadding: number;
+  onRefresh: () => Promise<void>;
 }
 
 export interface HomeTab {

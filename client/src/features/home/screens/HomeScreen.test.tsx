@@ -6,7 +6,7 @@ import { buildPage, buildRider } from "../../../testing/factories";
 import { createTestApp, type TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
 import { buildMember, buildTour, serveTour } from "../../../testing/tourFactories";
-import { pressButton } from "../../../testing/userActions";
+import { pressButton, pullToRefresh, selectTab } from "../../../testing/userActions";
 
 type Lists = Partial<Record<"popular" | "friends" | "upcoming", TourSummary[]>>;
 
@@ -66,7 +66,7 @@ describe("a popular course’s card", () => {
     });
     app.api.onGet("/courses/popular").reply(200, [course]);
     await app.renderRoute("/");
-    fireEvent.press(await screen.findByRole("tab", { name: "Popular Courses" }));
+    await selectTab("Popular Courses");
     await screen.findByText("Ordal pass");
     return app;
   }
@@ -91,7 +91,7 @@ describe("a popular course’s card", () => {
 it("lists the tours of friends in their own tab", async () => {
   await createApp({ friends: [buildTour({ title: "Beach run" })] }).renderRoute("/");
 
-  fireEvent.press(await screen.findByRole("tab", { name: "Friends’ Tours" }));
+  await selectTab("Friends’ Tours");
 
   expect(await screen.findByText("Beach run")).toBeOnTheScreen();
 });
@@ -104,6 +104,16 @@ it("opens the next ride from its banner", async () => {
   await advanceTime(100);
 
   expect(app.getPathname()).toBe("/tours/garraf");
+});
+
+it("reloads the next ride on a pull", async () => {
+  const app = createApp();
+  await app.renderRoute("/");
+  app.api.onGet("/tours/upcoming").reply(200, buildPage([buildTour({ status: "live" })]));
+
+  await pullToRefresh();
+
+  expect(screen.getByText("Your ride is live")).toBeVisible();
 });
 
 it("opens the Tour Editor from the floating button", async () => {

@@ -16,12 +16,14 @@ import { HomeTabRow } from "../components/HomeTabRow";
 import { HOME_TABS, type HomeTab } from "../components/homeTabs";
 import { NextRideBanner } from "../components/NextRideBanner";
 import { findNextRide } from "../core/nextRide";
+import { useRefreshHome } from "../queries";
 
 const FLOATING_BUTTON_CLEARANCE = 84;
 
 export function HomeScreen(): ReactNode {
   const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
   const isOnline = useIsOnline();
+  const refreshHome = useRefreshHome();
   const nextRide = findNextRide(useUpcomingToursQuery().data ?? []);
   const createProps = { isDisabled: !isOnline, onPress: () => router.navigate("/tours/new") };
   usePrefetchUpcomingTours();
@@ -34,6 +36,7 @@ export function HomeScreen(): ReactNode {
       <HomeTabRow selectedTab={tab} onSelect={setTab} />
       <tab.List
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        onRefresh={refreshHome}
         emptyState={
           <StateMessage
             icon={tab.emptyIcon}

@@ -5,7 +5,10 @@ import { QueryList, type QueryListProps } from "../../../components/states/Query
 import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { TourCard } from "./TourCard";
 
-type TourListProps = Pick<QueryListProps<TourSummary>, "query" | "emptyState" | "bottomPadding">;
+type TourListProps = Pick<
+  QueryListProps<TourSummary>,
+  "query" | "emptyState" | "bottomPadding" | "onRefresh"
+>;
 
 export function TourList(listProps: TourListProps): ReactNode {
   return (
