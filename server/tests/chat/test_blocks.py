@@ -14,15 +14,17 @@ async def post_text_and_signal(rider, tour):
     await post_message(rider, tour, "Need help", kind="need_help")
 
 
-async def test_history_has_only_signals_of_blocked_rider(rider, blocked_rider, tour):
-    await post_text_and_signal(blocked_rider, tour)
+async def test_history_has_only_signals_of_blocked_rider(rider, blocked_rider, live_tour):
+    await post_text_and_signal(blocked_rider, live_tour)
 
-    assert await list_message_texts(rider, tour) == ["Need help"]
+    assert await list_message_texts(rider, live_tour) == ["Need help"]
 
 
-async def test_socket_gets_only_signals_of_blocked_rider(rider, blocked_rider, tour, open_socket):
-    socket = await open_socket(rider, tour.id)
+async def test_socket_gets_only_signals_of_blocked_rider(
+    rider, blocked_rider, live_tour, open_socket
+):
+    socket = await open_socket(rider, live_tour.id)
 
-    await post_text_and_signal(blocked_rider, tour)
+    await post_text_and_signal(blocked_rider, live_tour)
 
     assert (await socket.receive_frame("chat"))["message"]["text"] == "Need help"

@@ -32,16 +32,11 @@ async def deployment(dev_settings, tmp_path_factory):
 
 
 @pytest.fixture
-async def tour(insert_tour, rider, other_rider):
-    return await insert_tour(rider, status="live", members=[other_rider])
-
-
-@pytest.fixture
-async def join_ride(deployment, tour):
+async def join_ride(deployment, live_tour):
     async with AsyncExitStack() as exit_stack:
 
         async def connect_socket_and_voice(rider):
-            url = f"ws://127.0.0.1:{deployment.api_port}/tours/{tour.id}/socket"
+            url = f"ws://127.0.0.1:{deployment.api_port}/tours/{live_tour.id}/socket"
             websocket = await exit_stack.enter_async_context(
                 connect(url, proxy=None, max_queue=None)
             )
@@ -99,12 +94,12 @@ async def test_ride_continues_after_restart(
 
 @pytest.mark.parametrize("process_name", ["api", "redis"])
 async def test_acknowledged_writes_are_stored_once_across_restart(
-    deployment, rider, tour, stamp_tour, process_name
+    deployment, rider, live_tour, stamp_tour, process_name
 ):
     async with deployment.create_client(rider.headers) as client:
-        earlier_writes = start_writes(client, tour, stamp_tour.spots[0])
+        earlier_writes = start_writes(client, live_tour, stamp_tour.spots[0])
         await asyncio.wait(earlier_writes)
-        interrupted_writes = start_writes(client, tour, stamp_tour.spots[1])
+        interrupted_writes = start_writes(client, live_tour, stamp_tour.spots[1])
         await asyncio.wait(interrupted_writes, return_when=asyncio.FIRST_COMPLETED)
 
         await deployment.kill_processes(process_name)
@@ -113,19 +108,19 @@ async def test_acknowledged_writes_are_stored_once_across_restart(
 
     stored_ids = [
         item["id"]
-        for path in (f"/tours/{tour.id}/messages", "/courses/mine", "/users/me/stamps")
+        for path in (f"/tours/{live_tour.id}/messages", "/courses/mine", "/users/me/stamps")
         for item in (await rider.get(path)).json()["items"]
     ]
     assert sorted(stored_ids) == sorted(item["id"] for item in acknowledgements)
 
 
 async def test_restarted_worker_finishes_ride_that_became_overdue(
-    deployment, join_ride, rider, tour, resources
+    deployment, join_ride, rider, live_tour, resources
 ):
     host = await join_ride(rider)
     await deployment.kill_processes("worker")
     async with resources.database.open_transaction() as session:
-        (await session.get_one(Tour, tour.id)).started_at -= timedelta(hours=13)
+        (await session.get_one(Tour, live_tour.id)).started_at -= timedelta(hours=13)
 
     await deployment.start_processes("worker")
 

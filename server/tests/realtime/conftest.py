@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def live_tour(insert_tour, rider, other_rider):
-    return await insert_tour(rider, status="live", members=[other_rider])
-
-
-@pytest.fixture
 def open_live_socket(open_socket, live_tour):
     """Open a socket on the live tour and read past its snapshot."""
 

@@ -58,6 +58,11 @@ async def serve_app(app):
 
 
 @pytest.fixture
+async def live_tour(insert_tour, rider, other_rider):
+    return await insert_tour(rider, status="live", members=[other_rider])
+
+
+@pytest.fixture
 async def connect_socket(app):
     """Connect without authenticating. Another `app` stands for a second API process."""
     port_by_app = {}

@@ -22,16 +22,11 @@ async def offer_sdp(create_voice_client):
 
 
 @pytest.fixture
-async def tour(insert_tour, rider, other_rider):
-    return await insert_tour(rider, status="live", members=[other_rider])
-
-
-@pytest.fixture
-def join_voice(running_sfu, tour, open_socket, create_voice_client):
+def join_voice(running_sfu, live_tour, open_socket, create_voice_client):
     """Each test module defines how its `running_sfu` runs."""
 
     async def connect_phone(rider):
-        phone = Phone(rider, await open_socket(rider, tour.id), create_voice_client())
+        phone = Phone(rider, await open_socket(rider, live_tour.id), create_voice_client())
         await phone.join_voice()
         return phone
 

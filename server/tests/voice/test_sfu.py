@@ -97,15 +97,15 @@ async def test_closing_the_socket_leaves_voice(host, member, rider):
     assert host.participant_ids == [rider.id]
 
 
-async def test_removal_from_the_tour_leaves_voice(host, member, tour, rider, other_rider):
-    await rider.delete(f"/tours/{tour.id}/members/{other_rider.id}")
+async def test_removal_from_the_tour_leaves_voice(host, member, live_tour, rider, other_rider):
+    await rider.delete(f"/tours/{live_tour.id}/members/{other_rider.id}")
 
     await host.receive_participants()
     assert host.participant_ids == [rider.id]
 
 
-async def test_ending_the_ride_closes_the_connection(member, tour, rider):
-    await rider.post(f"/tours/{tour.id}/finish")
+async def test_ending_the_ride_closes_the_connection(member, live_tour, rider):
+    await rider.post(f"/tours/{live_tour.id}/finish")
 
     assert await member.receive_close_reason() == "interrupted"
 
@@ -149,16 +149,18 @@ async def test_stopping_sfu_tells_its_clients_to_reconnect(host, running_sfu):
 
 
 @pytest.mark.usefixtures("host")
-async def test_claim_that_redis_lost_is_restored_with_an_expiry(running_sfu, resources, tour):
-    await resources.redis.delete(build_claim_key(resources, tour.id))
+async def test_claim_that_redis_lost_is_restored_with_an_expiry(running_sfu, resources, live_tour):
+    await resources.redis.delete(build_claim_key(resources, live_tour.id))
 
     await running_sfu.renew_claims()
 
-    assert 0 < await resources.redis.ttl(build_claim_key(resources, tour.id)) <= 5
+    assert 0 < await resources.redis.ttl(build_claim_key(resources, live_tour.id)) <= 5
 
 
-async def test_room_closes_when_another_sfu_holds_the_claim(host, running_sfu, resources, tour):
-    await resources.redis.set(build_claim_key(resources, tour.id), "other SFU")
+async def test_room_closes_when_another_sfu_holds_the_claim(
+    host, running_sfu, resources, live_tour
+):
+    await resources.redis.set(build_claim_key(resources, live_tour.id), "other SFU")
 
     await running_sfu.renew_claims()
 
