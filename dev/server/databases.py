@@ -5,15 +5,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
-import asyncpg
 from redis.exceptions import RedisError
 from sqlalchemy import NullPool, make_url, text
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
 from byway.common.database import CONNECT_TIMEOUT_S, build_asyncpg_url
 from byway.common.redis import create_redis_client
 from byway.migrations import upgrade_database
+from byway.production import exit_on_database_error
 from dev.server.settings import DevSettings
 
 
@@ -25,14 +24,9 @@ async def connect_to_maintenance_database(database_url: str) -> AsyncIterator[As
         poolclass=NullPool,
         connect_args={"timeout": CONNECT_TIMEOUT_S},
     )
-    try:
+    with exit_on_database_error(database_url):
         async with engine.connect() as connection:
             yield connection
-    except (OSError, asyncpg.PostgresError, DBAPIError) as error:
-        cause = str(error).partition("\n")[0]
-        # A parsed URL prints without its password.
-        message = f"Cannot use PostgreSQL at DATABASE_URL={make_url(database_url)}: {cause}"
-        raise SystemExit(message) from error
 
 
 def quote_database_name(connection: AsyncConnection, database_url: str) -> str:

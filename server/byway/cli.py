@@ -9,8 +9,14 @@ from byway.application import create_app, create_http_server
 from byway.migrations import upgrade_database
 from byway.moderation.commands import commands as moderation_commands
 from byway.openapi import render_openapi_document
-from byway.production import initialize_process, open_adapters, run_with_resources
+from byway.production import (
+    exit_on_database_error,
+    initialize_process,
+    open_adapters,
+    run_with_resources,
+)
 from byway.routing.commands import commands as routing_commands
+from byway.settings import Settings
 from byway.stamps.commands import commands as stamp_commands
 from byway.voice.commands import commands as voice_commands
 from byway.worker import run_worker
@@ -25,13 +31,13 @@ cli.add_typer(moderation_commands)
 @cli.command("api")
 def start_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the tour sockets."""
-    settings = initialize_process()
 
-    async def serve_api() -> None:
+    async def serve_api(settings: Settings) -> None:
         async with open_adapters(settings) as adapters:
             await create_http_server(create_app(settings, adapters), host=host, port=port).serve()
 
-    uvloop.run(serve_api())
+    with initialize_process() as settings:
+        uvloop.run(serve_api(settings))
 
 
 @cli.command("worker")
@@ -43,7 +49,8 @@ def start_worker() -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Bring the database schema up to date."""
-    upgrade_database(str(initialize_process().database_url))
+    with initialize_process() as settings, exit_on_database_error(str(settings.database_url)):
+        upgrade_database(str(settings.database_url))
 
 
 @cli.command("export-openapi")

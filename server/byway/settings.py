@@ -16,7 +16,7 @@ from pydantic import (
     ValidationError,
     model_validator,
 )
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 def validate_rate_limit(notation: str) -> str:
@@ -29,6 +29,8 @@ Port = Annotated[int, Field(ge=1, le=65535)]
 
 
 class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: PostgresDsn
     # After this, the API answers 503. The worker and the operator's commands have no such limit.
     api_query_timeout_s: Annotated[float, Field(gt=0)] = 4
@@ -38,7 +40,8 @@ class Settings(BaseSettings):
     data_directory: Path
     secret_key: Annotated[SecretStr, Field(min_length=32)]
 
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    # At DEBUG, libraries would log socket frames, which contain positions and chat text.
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     log_format: Literal["json", "console"] = "json"
 
     smtp_host: str

@@ -22,10 +22,35 @@ def test_missing_secret_is_refused_by_name(monkeypatch):
 
 @pytest.mark.parametrize(
     ("name", "value"),
-    [("SECRET_KEY", "short"), ("RATE_LIMIT_ROUTES", "often"), ("APNS_KEY_ID", "without-key-file")],
+    [
+        ("SECRET_KEY", "short"),
+        ("RATE_LIMIT_ROUTES", "often"),
+        ("APNS_KEY_ID", "without-key-file"),
+    ],
 )
 def test_invalid_value_is_refused_by_name(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(SettingsError, match=name):
         load_settings()
+
+
+def test_log_level_at_which_libraries_log_positions_is_refused(monkeypatch):
+    monkeypatch.setenv("LOG_LEVEL", "DEBUG")
+
+    with pytest.raises(SettingsError, match="LOG_LEVEL"):
+        load_settings()
+
+
+def test_empty_variable_counts_as_unset(monkeypatch):
+    monkeypatch.setenv("SMTP_USERNAME", "")
+
+    assert load_settings().smtp_username is None
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_limit"),
+    [("rate_limit_codes_per_ip", "100 per hour"), ("rate_limit_routes", "240 per minute")],
+)
+def test_rate_limit_has_documented_default(name, expected_limit):
+    assert getattr(load_settings(), name) == expected_limit

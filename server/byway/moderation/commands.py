@@ -2,12 +2,12 @@ from uuid import UUID
 
 import typer
 
+from byway.moderation import enforcement
+from byway.moderation.blocks import get_active_rider
 from byway.moderation.models import Report
 from byway.moderation.reports import list_open_reports
 from byway.posts.models import Post
-from byway.posts.service import remove_post
-from byway.production import run_with_resources
-from byway.resources import Resources
+from byway.production import run_in_transaction
 from byway.users.models import User
 
 commands = typer.Typer()
@@ -33,39 +33,32 @@ def format_report(report: Report, reporter: User, rider: User, post: Post | None
 @commands.command("list-reports")
 def list_reports() -> None:
     """Print the open reports of posts and riders, oldest first."""
-
-    async def format_open_reports(resources: Resources) -> list[str]:
-        async with resources.database.open_transaction() as session:
-            return [format_report(*row) for row in await list_open_reports(session)]
-
-    typer.echo("\n\n".join(run_with_resources(format_open_reports)) or "No open reports")
+    rows = run_in_transaction(lambda session, _: list_open_reports(session))
+    typer.echo("\n\n".join(format_report(*row) for row in rows) or "No open reports")
 
 
 @commands.command("dismiss-report")
 def dismiss_report(report_id: UUID) -> None:
     """Close a report without removing anything."""
-
-    async def delete_report(resources: Resources) -> None:
-        async with resources.database.open_transaction() as session:
-            report = await session.get(Report, report_id)
-            if report is None:
-                raise typer.BadParameter(f"report_id={report_id} does not exist")
-            await session.delete(report)
-
-    run_with_resources(delete_report)
+    run_in_transaction(lambda session, _: enforcement.dismiss_report(session, report_id))
     typer.echo(f"Dismissed the report {report_id}")
 
 
 @commands.command("remove-post")
-def remove_reported_post(post_id: UUID) -> None:
+def remove_post(post_id: UUID) -> None:
     """Delete a post for everyone, with its photos and its reports."""
-
-    async def delete_post(resources: Resources) -> None:
-        async with resources.database.open_transaction() as session:
-            post = await session.get(Post, post_id)
-            if post is None:
-                raise typer.BadParameter(f"post_id={post_id} does not exist")
-            await remove_post(session, resources, post)
-
-    run_with_resources(delete_post)
+    run_in_transaction(
+        lambda session, resources: enforcement.remove_reported_post(session, resources, post_id)
+    )
     typer.echo(f"Removed the post {post_id}")
+
+
+@commands.command("remove-rider")
+def remove_rider(rider_id: UUID) -> None:
+    """Delete a rider's account as if they had asked for it, and close the reports about them."""
+    rider = run_in_transaction(lambda session, _: get_active_rider(session, rider_id))
+    typer.confirm(f"Permanently delete the account of {rider.nickname!r}?", abort=True)
+    run_in_transaction(
+        lambda session, resources: enforcement.remove_reported_rider(session, resources, rider_id)
+    )
+    typer.echo(f"Removed the rider {rider_id}")

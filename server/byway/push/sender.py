@@ -1,12 +1,11 @@
 """The production `PushSender`, which reaches each of a rider's devices through APNs or FCM."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from uuid import UUID
 
 import httpx
-import jwt
 import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,8 +14,7 @@ from byway.auth.models import AuthSession
 from byway.common.database import Database
 from byway.notifications.models import Notification, NotificationType
 from byway.notifications.queries import select_detailed_notifications, select_unread_count
-from byway.push.apns import ApnsConfiguration, ApnsProvider
-from byway.push.fcm import FcmProvider, ServiceAccount
+from byway.push.credentials import create_providers
 from byway.push.messages import build_push_message
 from byway.push.models import PushPlatform, PushToken
 from byway.push.provider import (
@@ -91,28 +89,6 @@ class DevicePushSender:
             logger.error("push_rejected", platform=push_token.platform, error=str(error))
         except httpx.TransportError as error:
             raise TransientPushError(f"platform={push_token.platform} failed: {error!r}") from error
-
-
-def create_providers(
-    settings: Settings, http_client: httpx.AsyncClient, get_current_time: Callable[[], datetime]
-) -> dict[PushPlatform, PushProvider]:
-    """Create a provider for each platform that has credentials in `settings`."""
-    providers: dict[PushPlatform, PushProvider] = {}
-    if settings.apns_key_file and settings.apns_key_id and settings.apns_team_id:
-        configuration = ApnsConfiguration(
-            url=settings.apns_url,
-            topic=settings.apns_topic,
-            team_id=settings.apns_team_id,
-            key_id=settings.apns_key_id,
-            signing_key=jwt.Key.load(settings.apns_key_file.read_bytes(), "ES256"),
-        )
-        providers[PushPlatform.IOS] = ApnsProvider(configuration, http_client, get_current_time)
-    if settings.fcm_service_account_file:
-        account = ServiceAccount.model_validate_json(settings.fcm_service_account_file.read_bytes())
-        providers[PushPlatform.ANDROID] = FcmProvider(
-            settings.fcm_url, account, http_client, get_current_time
-        )
-    return providers
 
 
 @asynccontextmanager

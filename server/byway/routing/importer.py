@@ -39,7 +39,10 @@ def process_extract(
     osm_file: Path, tile_directory: Path, report_step: ReportStep
 ) -> ProcessedExtract:
     """Build the tiles of `osm_file` in `tile_directory`, and read its places."""
-    tile_directory.mkdir(parents=True)
+    try:
+        tile_directory.mkdir(parents=True)
+    except OSError as error:
+        raise RoadImportError(f"DATA_DIRECTORY is not writable: {error}") from error
     # The system's temporary directory can be too small for a copy of a country's extract.
     with TemporaryDirectory(dir=tile_directory.parent) as work_directory:
         roads_file = Path(work_directory) / "roads.osm.pbf"

@@ -1,6 +1,7 @@
 import pytest
+from sqlalchemy import select
 
-from byway.moderation.models import Block
+from byway.moderation.models import Block, Report
 
 
 @pytest.fixture
@@ -9,3 +10,12 @@ def create_block(insert_rows):
         await insert_rows(Block(blocker_id=blocker.user.id, blocked_id=blocked.user.id))
 
     return insert_block
+
+
+@pytest.fixture
+def list_reports(resources):
+    async def select_reports():
+        async with resources.database.open_transaction() as session:
+            return list(await session.scalars(select(Report)))
+
+    return select_reports

@@ -1,12 +1,11 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
 from byway.moderation.commands import format_report
-from byway.moderation.models import Report
 from byway.moderation.reports import list_open_reports
 from byway.posts.models import Post
+from tests.moderation.requests import post_report
 
 
 @pytest.fixture
@@ -14,20 +13,6 @@ async def post(other_rider, insert_rows):
     post = Post(author_id=other_rider.user.id, text="Cheap tyres", photo_urls=[])
     await insert_rows(post)
     return post
-
-
-@pytest.fixture
-def list_reports(resources):
-    async def select_reports():
-        async with resources.database.open_transaction() as session:
-            return list(await session.scalars(select(Report)))
-
-    return select_reports
-
-
-async def post_report(reporter, target_type, target_id, **fields):
-    body = {"targetType": target_type, "targetId": str(target_id), "reason": "spam"}
-    return await reporter.post("/reports", json=body | fields)
 
 
 async def test_report_of_post_names_its_author(rider, other_rider, post, list_reports):

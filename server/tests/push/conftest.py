@@ -9,7 +9,8 @@ from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from byway.notifications.models import NotificationType
-from byway.push.sender import DevicePushSender, create_providers
+from byway.push.credentials import create_providers
+from byway.push.sender import DevicePushSender
 
 
 class MockProviderServers:
@@ -76,11 +77,16 @@ def provider_servers():
 
 
 @pytest.fixture
-async def device_push_sender(push_settings, provider_servers, resources, clock):
+async def http_client(provider_servers):
     transport = httpx.MockTransport(provider_servers.handle_request)
     async with httpx.AsyncClient(transport=transport) as http_client:
-        providers = create_providers(push_settings, http_client, clock.get_current_time)
-        yield DevicePushSender(resources.database, providers)
+        yield http_client
+
+
+@pytest.fixture
+def device_push_sender(push_settings, http_client, resources, clock):
+    providers = create_providers(push_settings, http_client, clock.get_current_time)
+    return DevicePushSender(resources.database, providers)
 
 
 @pytest.fixture

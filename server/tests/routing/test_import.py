@@ -99,6 +99,13 @@ async def test_import_rejects_extract_without_roads(resources, tmp_path):
         await import_with_progress(resources, tmp_path / "places.osm.pbf")
 
 
+async def test_import_names_unwritable_data_directory(resources, settings, vic_osm_file):
+    (settings.data_directory / "road-tiles").touch()
+
+    with pytest.raises(SystemExit, match="DATA_DIRECTORY is not writable"):
+        await import_with_progress(resources, vic_osm_file)
+
+
 async def test_dev_server_imports_a_file_once(resources, vic_osm_file, capsys):
     await prepare_road_data(resources, vic_osm_file)
 

@@ -7,6 +7,8 @@ from byway.voice.network import NetworkConfig, PortRangeExhaustedError
 from dev.server.voice_client import bind_loopback_socket
 
 LOOPBACK_ADDRESS = IPv4Address("127.0.0.1")
+# Reserved for documentation (RFC 5737), so no interface has it.
+UNASSIGNED_ADDRESS = IPv4Address("203.0.113.7")
 
 
 def create_single_port_config(port):
@@ -34,6 +36,7 @@ def test_advertised_address_defaults_to_the_bind_address(settings):
     ("overrides", "expected_variable"),
     [
         ({"voice_bind_address": IPv4Address("0.0.0.0")}, "VOICE_ADVERTISED_ADDRESS"),
+        ({"voice_bind_address": UNASSIGNED_ADDRESS}, "VOICE_BIND_ADDRESS"),
         ({"voice_min_port": 50001, "voice_max_port": 50000}, "VOICE_MIN_PORT"),
     ],
 )
