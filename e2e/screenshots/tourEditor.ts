@@ -3,7 +3,7 @@ import {
   addPlaces,
   buildLongestItinerary,
   createLoopCourse,
-  holdMap,
+  longPressMap,
   searchPlaces,
 } from "../support/tourEditor";
 import { createTour } from "../support/tours";
@@ -69,7 +69,7 @@ test("tour editor: routing states", async ({ createRider, openPhone }) => {
   await phone.captureScreen("editor-failed-leg");
 
   await phone.page.route("**/route", () => {});
-  await holdMap(phone);
+  await longPressMap(phone);
   await phone.captureScreen("editor-loading");
 
   await phone.page.route("**/route", (route) =>

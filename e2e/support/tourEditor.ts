@@ -6,7 +6,7 @@ import type { Rider } from "./rider";
 import { BEGUES, GAVA, VALLIRANA } from "./tours";
 
 // Longer than the 500 ms after which the map reports a long press.
-const HOLD_DURATION_MS = 800;
+const LONG_PRESS_DURATION_MS = 800;
 
 export async function searchPlaces(phone: Phone, text: string) {
   await phone.getButton("Search, or hold the map").click();
@@ -20,9 +20,9 @@ export async function addPlaces(phone: Phone, ...names: string[]) {
   }
 }
 
-/** Holds the part of the map that the editor's panel never covers. */
-export async function holdMap(phone: Phone) {
-  await phone.page.mouse.click(150, 220, { delay: HOLD_DURATION_MS });
+/** Presses the part of the map that the editor's panel never covers. */
+export async function longPressMap(phone: Phone) {
+  await phone.page.mouse.click(150, 220, { delay: LONG_PRESS_DURATION_MS });
 }
 
 export function getDragHandles(phone: Phone) {

@@ -7,7 +7,7 @@ import {
   buildLongestItinerary,
   createLoopCourse,
   getDragHandles,
-  holdMap,
+  longPressMap,
 } from "../support/tourEditor";
 import { BEGUES, createTour, GAVA, VALLIRANA } from "../support/tours";
 
@@ -38,7 +38,7 @@ test("acceptance check 2: an 11th waypoint is blocked with the limit message", a
   await addPlaces(phone, "Collbató");
   await expect(phone.getText("10 of 10")).toBeVisible();
 
-  await holdMap(phone);
+  await longPressMap(phone);
 
   await expect(phone.getText("Up to 10 waypoints.")).toBeVisible();
   await expect(getDragHandles(phone)).toHaveCount(12);

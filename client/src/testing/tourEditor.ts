@@ -39,7 +39,7 @@ export function createEditorApp() {
   return app;
 }
 
-export async function holdMapAt(...points: Coordinate[]) {
+export async function longPressMap(...points: Coordinate[]) {
   for (const { lat, lon } of points) {
     fireEvent(screen.getByTestId("map-surface"), "longPress", { lat, lon });
     await advanceTime(10);

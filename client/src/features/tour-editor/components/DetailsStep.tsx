@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
@@ -34,7 +35,7 @@ export function DetailsStep({
   onSubmit,
 }: DetailsStepProps): ReactNode {
   const isOnline = useIsOnline();
-  useAndroidBackButton(onBack);
+  useAndroidBackButton(onBack, useIsFocused());
 
   return (
     <Screen>

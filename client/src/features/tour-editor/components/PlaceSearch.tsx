@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
@@ -7,7 +8,7 @@ import { SearchField } from "../../../components/form/SearchField";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import type { Coordinate } from "../../../core/geometry";
-import { truncateText } from "../../../core/text";
+import { normalizeText, truncateText } from "../../../core/text";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import type { ChosenPoint, NamedWaypoint } from "../core/waypoints";
@@ -34,9 +35,9 @@ export function PlaceSearch({
   const [text, setText] = useState("");
   // Fixed for the whole search, because each new fix would repeat the request.
   const [origin] = useState(waypoints.at(-1) ?? position);
-  const queryText = truncateText(text.trim(), MAX_SEARCH_LENGTH);
+  const queryText = truncateText(normalizeText(text), MAX_SEARCH_LENGTH);
   const debouncedText = useDebouncedValue(queryText, SEARCH_DEBOUNCE_MS);
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(onClose, useIsFocused());
 
   return (
     <View className="absolute inset-0">

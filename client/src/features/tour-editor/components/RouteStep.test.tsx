@@ -8,7 +8,7 @@ import {
   createEditorApp,
   GAVA,
   GELIDA,
-  holdMapAt,
+  longPressMap,
   listMapLines,
   listWaypointNames,
 } from "../../../testing/tourEditor";
@@ -18,11 +18,11 @@ import { COLORS_BY_THEME } from "../../../theme/colors";
 async function renderEditor(...points: { lat: number; lon: number }[]) {
   const app = createEditorApp();
   await app.renderRoute("/tours/new");
-  await holdMapAt(...points);
+  await longPressMap(...points);
   return app;
 }
 
-async function searchFor(text: string) {
+async function searchPlaces(text: string) {
   fireEvent.changeText(screen.getByLabelText("Search places"), text);
   await advanceTime(200);
   await advanceTime(10);
@@ -33,7 +33,7 @@ function getNextButton() {
 }
 
 describe("adding waypoints", () => {
-  it("names a held point after the nearest place", async () => {
+  it("names a long-pressed point after the nearest place", async () => {
     await renderEditor({ lat: 41.342, lon: 1.925 });
 
     expect(listWaypointNames()).toEqual(["Near Begues"]);
@@ -42,7 +42,7 @@ describe("adding waypoints", () => {
   it("adds a search result", async () => {
     await renderEditor(GAVA);
     await pressButton("Add destination");
-    await searchFor("Gel");
+    await searchPlaces("Gel");
 
     await pressButton(/^Gelida/);
 
@@ -53,18 +53,28 @@ describe("adding waypoints", () => {
     await renderEditor();
     await pressButton("Add start");
 
-    await searchFor("Atlantis");
+    await searchPlaces("Atlantis");
 
     expect(screen.getByText("No places found")).toBeVisible();
+  });
+
+  it("says so when the search is unavailable", async () => {
+    const app = await renderEditor();
+    app.api.onGet("/places").reply(503, buildErrorBody("road_data_unavailable"));
+    await pressButton("Add start");
+
+    await searchPlaces("Gel");
+
+    expect(screen.getByText(/Route planning isn’t available/)).toBeVisible();
   });
 
   it("replaces earlier results with an explanation when a search is offline", async () => {
     const app = await renderEditor();
     await pressButton("Add start");
-    await searchFor("Atlantis");
+    await searchPlaces("Atlantis");
     act(() => app.adapters.network.setAvailable(false));
 
-    await searchFor("Gel");
+    await searchPlaces("Gel");
 
     expect(screen.getByText("No connection")).toBeVisible();
   });
@@ -116,7 +126,7 @@ describe("changing waypoints", () => {
     await renderEditor(GAVA, BEGUES);
     fireEvent.press(screen.getByText("Gavà"));
     await pressButton("Change place");
-    await searchFor("Gel");
+    await searchPlaces("Gel");
 
     await pressButton(/^Gelida/);
 
@@ -146,11 +156,23 @@ describe("routing", () => {
     expect(screen.getByLabelText("Ride time 30 min")).toBeVisible();
   });
 
+  it("draws a new route after each change", async () => {
+    await renderEditor(GAVA, BEGUES);
+
+    await longPressMap(GELIDA);
+
+    expect(listMapLines().at(-1)?.path).toMatchObject([
+      { lat: GAVA.lat },
+      { lat: BEGUES.lat },
+      { lat: GELIDA.lat },
+    ]);
+  });
+
   it("dims the previous line while the next route loads", async () => {
     const app = await renderEditor(GAVA, BEGUES);
     app.api.onPost("/route").reply(() => new Promise(() => {}));
 
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
 
     expect(listMapLines()).toMatchObject([{ color: COLORS_BY_THEME.light["route-dimmed"] }]);
   });
@@ -161,9 +183,9 @@ describe("routing", () => {
       .onPost("/route")
       .withDelayInMs(1000)
       .reply(200, buildRoute([GAVA, BEGUES]));
-    await holdMapAt(BEGUES);
+    await longPressMap(BEGUES);
     app.api.onPost("/route").reply(200, buildRoute([GAVA, BEGUES, GELIDA]));
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
 
     await advanceTime(2000);
 
@@ -174,7 +196,7 @@ describe("routing", () => {
     const app = await renderEditor(GAVA);
     app.api.onPost("/route").reply(503, buildErrorBody("road_data_unavailable"));
 
-    await holdMapAt(BEGUES);
+    await longPressMap(BEGUES);
 
     expect(screen.getByText(/Route planning isn’t available/)).toBeVisible();
     expect(getNextButton()).toBeDisabled();
@@ -183,7 +205,7 @@ describe("routing", () => {
   it("requests the route again on Retry", async () => {
     const app = await renderEditor(GAVA);
     app.api.onPost("/route").reply(503, buildErrorBody("road_data_unavailable"));
-    await holdMapAt(BEGUES);
+    await longPressMap(BEGUES);
     app.api.onPost("/route").reply(200, buildRoute([GAVA, BEGUES]));
 
     await pressButton("Retry");
@@ -195,7 +217,7 @@ describe("routing", () => {
     const app = await renderEditor(GAVA);
     act(() => app.adapters.network.setAvailable(false));
 
-    await holdMapAt(BEGUES);
+    await longPressMap(BEGUES);
 
     expect(screen.getByText("Offline · routes need a connection")).toBeVisible();
   });
@@ -205,7 +227,7 @@ describe("a leg without a route", () => {
   beforeEach(async () => {
     const app = await renderEditor(GAVA, BEGUES);
     app.api.onPost("/route").reply(422, buildErrorBody("no_highway_free_route", { legIndex: 1 }));
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
   });
 
   it("is drawn as a dashed line", () => {

@@ -72,7 +72,7 @@ export function RouteStep({
           camera={isCameraManual ? null : camera}
           padding={{ top: insets.top + TOP_BAR_HEIGHT, bottom: panelHeight }}
           onLongPress={addPressedPoint}
-          onPan={() => setIsCameraManual(true)}
+          onGesture={() => setIsCameraManual(true)}
         >
           <DraftRouteLayers
             waypoints={waypoints}

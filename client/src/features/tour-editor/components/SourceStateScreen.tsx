@@ -15,7 +15,7 @@ interface SourceStateScreenProps {
   children?: ReactNode;
 }
 
-/** Takes the editor's place while the tour or course that it starts from is loading or unusable. */
+/** Replaces the editor while the tour or course that it starts from is loading or unusable. */
 export function SourceStateScreen({
   title,
   subject,

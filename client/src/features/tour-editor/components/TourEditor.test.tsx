@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { encodePolyline } from "../../../core/geometry";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
+import { listRequestBodies } from "../../../testing/fakeApi";
 import type { TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
 import {
@@ -9,7 +10,7 @@ import {
   createEditorApp,
   GAVA,
   GELIDA,
-  holdMapAt,
+  longPressMap,
   listMapLines,
   listWaypointNames,
 } from "../../../testing/tourEditor";
@@ -36,14 +37,13 @@ async function typeTitle(title: string) {
 }
 
 function getSavedTour() {
-  const request = app.api.history.find(({ url, data }) => url?.startsWith("/tours") && data);
-  return JSON.parse(request?.data);
+  return listRequestBodies(app.api, "post", "/tours")[0];
 }
 
 describe("a new tour", () => {
   beforeEach(async () => {
     await app.renderRoute("/tours/new");
-    await holdMapAt(GAVA, BEGUES);
+    await longPressMap(GAVA, BEGUES);
     await pressButton("Next: details");
   });
 
@@ -81,10 +81,25 @@ describe("a new tour", () => {
     expect(screen.getByText("Give the tour a title.")).toBeVisible();
   });
 
+  it.each([
+    { label: "Title", length: 61, expectedMessage: "Use up to 60 characters." },
+    {
+      label: "Description (optional)",
+      length: 1001,
+      expectedMessage: "Use up to 1,000 characters.",
+    },
+  ])("rejects $length characters in $label", async ({ label, length, expectedMessage }) => {
+    fireEvent.changeText(screen.getByLabelText(label), "x".repeat(length));
+
+    await pressButton("Save tour");
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
   it("has a default title that follows the route", async () => {
     await pressButton("Back to the route");
 
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
     await pressButton("Next: details");
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Gavà to Gelida");
@@ -94,7 +109,7 @@ describe("a new tour", () => {
     await typeTitle("Sunday bends");
     await pressButton("Back to the route");
 
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
     await pressButton("Next: details");
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
@@ -108,6 +123,25 @@ describe("a new tour", () => {
 
     expect(screen.getByText(/server isn’t available/)).toBeVisible();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
+  });
+
+  it("drops the error of a failed save when the route is opened again", async () => {
+    app.api.onPost("/tours").reply(503, buildErrorBody("service_unavailable"));
+    await pressButton("Save tour");
+
+    await pressButton("Back to the route");
+    await pressButton("Next: details");
+
+    expect(screen.queryByText(/server isn’t available/)).toBeNull();
+  });
+
+  it("stays on its details while it is being saved", async () => {
+    app.api.onPost("/tours").reply(() => new Promise(() => {}));
+    await pressButton("Save tour");
+
+    await pressButton("Back to the route");
+
+    expect(screen.getByRole("button", { name: "Save tour" })).toBeBusy();
   });
 
   it("cannot be saved offline", () => {
@@ -128,12 +162,12 @@ describe("a new tour", () => {
 describe("editing a tour", () => {
   it("saves the changed route with the unchanged details", async () => {
     await renderWithRoute("/tours/garraf/edit");
-    await holdMapAt(GELIDA);
+    await longPressMap(GELIDA);
     await pressButton("Next: details");
 
     await pressButton("Save tour");
 
-    expect(JSON.parse(app.api.history.patch[0]?.data)).toMatchObject({
+    expect(listRequestBodies(app.api, "patch", "/tours/garraf")[0]).toMatchObject({
       title: "Garraf bends",
       visibility: "public",
       waypoints: [{ name: "Gavà" }, { name: "Begues" }, { name: "Gelida" }],

@@ -54,6 +54,13 @@ export function TourEditor({
     message: "Your unsaved route and details will be lost.",
   });
 
+  function returnToRouteStep(): void {
+    // A change made during the save would be lost when the saved tour opens.
+    if (saveMutation.isPending) return;
+    saveMutation.reset();
+    setStep("route");
+  }
+
   function showSavedTour(tour: TourResponse): void {
     markSaved();
     if (tourId === undefined) router.replace(`/tours/${tour.id}`);
@@ -77,7 +84,7 @@ export function TourEditor({
         routeSummary={<RouteSummaryCard route={draftRoute.status.route} waypoints={waypoints} />}
         isSaving={saveMutation.isPending || saveMutation.isSuccess}
         saveError={saveMutation.error}
-        onBack={() => setStep("route")}
+        onBack={returnToRouteStep}
         onSubmit={submitForm}
       />
     );
