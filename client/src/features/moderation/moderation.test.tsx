@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildErrorBody, buildRider } from "../../testing/factories";
+import { listRequestBodies } from "../../testing/fakeApi";
 import { buildRiderProfile } from "../../testing/friendFactories";
 import { createTestApp } from "../../testing/testApp";
 import { pressButton } from "../../testing/userActions";
@@ -33,12 +34,9 @@ it("sends a report with its reason and details", async () => {
   await submitReport("Sells tyres");
 
   await screen.findByText("Report sent. Thanks for telling us.");
-  expect(JSON.parse(app.api.history.post[0]?.data)).toEqual({
-    targetType: "rider",
-    targetId: "jordi",
-    reason: "spam",
-    details: "Sells tyres",
-  });
+  expect(listRequestBodies(app.api, "post", "/reports")).toEqual([
+    { targetType: "rider", targetId: "jordi", reason: "spam", details: "Sells tyres" },
+  ]);
 });
 
 it("keeps the details of a report that failed", async () => {

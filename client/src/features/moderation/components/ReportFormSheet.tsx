@@ -2,28 +2,22 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { ScrollView, View } from "react-native";
-import { z } from "zod";
 
-import type { ReportReason, ReportRequest } from "../../../api/generated";
+import type { ReportRequest } from "../../../api/generated";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { showToast } from "../../../components/overlays/toasts";
 import { ErrorBanner } from "../../../components/states/ErrorBanner";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
-import { createTextSchema } from "../../../core/text";
 import { useIsOnline } from "../../../services/useServices";
+import { MAX_DETAILS_LENGTH, reportDraftSchema } from "../core/reportDraft";
 import { useCreateReportMutation } from "../queries";
 import { ReportReasonPicker } from "./ReportReasonPicker";
 
-const MAX_DETAILS_LENGTH = 500;
 const DETAILS_FIELD_HEIGHT = 112;
-
-const reportSchema = z.object({
-  reason: z.custom<ReportReason>(),
-  details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }),
-});
 
 interface ReportFormSheetProps extends Pick<ReportRequest, "targetType" | "targetId"> {
   onClose: () => void;
@@ -38,7 +32,7 @@ export function ReportFormSheet({
   const reportMutation = useCreateReportMutation();
   const requestConfirmation = useConfirmation();
   const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(reportSchema),
+    resolver: zodResolver(reportDraftSchema),
     defaultValues: { details: "" },
   });
   const { field: reasonField } = useController({ control, name: "reason" });
@@ -74,9 +68,11 @@ export function ReportFormSheet({
       <OfflineBanner detail="reporting needs a connection" />
       <View className="shrink gap-3 px-4">
         {/* Only the reasons scroll, so that the keyboard leaves the field and the button visible. */}
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <ReportReasonPicker value={reasonField.value} onChange={reasonField.onChange} />
-        </ScrollView>
+        <Card className="shrink overflow-hidden">
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <ReportReasonPicker value={reasonField.value} onChange={reasonField.onChange} />
+          </ScrollView>
+        </Card>
         <FormTextField
           control={control}
           name="details"

@@ -24,11 +24,7 @@ interface ReportReasonPickerProps {
 
 export function ReportReasonPicker({ value, onChange }: ReportReasonPickerProps): ReactNode {
   return (
-    <View
-      role="radiogroup"
-      accessibilityLabel="Reason"
-      className="overflow-hidden rounded-card border border-border bg-surface"
-    >
+    <View role="radiogroup" accessibilityLabel="Reason">
       {REASON_OPTIONS.map(({ reason, label }) => {
         const isSelected = reason === value;
         return (

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -6,8 +5,7 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactNode } from "react";
 
 import { ConsequenceSheet } from "../../../components/overlays/ConsequenceSheet";
-import { showToast } from "../../../components/overlays/toasts";
-import { useServices } from "../../../services/useServices";
+import { useDeleteAccountMutation } from "../queries";
 
 const CONSEQUENCES = [
   {
@@ -23,11 +21,7 @@ const CONSEQUENCES = [
 ];
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { session } = useServices();
-  const deleteMutation = useMutation({
-    mutationFn: () => session.deleteAccount(),
-    onSuccess: () => showToast("success", "Your account has been deleted."),
-  });
+  const deleteMutation = useDeleteAccountMutation();
 
   return (
     <ConsequenceSheet
