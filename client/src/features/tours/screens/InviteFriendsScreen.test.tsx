@@ -48,3 +48,12 @@ it("keeps the selection when sending fails", async () => {
 
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
 });
+
+it("is unavailable to a rider who is not the host", async () => {
+  const app = createTestApp();
+  serveTour(app.api, buildTour({ host: buildRider("Jordi") }));
+
+  await app.renderRoute("/tours/garraf/invite");
+
+  expect(await screen.findByText("This page isn’t available")).toBeVisible();
+});

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildPage } from "../../../testing/factories";
 import { createTestApp } from "../../../testing/testApp";
-import { advanceTime } from "../../../testing/timers";
 import { buildTour } from "../../../testing/tourFactories";
+import { selectTab } from "../../../testing/userActions";
 
 async function renderWithOnePastTour() {
   const app = createTestApp();
@@ -22,7 +22,7 @@ it("opens on the upcoming tours", async () => {
 it("lists finished tours under Past", async () => {
   await renderWithOnePastTour();
 
-  fireEvent.press(await screen.findByRole("tab", { name: "Past" }));
+  await selectTab("Past");
 
   expect(await screen.findByText("Garraf bends")).toBeOnTheScreen();
 });
@@ -30,8 +30,7 @@ it("lists finished tours under Past", async () => {
 it("does not download the routes of past tours", async () => {
   const app = await renderWithOnePastTour();
 
-  fireEvent.press(await screen.findByRole("tab", { name: "Past" }));
-  await advanceTime(100);
+  await selectTab("Past");
 
   expect(app.api.history.get.map(({ url }) => url)).not.toContain("/tours/garraf");
 });
