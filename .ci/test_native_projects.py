@@ -10,6 +10,7 @@ import pytest
 CLIENT_DIRECTORY = Path(__file__).parents[1] / "client"
 ANDROID = "{http://schemas.android.com/apk/res/android}"
 TOOLS = "{http://schemas.android.com/tools}"
+VOICE_SERVICE_NAME = "com.asterinet.react.bgactions.RNBackgroundActionsTask"
 
 
 @pytest.fixture
@@ -88,10 +89,15 @@ def test_android_blocks_permission(manifest, permission):
 
 
 def test_android_voice_service_may_use_microphone(manifest):
-    service_name = "com.asterinet.react.bgactions.RNBackgroundActionsTask"
-    service = find_element(manifest, "service", service_name)
+    service = find_element(manifest, "service", VOICE_SERVICE_NAME)
 
     assert service.get(f"{ANDROID}foregroundServiceType") == "mediaPlayback|microphone"
+
+
+def test_android_voice_service_stops_when_task_is_removed(manifest):
+    service = find_element(manifest, "service", VOICE_SERVICE_NAME)
+
+    assert service.get(f"{ANDROID}stopWithTask") == "true"
 
 
 def test_android_has_icon_that_voice_service_requires():

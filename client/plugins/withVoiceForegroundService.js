@@ -24,6 +24,8 @@ module.exports = function withVoiceForegroundService(config) {
       "android:name": SERVICE_NAME,
       "android:exported": "false",
       "android:foregroundServiceType": "mediaPlayback|microphone",
+      // Swiping the app away ends its access to the microphone, even if no JavaScript runs.
+      "android:stopWithTask": "true",
     };
     application.service = [...otherServices, { $: attributes }];
     return manifestConfig;

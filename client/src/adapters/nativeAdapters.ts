@@ -24,7 +24,7 @@ import { socketTransport } from "./socketTransport";
 import { speech } from "./speech";
 import { textSharer } from "./textSharer";
 import { createTrackStorage } from "./trackStorage";
-import { wakeLock } from "./wakeLock";
+import { createWakeLock } from "./wakeLock";
 import { webRtc } from "./webRtc";
 
 function getDeviceUnitSystem(): UnitSystem {
@@ -49,7 +49,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     navigationApps,
     textSharer,
     speech,
-    wakeLock,
+    wakeLock: createWakeLock(),
     webRtc,
     audioSession: createAudioSession(),
     createTrackStorage,

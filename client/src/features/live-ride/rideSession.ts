@@ -47,6 +47,15 @@ export class RideSession {
     this.store.setState({ ride: null });
   }
 
+  /** For a departure that the rider has not confirmed. It speaks and shows `reason`. */
+  leaveRideWithNotice(reason: string): void {
+    const { ride } = this.store.getState();
+    if (ride === null) return;
+    this.leaveRide();
+    ride.speaker.speakText(reason);
+    showToast("info", `${reason} The group can’t see or hear you.`);
+  }
+
   private startRide(tour: TourResponse): void {
     const handle = this.socketPool.acquireSocket(tour.id);
     const { socket } = handle;
@@ -57,10 +66,10 @@ export class RideSession {
 
     const unsubscribeFromFrames = socket.subscribe((frame) => {
       const hasStatus = frame.type === "ready" || frame.type === "tour_status";
-      if (hasStatus && frame.status !== "live") this.endRide("The ride has ended.");
+      if (hasStatus && frame.status !== "live") this.leaveRideWithNotice("The ride has ended.");
     });
     const unsubscribeFromStatus = socket.store.subscribe(({ status }) => {
-      if (status === "refused") this.endRide("You’re no longer on this ride.");
+      if (status === "refused") this.leaveRideWithNotice("You’re no longer on this ride.");
     });
     this.stopRide = () => {
       unsubscribeFromFrames();
@@ -70,13 +79,6 @@ export class RideSession {
       sendLeaveAndRelease(handle);
     };
     this.store.setState({ ride });
-  }
-
-  private endRide(reason: string): void {
-    const { ride } = this.store.getState();
-    this.leaveRide();
-    ride?.speaker.speakText(reason);
-    showToast("info", `${reason} The group can’t see or hear you.`);
   }
 }
 
