@@ -50,9 +50,9 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
   await phone.getButton("Join ride").click();
   await phone.getButton("Unmute").click();
   await phone.getButton("Record").click();
-  await sharePosition(phone, tour, jordi, 4450);
-  await sharePosition(phone, tour, neus, 3650, { speedMps: 0 });
-  await sharePosition(phone, tour, pau, 3250, { ts: Date.now() - 130_000 });
+  await sharePosition(phone, tour, jordi, 4220);
+  await sharePosition(phone, tour, neus, 3840, { speedMps: 0 });
+  await sharePosition(phone, tour, pau, 3680, { ts: Date.now() - 130_000 });
   await expect(getRiderMarker(phone, "Pau")).toBeAttached();
   await phone.captureScreen("live-ride");
 
@@ -62,7 +62,7 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
 
   await postMessage(pau, tour.id, "Need help", {
     kind: "need_help",
-    position: buildFixOnRoute(tour, 3100),
+    position: buildFixOnRoute(tour, 3620),
   });
   await phone.getText("Pau needs help").click();
   await phone.captureScreen("live-ride-signal");
@@ -76,6 +76,33 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
   await marta.callApi("POST", `/tours/${tour.id}/finish`);
   await expect(phone.getText("This ride has ended")).toBeVisible();
   await phone.captureScreen("live-ride-ended");
+});
+
+test("live ride in a tight group", async ({ createRider, openPhone }) => {
+  const gapMByNickname = {
+    Jordi: 150,
+    Neus: 100,
+    Laia: 45,
+    Pau: -40,
+    Oriol: -110,
+    Montserrat: -140,
+    Biel: -230,
+  };
+  const marta = await createRider("Marta");
+  const members = await Promise.all(Object.keys(gapMByNickname).map(createRider));
+  const tour = await createLiveTour(marta, members);
+  const phone = await openPhone(marta, `/tours/${tour.id}/ride`, {
+    position: buildFixOnRoute(tour, 4000),
+  });
+  await phone.getButton("Join ride").click();
+  for (const [index, gapM] of Object.values(gapMByNickname).entries()) {
+    await sharePosition(phone, tour, members[index], 4000 + gapM);
+  }
+  await expect(phone.getButton("8 of 8 live")).toBeVisible();
+  await phone.captureScreen("live-ride-tight-group");
+
+  await phone.getButton("Show the whole group").click();
+  await phone.captureScreen("live-ride-tight-group-overview");
 });
 
 test("live ride alone", async ({ createRider, openPhone }) => {

@@ -23,5 +23,5 @@ export function buildFixOnRoute(tour: TourResponse, progressM: number): Simulate
 }
 
 export function getRiderMarker(phone: Phone, nickname: string) {
-  return phone.page.getByTestId("map-marker").filter({ hasText: `${nickname} ·` });
+  return phone.page.getByTestId("map-marker").and(phone.page.getByLabel(`${nickname} ·`));
 }

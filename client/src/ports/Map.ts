@@ -14,13 +14,23 @@ export interface MapPadding {
   bottom: number;
 }
 
+/** The part of the map that the padding leaves visible. `width` and `height` are in points. */
+export interface MapViewport {
+  center: Coordinate;
+  metersPerPoint: number;
+  width: number;
+  height: number;
+}
+
 export interface MapSurfaceProps {
   /** The map moves when this object or `padding` changes. Null leaves it where it is. */
   camera: MapCamera | null;
   padding: MapPadding;
   onLongPress?: (coordinate: Coordinate) => void;
-  /** Called when the rider drags the map. */
-  onPan?: () => void;
+  /** Called when the rider drags or zooms the map. */
+  onGesture?: () => void;
+  /** Called after each movement of the map. */
+  onViewportChange?: (viewport: MapViewport) => void;
   children?: ReactNode;
 }
 
@@ -37,7 +47,8 @@ export interface MapMarkerProps {
   coordinate: Coordinate;
   /** Must change whenever `children` look different, since the phone draws them as a bitmap. */
   appearanceKey: string;
-  accessibilityLabel: string;
+  /** Without one, screen readers skip the marker. */
+  accessibilityLabel?: string;
   zIndex?: number;
   onPress?: () => void;
   children: ReactNode;

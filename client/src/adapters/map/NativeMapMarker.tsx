@@ -12,11 +12,14 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 export function NativeMapMarker({
   coordinate,
   appearanceKey,
+  accessibilityLabel,
   children,
   ...markerProps
 }: MapMarkerProps): ReactNode {
   const appearance = `${useThemeName()} ${appearanceKey}`;
   const [drawnAppearance, setDrawnAppearance] = useState<string | null>(null);
+  // Apple's map enlarges a marker but never shrinks it, which would leave `children` off center.
+  const [largestSize, setLargestSize] = useState({ width: 0, height: 0 });
 
   useEffect(() => {
     const timer = setTimeout(() => setDrawnAppearance(appearance), REDRAW_DURATION_MS);
@@ -34,7 +37,18 @@ export function NativeMapMarker({
       // A marker flickers while this is on, and never redraws while it is off.
       tracksViewChanges={drawnAppearance !== appearance}
     >
-      <View collapsable={false}>{children}</View>
+      <View
+        collapsable={false}
+        // Marker ignores accessibility props, but iOS puts this view on the screen.
+        accessible
+        accessibilityLabel={accessibilityLabel}
+        aria-hidden={accessibilityLabel === undefined}
+        className="items-center justify-center"
+        style={{ minWidth: largestSize.width, minHeight: largestSize.height }}
+        onLayout={({ nativeEvent }) => setLargestSize(nativeEvent.layout)}
+      >
+        {children}
+      </View>
     </Marker>
   );
 }

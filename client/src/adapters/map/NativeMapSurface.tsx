@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView from "react-native-maps";
+import MapView, { type Region } from "react-native-maps";
 
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../core/geometry";
 import { MAP_BOUNDS_MARGIN, type MapCamera, type MapSurfaceProps } from "../../ports/Map";
 import { MAP_COLORS_BY_THEME } from "../../theme/mapColors";
 import { useThemeName } from "../../theme/useThemeColors";
@@ -41,7 +42,8 @@ export function NativeMapSurface({
   camera,
   padding,
   onLongPress,
-  onPan,
+  onGesture,
+  onViewportChange,
   children,
 }: MapSurfaceProps): ReactNode {
   const themeName = useThemeName();
@@ -49,16 +51,23 @@ export function NativeMapSurface({
   const mapRef = useRef<MapView>(null);
   const hasMovedRef = useRef(false);
   const [isMapLoaded, setIsMapLoaded] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const visibleHeight = height - padding.top - padding.bottom;
   // Android throws if the padding or the camera changes earlier, or if bounds have no room.
   const isReady = isMapLoaded && height > 0;
-  const hasRoom = height > padding.top + padding.bottom + 2 * MAP_BOUNDS_MARGIN;
+  const hasRoom = visibleHeight > 2 * MAP_BOUNDS_MARGIN;
 
   useEffect(() => {
     if (!isReady || !hasRoom || camera === null || mapRef.current === null) return;
     moveCamera(mapRef.current, camera, hasMovedRef.current);
     hasMovedRef.current = true;
   }, [isReady, hasRoom, camera, padding]);
+
+  function reportViewport({ latitude, longitude, longitudeDelta }: Region): void {
+    const widthM = longitudeDelta * METERS_PER_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
+    const center = { lat: latitude, lon: longitude };
+    onViewportChange?.({ center, metersPerPoint: widthM / width, width, height: visibleHeight });
+  }
 
   return (
     <MapView
@@ -72,8 +81,14 @@ export function NativeMapSurface({
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onMapReady={() => setIsMapLoaded(true)}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      onPanDrag={onPan}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onRegionChangeComplete={reportViewport}
+      onPanDrag={onGesture}
+      // A double tap or a pinch around one point is no drag, and Apple's map has no `isGesture`.
+      onDoublePress={onGesture}
+      onTouchStart={({ nativeEvent }) => {
+        if (nativeEvent.touches.length > 1) onGesture?.();
+      }}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }

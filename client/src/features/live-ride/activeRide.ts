@@ -81,10 +81,10 @@ export class ActiveRide {
     this.tracker.advanceClock();
     this.notices.removeExpiredNotices();
     // Without a connection the others seem to stand still, which is not a gap.
-    if (this.socket.status === "open") this.noticeNewGaps();
+    if (this.socket.status === "open") this.addGapNotices();
   }
 
-  private noticeNewGaps(): void {
+  private addGapNotices(): void {
     const { riders, now } = this.tracker.store.getState();
     const { queryClient, userId: ownUserId } = this.account;
     for (const userId of this.gapDetector.detectNewGaps(riders, now)) {

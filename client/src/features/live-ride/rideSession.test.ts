@@ -66,6 +66,30 @@ describe("sending positions", () => {
     expect(transport.listSentFrames("position")).toHaveLength(3);
   });
 
+  it("sends every 15th fix while stationary", async () => {
+    const { location, transport } = await joinRide();
+
+    for (let elapsedS = 0; elapsedS <= 30; elapsedS += 1) {
+      location.emitFixes([buildFix({ speedMps: 0 })]);
+      transport.emitFrame({ type: "pong", serverTime: Date.now() });
+      jest.setSystemTime(Date.now() + 1000);
+    }
+
+    expect(transport.listSentFrames("position")).toHaveLength(3);
+  });
+
+  it("sends the coordinate, heading and speed, rounded to the accuracy of GPS", async () => {
+    const { location, transport } = await joinRide();
+
+    location.emitFixes([
+      buildFix({ lat: 41.31234567, lon: 2.00000012, courseDegrees: 89.6, speedMps: 17.24 }),
+    ]);
+
+    expect(transport.listSentFrames("position")).toMatchObject([
+      { lat: 41.312346, lon: 2, heading: 90, speedMps: 17.2 },
+    ]);
+  });
+
   it("dates a position by the server's clock", async () => {
     const { location, transport } = await joinRide({ serverTime: 1_800_000_000_000 });
 

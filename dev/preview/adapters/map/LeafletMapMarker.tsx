@@ -37,6 +37,7 @@ export function LeafletMapMarker({
     <div
       role={onPress ? "button" : "img"}
       aria-label={accessibilityLabel}
+      aria-hidden={accessibilityLabel === undefined}
       data-testid="map-marker"
       data-coordinate={`${lat},${lon}`}
       onClick={onPress}

@@ -1,13 +1,14 @@
 import "leaflet/dist/leaflet.css";
 
 import * as leaflet from "leaflet";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from "react";
 
 import {
   MAP_BOUNDS_MARGIN,
   type MapCamera,
   type MapPadding,
   type MapSurfaceProps,
+  type MapViewport,
 } from "../../../../client/src/ports/Map";
 import { MAP_COLORS_BY_THEME, type MapColors } from "../../../../client/src/theme/mapColors";
 import { useThemeName } from "../../../../client/src/theme/useThemeColors";
@@ -43,6 +44,31 @@ function moveCamera(map: leaflet.Map, camera: MapCamera, padding: MapPadding): v
   map.setView(map.unproject(point, zoom), zoom, { animate: false });
 }
 
+function measureViewport(map: leaflet.Map, padding: MapPadding): MapViewport {
+  const size = map.getSize();
+  const height = size.y - padding.top - padding.bottom;
+  const centerPoint = leaflet.point(size.x / 2, padding.top + height / 2);
+  const center = map.containerPointToLatLng(centerPoint);
+  return {
+    center: { lat: center.lat, lon: center.lng },
+    metersPerPoint: center.distanceTo(map.containerPointToLatLng(centerPoint.add([1, 0]))),
+    width: size.x,
+    height,
+  };
+}
+
+function useMapEvents(map: leaflet.Map | null, eventNames: string, listener?: () => void): void {
+  const handleEvent = useEffectEvent(() => listener?.());
+
+  useEffect(() => {
+    const handler = (): void => handleEvent();
+    map?.on(eventNames, handler);
+    return () => {
+      map?.off(eventNames, handler);
+    };
+  }, [map, eventNames]);
+}
+
 function useBaseMap(map: leaflet.Map | null, colors: MapColors): void {
   const features = useBaseMapFeatures();
 
@@ -65,13 +91,17 @@ export function LeafletMapSurface({
   camera,
   padding,
   onLongPress,
-  onPan,
+  onGesture,
+  onViewportChange,
   children,
 }: MapSurfaceProps): ReactNode {
   const colors = MAP_COLORS_BY_THEME[useThemeName()];
   const [map, setMap] = useState<leaflet.Map | null>(null);
   const [height, setHeight] = useState(0);
   useBaseMap(map, colors);
+  useLongPress(map, onLongPress);
+  useMapEvents(map, "dragstart dblclick", onGesture);
+  useMapEvents(map, "moveend", () => map && onViewportChange?.(measureViewport(map, padding)));
 
   const attachMap = useCallback((container: HTMLDivElement) => {
     const attachedMap = leaflet.map(container, MAP_OPTIONS);
@@ -92,19 +122,13 @@ export function LeafletMapSurface({
     if (map !== null && camera !== null && hasRoom) moveCamera(map, camera, padding);
   }, [map, camera, padding, height]);
 
-  useLongPress(map, onLongPress);
-
-  useEffect(() => {
-    if (map === null || onPan === undefined) return;
-    map.on("dragstart", onPan);
-    return () => {
-      map.off("dragstart", onPan);
-    };
-  }, [map, onPan]);
-
   return (
     <>
-      <div ref={attachMap} style={{ background: colors.land, color: colors.label }} />
+      <div
+        ref={attachMap}
+        style={{ background: colors.land, color: colors.label }}
+        onWheelCapture={onGesture}
+      />
       {map && <LeafletMapContext value={map}>{children}</LeafletMapContext>}
     </>
   );

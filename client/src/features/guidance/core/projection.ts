@@ -13,7 +13,10 @@ export interface Projection {
  * Meters east and north of `origin`. A flat plane is accurate near the rider, and cheap enough
  * for every position of a large group.
  */
-function convertToPlane(origin: Coordinate, { lat, lon }: Coordinate): { x: number; y: number } {
+export function convertToPlane(
+  origin: Coordinate,
+  { lat, lon }: Coordinate,
+): { x: number; y: number } {
   return {
     x: (lon - origin.lon) * METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
     y: (lat - origin.lat) * METERS_PER_DEGREE,

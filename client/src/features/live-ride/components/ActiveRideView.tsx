@@ -23,9 +23,6 @@ import { RidePanel, type RideSheetName } from "./RidePanel";
 import { RideStatusRow } from "./RideStatusRow";
 import { RosterSheet } from "./RosterSheet";
 
-/** Leaves the map's attribution and the platform's logo uncovered. */
-const MAP_CONTROLS_MARGIN = 28;
-
 export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
   const tourId = ride.tour.id;
   const insets = useSafeAreaInsets();
@@ -55,12 +52,7 @@ export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
         padding={{ top: headerHeight, bottom: panelHeight }}
         onFocusChange={setFocus}
       />
-      <MapControls
-        tourId={tourId}
-        focus={focus}
-        bottom={panelHeight + MAP_CONTROLS_MARGIN}
-        onFocusChange={setFocus}
-      />
+      <MapControls focus={focus} panelHeight={panelHeight} onFocusChange={setFocus} />
       <View
         className="absolute inset-x-3 top-0 gap-2"
         style={{ paddingTop: Math.max(insets.top + 4, 12) }}
@@ -69,7 +61,7 @@ export function ActiveRideView({ ride }: { ride: ActiveRide }): ReactNode {
         <RideGuidance ride={ride} />
         <RideStatusRow ride={ride} members={members} onOpenRoster={() => setOpenSheet("roster")} />
         {isOffline && (
-          <Banner tone="warning" icon={WifiOff} message="Offline · the group can’t see you move" />
+          <Banner tone="warning" icon={WifiOff} message="Offline · positions are paused" />
         )}
         <NoticeBanner notices={ride.notices} onFocusChange={setFocus} />
         <SignalDeliveryBanner tourId={tourId} />

@@ -6,26 +6,41 @@ import { View } from "react-native";
 
 import { IconButton } from "../../../components/IconButton";
 import { navigateBack } from "../../../navigation/navigateBack";
+import type { MapViewport } from "../../../ports/Map";
 import { useAccount } from "../../../services/useAccount";
 import { useIsLocationGranted } from "../../../services/useServices";
+import type { Circle } from "../core/labelLayout";
 import type { MapFocus } from "../core/mapFocus";
 
+const BUTTON_RADIUS = 32;
+const SIDE_MARGIN = 16;
+/** Leaves the map's attribution and the platform's logo uncovered. */
+const BOTTOM_MARGIN = 28;
+
+/** The parts of `viewport` that the two buttons cover. */
+export function listMapControlCircles({ width, height }: MapViewport): Circle[] {
+  return [-1, 1].map((side) => ({
+    x: side * (width / 2 - SIDE_MARGIN - BUTTON_RADIUS),
+    y: height / 2 - BOTTOM_MARGIN - BUTTON_RADIUS,
+    radius: BUTTON_RADIUS,
+  }));
+}
+
 interface MapControlsProps {
-  tourId: string;
   focus: MapFocus;
-  /** The distance from the bottom of the screen, in points. */
-  bottom: number;
+  panelHeight: number;
   onFocusChange: (focus: MapFocus) => void;
 }
 
 /** One button alternates between the rider and the group, so that a glove has one target. */
-export function MapControls({ tourId, focus, bottom, onFocusChange }: MapControlsProps): ReactNode {
+export function MapControls({ focus, panelHeight, onFocusChange }: MapControlsProps): ReactNode {
   const { userId } = useAccount();
   const isLocationGranted = useIsLocationGranted();
   const isFollowingSelf = focus.kind === "rider" && focus.userId === userId;
+  const bottom = panelHeight + BOTTOM_MARGIN;
   return (
     <>
-      <View className="absolute left-4" style={{ bottom }}>
+      <View className="absolute" style={{ left: SIDE_MARGIN, bottom }}>
         {isLocationGranted && !isFollowingSelf ? (
           <IconButton
             icon={LocateFixed}
@@ -43,11 +58,11 @@ export function MapControls({ tourId, focus, bottom, onFocusChange }: MapControl
           />
         )}
       </View>
-      <View className="absolute right-4 h-16 justify-center" style={{ bottom }}>
+      <View className="absolute h-16 justify-center" style={{ right: SIDE_MARGIN, bottom }}>
         <IconButton
           icon={ChevronDown}
           accessibilityLabel="Minimise the ride"
-          onPress={() => navigateBack(`/tours/${tourId}`)}
+          onPress={() => navigateBack()}
         />
       </View>
     </>

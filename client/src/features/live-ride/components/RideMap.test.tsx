@@ -1,14 +1,23 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildFix } from "../../../testing/factories";
-import { joinLiveRide } from "../../../testing/liveRide";
+import { convertGridPoint } from "../../../testing/guidanceRoutes";
+import { emitViewport, getCamera, joinLiveRide } from "../../../testing/liveRide";
 import { buildPositionFrame, buildRidingFix } from "../../../testing/rideFactories";
 import { createTestApp } from "../../../testing/testApp";
+import { advanceTime } from "../../../testing/timers";
 import { buildMember } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
+import { COLORS_BY_THEME } from "../../../theme/colors";
+import { getRiderColor } from "../../../theme/riderColors";
 
-function getCamera() {
-  return screen.getByTestId("map-surface").props.camera;
+function queryLabel(text: string) {
+  // Screen readers get the same text from the rider's disc.
+  return screen.queryByText(text, { includeHiddenElements: true });
+}
+
+function getOnlyLabel() {
+  return screen.getByTestId("marker-label", { includeHiddenElements: true });
 }
 
 it("draws the route", async () => {
@@ -30,12 +39,40 @@ it.each([
   expect(screen.queryAllByLabelText("Your position")).toHaveLength(expectedCount);
 });
 
-it("shows when a rider was last seen once their fix is older than 60 s", async () => {
+it.each([
+  [0, "Pau · now"],
+  [17_000, "Pau · 15 s"],
+  [130_000, "Pau · last seen 2 min ago"],
+])("labels a fix that is %i ms old %s", async (ageMs, expectedText) => {
   const { emitFrame } = await joinLiveRide();
 
-  emitFrame(buildPositionFrame({ pau: 100 }, { ts: Date.now() - 130_000 }));
+  emitFrame(buildPositionFrame({ pau: 500 }, { ts: Date.now() - ageMs }));
 
-  expect(screen.getByText("Pau · last seen 2 min ago")).toBeVisible();
+  expect(queryLabel(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  [59_000, getRiderColor(2).fill],
+  [62_000, COLORS_BY_THEME.light["route-dimmed"]],
+])(
+  "%i ms after a rider's last fix, fills their disc with %s",
+  async (elapsedMs, backgroundColor) => {
+    const { emitFrame } = await joinLiveRide();
+    emitFrame(buildPositionFrame({ pau: 500 }));
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.getByTestId("marker-disc")).toHaveStyle({ backgroundColor });
+  },
+);
+
+it("marks the rider who is speaking", async () => {
+  const { emitFrame } = await joinLiveRide();
+  emitFrame(buildPositionFrame({ pau: 500 }));
+
+  emitFrame({ type: "speaking", userIds: ["pau"] });
+
+  expect(screen.getByLabelText("Pau · now · speaking")).toBeVisible();
 });
 
 it("shows the others to a rider who denied location", async () => {
@@ -45,38 +82,104 @@ it("shows the others to a rider who denied location", async () => {
 
   emitFrame(buildPositionFrame({ pau: 100 }));
 
-  expect(screen.getByText("Pau · now")).toBeVisible();
+  expect(screen.getByLabelText("Pau · now")).toBeVisible();
 });
 
 it("renders only the marker of the rider who moved", async () => {
   const app = createTestApp();
   const renderMarker = jest.spyOn(app.adapters.map, "Marker");
   const { emitFrame } = await joinLiveRide({ app });
-  emitFrame(buildPositionFrame({ jordi: 500, pau: 100 }));
+  emitFrame(buildPositionFrame({ jordi: 500, pau: 200 }));
   renderMarker.mockClear();
 
-  emitFrame(buildPositionFrame({ pau: 160 }));
+  emitFrame(buildPositionFrame({ pau: 260 }));
 
+  const coordinate = convertGridPoint([0, 260]);
+  // The disc and the label are one marker each.
   expect(renderMarker.mock.calls.map(([props]) => props)).toMatchObject([
-    { accessibilityLabel: "Pau · now" },
+    { coordinate },
+    { coordinate },
   ]);
 });
 
-it("moves a label above its marker when the rider's own marker would cover it", async () => {
-  const { emitFix, emitFrame } = await joinLiveRide();
-  emitFrame(buildPositionFrame({ pau: 250 }));
+it("renders no marker for a camera movement that changes no label", async () => {
+  const app = createTestApp();
+  const renderMarker = jest.spyOn(app.adapters.map, "Marker");
+  const { emitFrame } = await joinLiveRide({ app });
+  emitFrame(buildPositionFrame({ jordi: 500, pau: 200 }));
+  renderMarker.mockClear();
 
-  emitFix(buildRidingFix(100));
+  emitViewport({ center: convertGridPoint([0, 480]) });
 
-  expect(screen.getByLabelText("Pau · now")).toHaveProp("appearanceKey", "Pau · now above");
+  expect(renderMarker).not.toHaveBeenCalled();
 });
 
-it("moves a label above its marker when another rider would cover it", async () => {
+it("moves a label above its marker when the rider's own marker is below", async () => {
+  const { emitFix, emitFrame } = await joinLiveRide();
+  emitFrame(buildPositionFrame({ pau: 500 }));
+
+  emitFix(buildRidingFix(430));
+
+  expect(getOnlyLabel()).toHaveStyle({ top: -37 });
+});
+
+it("moves a label above its marker when a signal's pin is below", async () => {
+  const { lat, lon } = convertGridPoint([0, 430]);
+  const { emitFrame } = await joinLiveRide({ query: `?lat=${lat}&lon=${lon}` });
+
+  emitFrame(buildPositionFrame({ pau: 500 }));
+
+  expect(getOnlyLabel()).toHaveStyle({ top: -37 });
+});
+
+it("moves a label above its marker when the camera brings it to the bottom edge", async () => {
   const { emitFrame } = await joinLiveRide();
+  emitFrame(buildPositionFrame({ pau: 500 }));
 
-  emitFrame(buildPositionFrame({ jordi: 100, pau: 250 }));
+  emitViewport({ center: convertGridPoint([0, 950]) });
 
-  expect(screen.getByLabelText("Pau · now")).toHaveProp("appearanceKey", "Pau · now above");
+  expect(getOnlyLabel()).toHaveStyle({ top: -37 });
+});
+
+describe("with more riders in one spot than labels fit", () => {
+  async function joinCrowdedRide() {
+    const members = Array.from({ length: 12 }, (_, index) => buildMember(`Rider${index}`));
+    const ride = await joinLiveRide({ members });
+    ride.emitFrame(
+      buildPositionFrame(Object.fromEntries(members.map(({ userId }) => [userId, 500]))),
+    );
+    return ride;
+  }
+
+  it("leaves out the last member's label", async () => {
+    await joinCrowdedRide();
+
+    expect(queryLabel("Rider11 · now")).toBeNull();
+  });
+
+  it("labels a tapped rider", async () => {
+    await joinCrowdedRide();
+
+    fireEvent.press(screen.getByLabelText("Rider11 · now"));
+
+    expect(queryLabel("Rider11 · now")).toBeOnTheScreen();
+  });
+
+  it("labels a rider who speaks", async () => {
+    const { emitFrame } = await joinCrowdedRide();
+
+    emitFrame({ type: "speaking", userIds: ["rider11"] });
+
+    expect(queryLabel("Rider11 · now")).toBeOnTheScreen();
+  });
+
+  it("labels a rider whose position is stale", async () => {
+    const { emitFrame } = await joinCrowdedRide();
+
+    emitFrame(buildPositionFrame({ rider11: 500 }, { ts: Date.now() - 130_000 }));
+
+    expect(queryLabel("Rider11 · last seen 2 min ago")).toBeOnTheScreen();
+  });
 });
 
 it("draws at most 32 of 200 riders", async () => {
@@ -92,9 +195,17 @@ it("draws at most 32 of 200 riders", async () => {
   expect(screen.getAllByLabelText(/· now/).length).toBeLessThanOrEqual(32);
 });
 
-it("stops following the rider when the map is dragged", async () => {
+it("follows the rider", async () => {
   const { emitFix } = await joinLiveRide();
-  fireEvent(screen.getByTestId("map-surface"), "pan");
+
+  emitFix(buildRidingFix(100));
+
+  expect(getCamera().center).toMatchObject(convertGridPoint([0, 100]));
+});
+
+it("stops following the rider when the map is dragged or zoomed", async () => {
+  const { emitFix } = await joinLiveRide();
+  fireEvent(screen.getByTestId("map-surface"), "gesture");
 
   emitFix(buildRidingFix(100));
 
@@ -103,7 +214,7 @@ it("stops following the rider when the map is dragged", async () => {
 
 it("follows the rider again after Re-centre", async () => {
   const { emitFix } = await joinLiveRide();
-  fireEvent(screen.getByTestId("map-surface"), "pan");
+  fireEvent(screen.getByTestId("map-surface"), "gesture");
   await pressButton("Re-centre");
 
   emitFix(buildFix({ lat: 41.32, lon: 2 }));
@@ -118,20 +229,11 @@ it("frames every rider in the overview", async () => {
 
   await pressButton("Show the whole group");
 
-  expect(getCamera().bounds).toMatchObject({ south: 41.288, north: 41.332 });
+  expect(getCamera().bounds).toMatchObject({ south: 41.292, north: 41.328 });
 });
 
 it("opens on the position in a signal's link", async () => {
   await joinLiveRide({ query: "?lat=41.31&lon=2.01" });
 
   expect(getCamera().center).toEqual({ lat: 41.31, lon: 2.01 });
-});
-
-it("lets the screen sleep once the ride is minimised", async () => {
-  const { adapters } = await joinLiveRide();
-  const releaseLock = adapters.wakeLock.acquireLock.mock.results[0]?.value;
-
-  await pressButton("Minimise the ride");
-
-  expect(releaseLock).toHaveBeenCalled();
 });

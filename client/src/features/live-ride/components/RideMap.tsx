@@ -1,16 +1,15 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { TourMemberResponse } from "../../../api/generated";
 import { MapView } from "../../../components/map/MapView";
 import { RouteLine } from "../../../components/map/RouteLine";
 import { WaypointPins } from "../../../components/map/WaypointPins";
-import type { MapPadding } from "../../../ports/Map";
-import { useAccount } from "../../../services/useAccount";
+import type { MapPadding, MapViewport } from "../../../ports/Map";
 import type { ActiveRide } from "../activeRide";
 import type { MapFocus } from "../core/mapFocus";
-import { selectLabeledUserIds, selectMarkerUserIds } from "../core/markerSelection";
+import { useLabelPlacements } from "../hooks/useLabelPlacements";
+import { useMemberMarkerStates } from "../hooks/useMemberMarkerStates";
 import { useRideCamera } from "../hooks/useRideCamera";
 import { MemberMarker } from "./MemberMarker";
 import { OwnMarker } from "./OwnMarker";
@@ -27,64 +26,61 @@ interface RideMapProps {
   onFocusChange: (focus: MapFocus) => void;
 }
 
+interface ViewportProps extends RideMapProps {
+  viewportStore: StoreApi<MapViewport | null>;
+}
+
 /** Takes the layers as children, so that moving the camera does not render them. */
 function FocusedMapView({
   ride,
   focus,
   padding,
+  viewportStore,
   onFocusChange,
   children,
-}: PropsWithChildren<RideMapProps>): ReactNode {
+}: PropsWithChildren<ViewportProps>): ReactNode {
   const camera = useRideCamera(ride.tracker, focus);
   return (
-    <MapView camera={camera} padding={padding} onPan={() => onFocusChange(FREE_FOCUS)}>
+    <MapView
+      camera={camera}
+      padding={padding}
+      onGesture={() => onFocusChange(FREE_FOCUS)}
+      onViewportChange={viewportStore.setState}
+    >
       {children}
     </MapView>
   );
 }
 
 function MemberMarkers({
-  ride: { tracker },
+  ride,
   members,
   focus,
+  viewportStore,
   onFocusChange,
-}: RideMapProps): ReactNode {
-  const { userId: ownUserId } = useAccount();
-  const focusedUserId = focus.kind === "rider" ? focus.userId : ownUserId;
-  const userIds = useStore(
-    tracker.store,
-    useShallow(({ riders }) =>
-      selectMarkerUserIds(riders, focusedUserId).filter((userId) => userId !== ownUserId),
-    ),
-  );
-  const labeledUserIds = useStore(
-    tracker.store,
-    useShallow(({ riders, now }) => {
-      const markerRiders = userIds.flatMap((userId) => riders.get(userId) ?? []);
-      return selectLabeledUserIds(markerRiders, focus, now);
-    }),
-  );
-  return members
-    .filter(({ userId }) => userIds.includes(userId))
-    .map((member) => (
-      <MemberMarker
-        key={member.userId}
-        tracker={tracker}
-        member={member}
-        hasRoomForLabel={labeledUserIds.includes(member.userId)}
-        signalCoordinate={focus.kind === "signal" ? focus.coordinate : null}
-        onFocusChange={onFocusChange}
-      />
-    ));
+}: ViewportProps): ReactNode {
+  const viewport = useStore(viewportStore);
+  const markers = useMemberMarkerStates(ride.tracker, members, focus);
+  const labelPlacements = useLabelPlacements(ride, markers, focus, viewport);
+  return markers.map((marker) => (
+    <MemberMarker
+      key={marker.member.userId}
+      {...marker}
+      labelPlacement={labelPlacements.get(marker.member.userId)}
+      onFocusChange={onFocusChange}
+    />
+  ));
 }
 
 export function RideMap(props: RideMapProps): ReactNode {
   const { ride, focus } = props;
+  // A store, so that a new viewport does not render the route and the waypoints.
+  const [viewportStore] = useState(() => createStore<MapViewport | null>(() => null));
   return (
-    <FocusedMapView {...props}>
+    <FocusedMapView {...props} viewportStore={viewportStore}>
       <RouteLine path={ride.tracker.route.path} />
       <WaypointPins waypoints={ride.tour.waypoints} />
-      <MemberMarkers {...props} />
+      <MemberMarkers {...props} viewportStore={viewportStore} />
       <OwnMarker tracker={ride.tracker} />
       {focus.kind === "signal" && <SignalPin coordinate={focus.coordinate} />}
     </FocusedMapView>

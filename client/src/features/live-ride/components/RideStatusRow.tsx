@@ -11,7 +11,7 @@ import { Touchable } from "../../../components/Touchable";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { navigateBack } from "../../../navigation/navigateBack";
 import { useUnitSystem } from "../../../services/useServices";
-import { useRecordToggle } from "../../recording/hooks/useRecordToggle";
+import { useRecorderState } from "../../recording/hooks/useRecorder";
 import type { ActiveRide } from "../activeRide";
 import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
 import { useRideSession } from "../hooks/useRide";
@@ -34,10 +34,11 @@ function PillLabel(textProps: TextProps): ReactNode {
 
 function RecordedDistance(): ReactNode {
   const unitSystem = useUnitSystem();
-  const { isRecording, isPaused, distanceM } = useRecordToggle();
-  if (!isRecording) return null;
+  const recording = useRecorderState((state) => state.recording);
+  if (recording === null) return null;
 
-  const distance = joinQuantity(formatDistance(distanceM, unitSystem));
+  const { isPaused } = recording.header;
+  const distance = joinQuantity(formatDistance(recording.totals.distanceM, unitSystem));
   return (
     <View
       accessible
@@ -50,7 +51,7 @@ function RecordedDistance(): ReactNode {
   );
 }
 
-function LeaveRideButton({ tourId }: { tourId: string }): ReactNode {
+function LeaveRideButton(): ReactNode {
   const session = useRideSession();
   const requestConfirmation = useConfirmation();
 
@@ -61,7 +62,7 @@ function LeaveRideButton({ tourId }: { tourId: string }): ReactNode {
       confirmLabel: "Leave ride",
       cancelLabel: "Keep riding",
       onConfirm: () => {
-        navigateBack(`/tours/${tourId}`);
+        navigateBack();
         session.leaveRide();
       },
     });
@@ -90,7 +91,7 @@ export function RideStatusRow({ ride, members, onOpenRoster }: RideStatusRowProp
         <PillLabel>{liveCountLabel}</PillLabel>
       </Touchable>
       <RecordedDistance />
-      <LeaveRideButton tourId={ride.tour.id} />
+      <LeaveRideButton />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { Coordinate } from "../../../core/geometry";
 
-/** What the camera shows. After the rider drags the map, it is "free". */
+/** What the camera shows. After the rider drags or zooms the map, it is "free". */
 export type MapFocus =
   | { kind: "rider"; userId: string }
   | { kind: "signal"; coordinate: Coordinate }

@@ -7,9 +7,10 @@ import type { MapCamera } from "../../../ports/Map";
 import type { MapFocus } from "../core/mapFocus";
 import type { RideTracker } from "../rideTracker";
 
-const FOLLOWING_ZOOM = 15;
+/** Separates the markers of riders who are 60 m apart. */
+const FOLLOWING_ZOOM = 16;
 /** Bounds grow to the next of these grid lines, so the overview does not move with every position. */
-const GRID_LINES_PER_DEGREE = 250;
+const GRID_LINES_PER_DEGREE = 500;
 /** Extends the bounds southward by this share of their height, for the map's buttons. */
 const CONTROLS_MARGIN_RATIO = 0.25;
 

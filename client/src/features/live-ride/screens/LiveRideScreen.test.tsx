@@ -1,21 +1,20 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { router } from "expo-router";
 
-import { buildFix, buildRider } from "../../../testing/factories";
+import { buildRideFixes } from "../../../testing/courseFactories";
+import { buildFix } from "../../../testing/factories";
 import { listRequestBodies } from "../../../testing/fakeApi";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
-import { joinLiveRide, openLiveRide } from "../../../testing/liveRide";
+import { getCamera, joinLiveRide, openLiveRide } from "../../../testing/liveRide";
 import {
   buildLiveTour,
   buildPositionFrame,
   buildRidingFix,
   buildSignal,
 } from "../../../testing/rideFactories";
+import { createTestApp, type TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
-
-function getCamera() {
-  return screen.getByTestId("map-surface").props.camera;
-}
 
 describe("before joining", () => {
   it("does not track a rider who only opens the link", async () => {
@@ -105,6 +104,15 @@ describe("signals", () => {
     );
   });
 
+  it("shows where a tapped signal was sent", async () => {
+    const { emitFrame } = await joinLiveRide();
+    emitFrame({ type: "chat", message: buildSignal("Pau", "need_fuel") });
+
+    await pressButton(/Pau needs fuel/);
+
+    expect(getCamera().center).toEqual({ lat: 41.31, lon: 2 });
+  });
+
   it("removes any other signal after 30 s", async () => {
     const { emitFrame } = await joinLiveRide();
     emitFrame({ type: "chat", message: buildSignal("Pau", "need_fuel") });
@@ -116,72 +124,120 @@ describe("signals", () => {
   });
 });
 
-describe("the roster", () => {
-  it("lists the riders in route order, with their gaps", async () => {
-    const { emitFix, emitFrame } = await joinLiveRide();
-    emitFix(buildRidingFix(2000));
-    emitFrame(buildPositionFrame({ jordi: 800, pau: 2400 }));
+it("tells a rider who denied location that the group cannot see them", async () => {
+  const app = createTestApp();
+  app.adapters.permissions.statuses.location = "denied";
 
-    await pressButton("3 of 3 live");
+  await joinLiveRide({ app });
 
-    const gaps = screen.getAllByText(/ahead|\(you\)|behind/).map((text) => text.props.children);
-    expect(gaps).toEqual(["400 m ahead", "Marta (you)", "1.2 km behind"]);
+  expect(screen.getByText(/Location is off.+they can’t see you/)).toBeVisible();
+});
+
+describe("with the microphone on", () => {
+  async function joinUnmuted() {
+    const ride = await joinLiveRide();
+    await pressButton("Unmute");
+    return ride;
+  }
+
+  function getSharingState({ adapters: { location, webRtc } }: TestApp) {
+    return { trackingMode: location.mode, openMicrophoneCount: webRtc.openMicrophoneCount };
+  }
+
+  it("keeps sharing when the ride is minimized", async () => {
+    const ride = await joinUnmuted();
+
+    await pressButton("Minimise the ride");
+
+    expect(getSharingState(ride)).toEqual({ trackingMode: "background", openMicrophoneCount: 1 });
   });
 
-  it.each([
-    [true, "No signal · last seen 2 min ago"],
-    [false, "Unknown · last seen 2 min ago"],
-  ])(
-    "when this phone's network is %s, describes a silent rider as %s",
-    async (isAvailable, text) => {
-      const { adapters, emitFrame } = await joinLiveRide();
-      emitFrame(buildPositionFrame({ pau: 100 }, { ts: Date.now() - 130_000 }));
-      act(() => adapters.network.setAvailable(isAvailable));
+  it("says so in the bar above the tabs", async () => {
+    await joinUnmuted();
 
-      await pressButton("Show the riders");
+    await pressButton("Minimise the ride");
 
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    },
-  );
-
-  it("does not render a row when another rider moves", async () => {
-    const { emitFix, emitFrame } = await joinLiveRide();
-    emitFix(buildRidingFix(2000));
-    emitFrame(buildPositionFrame({ jordi: 800, pau: 2400 }));
-    await pressButton("3 of 3 live");
-    // Each render gives an element a new props object.
-    const previousProps = screen.getByText("1.2 km behind").props;
-
-    emitFrame(buildPositionFrame({ pau: 2600 }));
-
-    expect(screen.getByText("1.2 km behind").props).toBe(previousProps);
+    expect(screen.getByText("Live ride · Mic on")).toBeVisible();
   });
 
-  it("silences speech with its switch", async () => {
-    const { adapters, emitFix } = await joinLiveRide();
-    await pressButton("Show the riders");
+  it("stops sharing once Leave ride is confirmed", async () => {
+    const ride = await joinUnmuted();
+    await pressButton("Leave ride");
 
-    fireEvent(screen.getByLabelText("Spoken guidance"), "valueChange", false);
-    emitFix(buildRidingFix(4600));
+    fireEvent.press(within(screen.getByLabelText("Leave the ride?")).getByText("Leave ride"));
+    await advanceTime(0);
 
-    expect(adapters.speech.speakText).not.toHaveBeenCalled();
+    expect(getSharingState(ride)).toEqual({ trackingMode: "off", openMicrophoneCount: 0 });
   });
 
-  it("shows a tapped rider on the map", async () => {
-    const { emitFrame } = await joinLiveRide();
-    emitFrame(buildPositionFrame({ pau: 100 }));
-    await pressButton("Show the riders");
+  it("stops sharing when the app is swiped away", async () => {
+    const ride = await joinUnmuted();
 
-    fireEvent.press(within(screen.getByLabelText("1 of 3 live")).getByText("Pau"));
+    screen.unmount();
+    await advanceTime(0);
 
-    expect(getCamera().center).toMatchObject(convertGridPoint([0, 100]));
+    expect(getSharingState(ride)).toEqual({ trackingMode: "off", openMicrophoneCount: 0 });
   });
 
-  it("offers End ride only to the host", async () => {
-    await joinLiveRide({ tour: buildLiveTour({ host: buildRider("Jordi") }) });
+  it("keeps sharing when a link leads to an unknown screen", async () => {
+    const ride = await joinUnmuted();
 
-    await pressButton("Show the riders");
+    act(() => router.navigate("/unknown"));
+    await advanceTime(0);
 
-    expect(screen.queryByRole("button", { name: "End ride" })).toBeNull();
+    expect(getSharingState(ride)).toEqual({ trackingMode: "background", openMicrophoneCount: 1 });
+  });
+});
+
+describe("swiping the app away during a recording", () => {
+  async function emitFixesAfterUnmount() {
+    const { adapters } = await joinLiveRide();
+    await pressButton("Record");
+    const appendPoints = jest.spyOn(adapters.createTrackStorage("marta"), "appendPoints");
+    screen.unmount();
+    await advanceTime(0);
+    adapters.location.emitFixes(buildRideFixes(500));
+    await advanceTime(0);
+    return { appendPoints, sentPositions: adapters.socketTransport.listSentFrames("position") };
+  }
+
+  it("keeps storing points", async () => {
+    const { appendPoints } = await emitFixesAfterUnmount();
+
+    expect(appendPoints).toHaveBeenCalled();
+  });
+
+  it("sends the group no more positions", async () => {
+    const { sentPositions } = await emitFixesAfterUnmount();
+
+    expect(sentPositions).toEqual([]);
+  });
+});
+
+describe("a minimized ride", () => {
+  it("does not mention a muted microphone in the bar above the tabs", async () => {
+    await joinLiveRide();
+
+    await pressButton("Minimise the ride");
+
+    expect(screen.getByText("Live ride")).toBeVisible();
+  });
+
+  it("opens again from the bar", async () => {
+    const { getPathname } = await joinLiveRide();
+    await pressButton("Minimise the ride");
+
+    await pressButton(/^Live ride/);
+
+    expect(getPathname()).toBe("/tours/garraf/ride");
+  });
+
+  it("lets the screen sleep", async () => {
+    const { adapters } = await joinLiveRide();
+    const releaseLock = adapters.wakeLock.acquireLock.mock.results[0]?.value;
+
+    await pressButton("Minimise the ride");
+
+    expect(releaseLock).toHaveBeenCalled();
   });
 });

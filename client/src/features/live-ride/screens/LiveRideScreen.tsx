@@ -31,11 +31,7 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
   useTourSocket(tourId, { isEnabled: tourQuery.data?.viewerStatus === "joined" });
   return (
     <Screen>
-      <ScreenHeader
-        title="Live ride"
-        subtitle={tourQuery.data?.title}
-        parentHref={`/tours/${tourId}`}
-      />
+      <ScreenHeader title="Live ride" subtitle={tourQuery.data?.title} />
       <QueryState query={tourQuery} skeleton={<InactiveRideSkeleton />} subject="tour">
         {(tour) => (
           <>

@@ -41,7 +41,7 @@ export function RecordingMap({ liveTrack, fix, padding }: RecordingMapProps): Re
       <MapView
         camera={isFollowing ? (trackCamera ?? idleCamera) : null}
         padding={padding}
-        onPan={() => setIsFollowing(false)}
+        onGesture={() => setIsFollowing(false)}
       >
         {completedRouteLines}
         {currentLine.length > 1 && <RouteLine path={currentLine} />}
