@@ -51,4 +51,4 @@ async def delete_session(
     auth_session: CurrentAuthSession, session: SessionDependency, resources: ResourcesDependency
 ) -> None:
     await session.delete(auth_session)
-    disconnect_auth_session_after_commit(session, resources, auth_session.id)
+    disconnect_auth_session_after_commit(session, resources, auth_session)

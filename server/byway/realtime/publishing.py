@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from byway.auth.models import AuthSession
 from byway.common.database import run_after_commit
 from byway.common.schemas import ApiModel
 from byway.realtime.events import (
@@ -78,10 +79,12 @@ def disconnect_member_after_commit(
 
 
 def disconnect_auth_session_after_commit(
-    session: AsyncSession, resources: Resources, auth_session_id: UUID
+    session: AsyncSession, resources: Resources, auth_session: AuthSession
 ) -> None:
-    event = AuthRevoked(auth_session_id=auth_session_id)
+    """Close the sockets of one device, and remove its rider's position from every ride."""
+    event = AuthRevoked(auth_session_id=auth_session.id)
     run_after_commit(session, partial(publish_auth_event, resources, event))
+    run_after_commit(session, partial(remove_user_positions, resources, auth_session.user_id))
 
 
 def disconnect_user_after_commit(

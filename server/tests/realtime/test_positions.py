@@ -1,4 +1,7 @@
+import logging
+
 import pytest
+from structlog.testing import capture_logs
 
 from byway.realtime.positions import load_positions
 
@@ -68,6 +71,13 @@ async def test_position_runs_no_sql(host_socket, share_position, executed_statem
     assert executed_statements == []
 
 
+async def test_position_is_not_logged(host_socket, share_position, caplog):
+    with caplog.at_level(logging.INFO), capture_logs() as own_logs:
+        await share_position(host_socket)
+
+    assert (own_logs, caplog.messages) == ([], [])
+
+
 @pytest.mark.parametrize("status", ["planned", "finished", "cancelled"])
 async def test_position_requires_live_tour(open_socket, insert_tour, send_position, rider, status):
     tour = await insert_tour(rider, status=status)
@@ -129,24 +139,26 @@ async def test_leaving_ride_removes_position_from_snapshot(
     assert await fetch_snapshot() == []
 
 
-async def test_leaving_tour_removes_position_of_disconnected_rider(
-    member_socket, share_position, fetch_snapshot, other_rider, live_tour
+@pytest.mark.parametrize(
+    "route", ["POST /tours/{tour_id}/leave", "DELETE /auth/sessions/current", "DELETE /users/me"]
+)
+async def test_request_removes_position_of_disconnected_rider(
+    member_socket, share_position, fetch_snapshot, other_rider, live_tour, route
 ):
     await share_position(member_socket)
     await member_socket.close()
 
-    await other_rider.post(f"/tours/{live_tour.id}/leave")
+    await other_rider.request(*route.format(tour_id=live_tour.id).split())
 
     assert await fetch_snapshot() == []
 
 
-async def test_account_deletion_removes_position_of_disconnected_rider(
-    member_socket, share_position, fetch_snapshot, other_rider
+async def test_removal_by_host_removes_position(
+    member_socket, share_position, fetch_snapshot, rider, other_rider, live_tour
 ):
     await share_position(member_socket)
-    await member_socket.close()
 
-    await other_rider.delete("/users/me")
+    await rider.delete(f"/tours/{live_tour.id}/members/{other_rider.id}")
 
     assert await fetch_snapshot() == []
 
