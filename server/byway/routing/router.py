@@ -3,13 +3,13 @@ from contextlib import asynccontextmanager, closing
 
 from fastapi import APIRouter, FastAPI
 
-from byway.auth.dependencies import CurrentUser
+from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.resources import Resources
 from byway.routing.dependencies import RoutingEngineDependency
 from byway.routing.engine import RoutingEngine
 from byway.routing.schemas import CoveredRegionResponse, RouteRequest, RouteResponse
-from byway.routing.service import get_road_data, plan_route
+from byway.routing.service import check_route_limits, find_route, get_road_data
 
 
 @asynccontextmanager
@@ -26,12 +26,15 @@ router = APIRouter(tags=["routing"], lifespan=lifespan)
 @router.post("/route")
 async def compute_route(
     body: RouteRequest,
-    user: CurrentUser,
-    session: SessionDependency,
+    user: DetachedCurrentUser,
     resources: ResourcesDependency,
     engine: RoutingEngineDependency,
 ) -> RouteResponse:
-    return await plan_route(session, resources, engine, body.points, user_id=user.id)
+    await check_route_limits(resources, body.points, user_id=user.id)
+    # Ends before routing, so that a queue of slow routes cannot exhaust the connection pool.
+    async with resources.database.open_transaction() as session:
+        road_data = await get_road_data(session)
+    return await find_route(resources, engine, road_data, body.points)
 
 
 @router.get("/route/region")

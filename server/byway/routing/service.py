@@ -41,35 +41,43 @@ async def plan_route(
     *,
     user_id: UUID,
 ) -> RouteResponse:
-    """Return the highway-free route through two or more `points`, within the rider's rate limit."""
-    waypoints = [(point.lat, point.lon) for point in points]
-    check_route_limits(waypoints)
-    await resources.rate_limiter.record_request(
-        resources.settings.rate_limit_routes, action="routes", subject=user_id
-    )
-    road_data = await get_road_data(session)
+    """Check the limits and find the route, for a caller that is already in a transaction."""
+    await check_route_limits(resources, points, user_id=user_id)
+    return await find_route(resources, engine, await get_road_data(session), points)
+
+
+async def find_route(
+    resources: Resources, engine: RoutingEngine, road_data: RoadData, points: Sequence[Coordinate]
+) -> RouteResponse:
+    """Return the highway-free route through two or more `points`."""
     tile_directory = get_tile_directory(resources.settings, road_data.id)
-    road_points = await snap_waypoints(engine, tile_directory, waypoints)
+    road_points = await snap_to_roads(engine, tile_directory, points)
     return join_legs(await compute_legs(engine, tile_directory, road_points))
 
 
-def check_route_limits(waypoints: list[LatLon]) -> None:
-    via_count = len(waypoints) - 2
+async def check_route_limits(
+    resources: Resources, points: Sequence[Coordinate], *, user_id: UUID
+) -> None:
+    via_count = len(points) - 2
     if via_count > MAX_VIA_COUNT:
         raise WaypointLimitExceededError(f"{via_count=} exceeds {MAX_VIA_COUNT=}")
-    for leg_index, distance_m in enumerate(calculate_step_distances_m(waypoints)):
+    leg_distances_m = calculate_step_distances_m([(point.lat, point.lon) for point in points])
+    for leg_index, distance_m in enumerate(leg_distances_m):
         if distance_m > MAX_LEG_DISTANCE_M:
             raise LegTooLongError(
                 f"straight-line {distance_m=:.0f} exceeds {MAX_LEG_DISTANCE_M=}",
                 leg_index=leg_index,
             )
+    await resources.rate_limiter.record_request(
+        resources.settings.rate_limit_routes, action="routes", subject=user_id
+    )
 
 
-async def snap_waypoints(
-    engine: RoutingEngine, tile_directory: Path, waypoints: list[LatLon]
+async def snap_to_roads(
+    engine: RoutingEngine, tile_directory: Path, points: Sequence[Coordinate]
 ) -> list[LatLon]:
     results = await asyncio.gather(
-        *(engine.snap_to_road(tile_directory, waypoint) for waypoint in waypoints)
+        *(engine.snap_to_road(tile_directory, (point.lat, point.lon)) for point in points)
     )
     road_points = []
     for point_index, road_point in enumerate(results):
