@@ -1,35 +1,8 @@
-import type { APIRequestContext } from "@playwright/test";
-
 import { postMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { createFriendship } from "../support/friends";
-import type { Phone } from "../support/phone";
+import { signUp } from "../support/signIn";
 import { createTour } from "../support/tours";
-
-async function signUp(phone: Phone, server: APIRequestContext, nickname: string) {
-  const email = `${nickname.toLowerCase()}@example.com`;
-  await phone.page.getByLabel("Email", { exact: true }).fill(email);
-  await phone.getButton("Email me a code").click();
-  await expect(phone.getText("Check your email")).toBeVisible();
-  const emails = await (await server.get(`/dev/emails?to=${email}`)).json();
-  await phone.page.getByLabel("Sign-in code").fill(emails.at(-1).subject);
-  await phone.page.getByLabel("Nickname").fill(nickname);
-  await phone.getButton("Start riding").click();
-}
-
-test("acceptance check 1: after signing up, every Home tab shows its empty state", async ({
-  server,
-  openPhone,
-}) => {
-  const phone = await openPhone(null);
-
-  await signUp(phone, server, "Marta");
-
-  for (const tabName of ["Popular Tours", "Popular Courses", "Friends’ Tours", "Stamp Tours"]) {
-    await phone.selectTab(tabName);
-    await expect(phone.getText("No tours yet — create one.")).toBeVisible();
-  }
-});
 
 test("acceptance check 4: an invited friend is notified, and accepting joins them", async ({
   server,
