@@ -1,9 +1,4 @@
-import {
-  type APIRequestContext,
-  type BrowserContext,
-  expect,
-  test as base,
-} from "@playwright/test";
+import { type APIRequestContext, expect, test as base } from "@playwright/test";
 
 import type { SimulatedDevice } from "../../dev/preview/simulation/simulator";
 import { type DevServer, startDevServer } from "./devServer";
@@ -67,31 +62,25 @@ export const test = base.extend<TestFixtures, { devServer: DevServer; apiUrl: st
   },
 
   openPhone: async ({ browser, baseURL, apiUrl, server: _server }, provide) => {
-    const contexts: BrowserContext[] = [];
-    const uncaughtErrors: string[] = [];
+    const phones: Phone[] = [];
 
     await provide(async (rider, path = "/", device = {}) => {
       const localStorage = buildLocalStorage(apiUrl, rider, device);
       const context = await browser.newContext({
         storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
       });
-      contexts.push(context);
       const page = await context.newPage();
       // A reused preview would reload the page whenever a source file is saved.
       if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)$/, () => {});
-      page.on("pageerror", (error) => uncaughtErrors.push(error.stack ?? error.message));
-      page.on("console", (message) => {
-        // Messages without arguments are the browser's own, such as one per expected error status.
-        if (["warning", "error"].includes(message.type()) && message.args().length > 0) {
-          console.warn(`Browser console: ${message.text().slice(0, 400)}`);
-        }
-      });
+      const phone = new Phone(page);
+      phones.push(phone);
       await page.goto(path);
-      return new Phone(page);
+      return phone;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors).toEqual([]);
+    const consoleMessages = phones.flatMap((phone) => phone.console.getUnexpectedMessages());
+    await Promise.all(phones.map((phone) => phone.page.context().close()));
+    expect(consoleMessages, "Warnings and errors in the browser console").toEqual([]);
   },
 });
 

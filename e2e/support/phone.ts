@@ -6,6 +6,7 @@ import type {
   SimulatedFix,
   simulator,
 } from "../../dev/preview/simulation/simulator";
+import { ConsoleMonitor } from "./consoleMonitor";
 import { REPOSITORY_DIRECTORY } from "./devServer";
 import { scaleText } from "./textScaling";
 
@@ -40,7 +41,11 @@ const TIMEOUT_PER_CAPTURE_MS = 30_000;
 
 /** One simulated phone with the app open on it. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  readonly console: ConsoleMonitor;
+
+  constructor(readonly page: Page) {
+    this.console = new ConsoleMonitor(page);
+  }
 
   async updateDevice(changes: Partial<SimulatedDevice>) {
     await this.page.evaluate((state) => window.simulator.store.setState(state), changes);
