@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends
@@ -14,6 +15,13 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 
 
 ResourcesDependency = Annotated[Resources, Depends(get_resources)]
+
+
+async def get_current_time(resources: ResourcesDependency) -> datetime:
+    return resources.get_current_time()
+
+
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
 
 
 async def open_session(resources: ResourcesDependency) -> AsyncIterator[AsyncSession]:

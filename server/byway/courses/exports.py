@@ -3,7 +3,6 @@
 import math
 from datetime import UTC, datetime
 
-from byway.common.geometry import decode_polyline
 from byway.courses.schemas import CoursePoint, CourseResponse
 from byway.courses.track import PackedTrack, split_segments
 from byway.gpx.document import GpxDocument, GpxPoint
@@ -38,14 +37,4 @@ def build_gpx_point(lat: float, lon: float, ts: float, alt: float) -> GpxPoint:
         lon,
         elevation_m=None if math.isnan(alt) else alt,
         time=None if math.isnan(ts) else datetime.fromtimestamp(ts / 1000, UTC),
-    )
-
-
-def write_tour_gpx(title: str, waypoints: list[GpxPoint], route_polyline: str) -> bytes:
-    """Write the route as a track too, because a navigation unit recalculates an `rte` itself."""
-    track_points = [GpxPoint(lat, lon) for lat, lon in decode_polyline(route_polyline).tolist()]
-    return write_gpx(
-        GpxDocument(
-            name=title, waypoints=waypoints, routes=[waypoints], track_segments=[track_points]
-        )
     )

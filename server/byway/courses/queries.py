@@ -26,10 +26,13 @@ def select_visible_courses(viewer_id: UUID) -> Select[Course]:
     )
 
 
-async def get_visible_course(session: AsyncSession, course_id: UUID, viewer_id: UUID) -> Course:
-    course = await session.scalar(select_visible_courses(viewer_id).where(Course.id == course_id))
+async def get_visible_course(
+    session: AsyncSession, course_id: UUID, viewer_id: UUID, *, for_update: bool = False
+) -> Course:
+    statement = select_visible_courses(viewer_id).where(Course.id == course_id)
+    course = await session.scalar(statement.with_for_update(of=Course) if for_update else statement)
     if course is None:
-        raise NotFoundError(f"course_id={course_id} does not exist or is private")
+        raise NotFoundError(f"course_id={course_id} does not exist or is not accessible")
     return course
 
 

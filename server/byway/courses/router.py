@@ -12,35 +12,24 @@ from anyio import to_process
 from fastapi import APIRouter, Query, Request, Response
 
 from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
-from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.dependencies import CurrentTime, ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.common.uploads import describe_file_body
 from byway.courses import popularity, service, uploads
 from byway.courses.drafts import build_draft_from_json
-from byway.courses.exports import write_course_gpx, write_course_json, write_tour_gpx
+from byway.courses.exports import write_course_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
 from byway.courses.queries import get_visible_course
+from byway.courses.responses import load_course_view, load_packed_track, render_course_view
 from byway.courses.schemas import CoursePage, CourseResponse, CourseSummary, CourseUpdateRequest
 from byway.courses.uploads import UploadingUser
-from byway.gpx.document import GpxPoint
-from byway.tours.access import get_visible_tour, load_route
-
-GPX_MEDIA_TYPE = "application/gpx+xml"
-GPX_RESPONSE = {"content": {GPX_MEDIA_TYPE: {"schema": {"type": "string"}}}}
+from byway.gpx.responses import GPX_RESPONSE_SCHEMA, build_gpx_response
 
 IncludePoints = Annotated[
     bool, Query(alias="includePoints", description="False leaves only the simplified polylines")
 ]
 
 router = APIRouter(tags=["courses"])
-
-
-async def render_course(view: service.CourseView, status: HTTPStatus = HTTPStatus.OK) -> Response:
-    if view.packed_track is None:
-        body = view.response.model_dump_json().encode()
-    else:
-        body = await to_process.run_sync(write_course_json, view.response, view.packed_track)
-    return Response(body, status, media_type="application/json")
 
 
 @router.post(
@@ -58,8 +47,8 @@ async def upload_course(
     """Repeating an upload returns the stored course unchanged."""
     draft = await to_process.run_sync(build_draft_from_json, await request.body())
     course = await service.store_course(session, user.id, draft)
-    view = await service.load_view(session, course, user.id, include_points=include_points)
-    return await render_course(view, HTTPStatus.CREATED)
+    view = await load_course_view(session, course, user.id, include_points=include_points)
+    return await render_course_view(view, HTTPStatus.CREATED)
 
 
 @router.post(
@@ -72,16 +61,14 @@ async def import_course(
     request: Request,
     user: UploadingUser,
     session: SessionDependency,
-    resources: ResourcesDependency,
+    now: CurrentTime,
     include_points: IncludePoints = True,
 ) -> Response:
     content, file_name = await uploads.read_uploaded_file(request)
-    draft = await to_process.run_sync(
-        build_draft_from_gpx, content, file_name, resources.get_current_time()
-    )
+    draft = await to_process.run_sync(build_draft_from_gpx, content, file_name, now)
     course = await service.store_course(session, user.id, draft)
-    view = await service.load_view(session, course, user.id, include_points=include_points)
-    return await render_course(view, HTTPStatus.CREATED)
+    view = await load_course_view(session, course, user.id, include_points=include_points)
+    return await render_course_view(view, HTTPStatus.CREATED)
 
 
 @router.get("/courses/mine")
@@ -107,8 +94,8 @@ async def get_course(
 ) -> Response:
     async with resources.database.open_transaction() as session:
         course = await get_visible_course(session, course_id, user.id)
-        view = await service.load_view(session, course, user.id, include_points=include_points)
-    return await render_course(view)
+        view = await load_course_view(session, course, user.id, include_points=include_points)
+    return await render_course_view(view)
 
 
 @router.patch("/courses/{course_id}", response_model=CourseResponse)
@@ -121,8 +108,8 @@ async def update_course(
 ) -> Response:
     course = await service.lock_own_course(session, course_id, user.id)
     service.apply_update(course, body)
-    view = await service.load_view(session, course, user.id, include_points=include_points)
-    return await render_course(view)
+    view = await load_course_view(session, course, user.id, include_points=include_points)
+    return await render_course_view(view)
 
 
 @router.delete("/courses/{course_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -130,24 +117,14 @@ async def delete_course(course_id: UUID, user: CurrentUser, session: SessionDepe
     await session.delete(await service.lock_own_course(session, course_id, user.id))
 
 
-@router.get("/courses/{course_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
+@router.get(
+    "/courses/{course_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE_SCHEMA}
+)
 async def export_course_gpx(
     course_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
 ) -> Response:
     async with resources.database.open_transaction() as session:
         course = await get_visible_course(session, course_id, user.id)
-        packed_track = await service.load_packed_track(session, course, user.id)
+        packed_track = await load_packed_track(session, course, user.id)
     content = await to_process.run_sync(write_course_gpx, course.name, packed_track)
-    return Response(content, media_type=GPX_MEDIA_TYPE)
-
-
-@router.get("/tours/{tour_id}/gpx", response_class=Response, responses={200: GPX_RESPONSE})
-async def export_tour_gpx(
-    tour_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
-) -> Response:
-    async with resources.database.open_transaction() as session:
-        tour = await get_visible_tour(session, tour_id, user.id)
-        await load_route(session, tour)
-    waypoints = [GpxPoint(point.lat, point.lon, name=point.name) for point in tour.waypoints]
-    content = await to_process.run_sync(write_tour_gpx, tour.title, waypoints, tour.route_polyline)
-    return Response(content, media_type=GPX_MEDIA_TYPE)
+    return build_gpx_response(content)

@@ -1,26 +1,17 @@
-from dataclasses import asdict, dataclass
+from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from byway.common.errors import ForbiddenError, NotFoundError
+from byway.common.errors import ForbiddenError
 from byway.common.pagination import PageRequest, fetch_page
 from byway.courses.drafts import CourseDraft
 from byway.courses.errors import CourseIdTakenError
 from byway.courses.models import Course, CourseTrack
 from byway.courses.queries import build_course_summary, get_visible_course, select_visible_courses
-from byway.courses.schemas import CoursePage, CourseResponse, CourseUpdateRequest
-from byway.courses.track import PackedTrack
-
-
-@dataclass(frozen=True)
-class CourseView:
-    """What one viewer gets of a course. `packed_track` is None unless points were requested."""
-
-    response: CourseResponse
-    packed_track: PackedTrack | None
+from byway.courses.schemas import CoursePage, CourseUpdateRequest
 
 
 async def store_course(session: AsyncSession, owner_id: UUID, draft: CourseDraft) -> Course:
@@ -60,11 +51,10 @@ def select_own_courses(owner_id: UUID) -> Select[Course]:
     return select_visible_courses(owner_id).where(Course.owner_id == owner_id)
 
 
-async def lock_own_course(session: AsyncSession, course_id: UUID, owner_id: UUID) -> Course:
-    await session.execute(select(Course.id).where(Course.id == course_id).with_for_update())
-    course = await get_visible_course(session, course_id, owner_id)
-    if course.owner_id != owner_id:
-        raise ForbiddenError(f"user_id={owner_id} does not own course_id={course_id}")
+async def lock_own_course(session: AsyncSession, course_id: UUID, user_id: UUID) -> Course:
+    course = await get_visible_course(session, course_id, user_id, for_update=True)
+    if course.owner_id != user_id:
+        raise ForbiddenError(f"user_id={user_id} does not own course_id={course_id}")
     return course
 
 
@@ -87,41 +77,3 @@ def apply_update(course: Course, update: CourseUpdateRequest) -> None:
         course.name = update.name
     if update.is_public is not None:
         course.is_public = update.is_public
-
-
-async def fetch_from_track[ValueT](
-    session: AsyncSession, statement: Select[ValueT], course_id: UUID
-) -> ValueT:
-    value = await session.scalar(statement.where(CourseTrack.course_id == course_id))
-    if value is None:
-        raise NotFoundError(f"course_id={course_id} was deleted during the request")
-    return value
-
-
-async def build_course_response(
-    session: AsyncSession, course: Course, viewer_id: UUID
-) -> CourseResponse:
-    track = await fetch_from_track(session, select(CourseTrack), course.id)
-    is_owner = course.owner_id == viewer_id
-    return CourseResponse(
-        **dict(build_course_summary(course, viewer_id)),
-        polylines=track.polylines if is_owner else track.shared_polylines,
-        shared_polylines=track.shared_polylines,
-        elevation_profile_m=(
-            track.elevation_profile_m if is_owner else track.shared_elevation_profile_m
-        ),
-        points=None,
-    )
-
-
-async def load_packed_track(session: AsyncSession, course: Course, viewer_id: UUID) -> PackedTrack:
-    packed_points = await fetch_from_track(session, select(CourseTrack.packed_points), course.id)
-    return PackedTrack(packed_points, is_viewer_owner=course.owner_id == viewer_id)
-
-
-async def load_view(
-    session: AsyncSession, course: Course, viewer_id: UUID, *, include_points: bool
-) -> CourseView:
-    response = await build_course_response(session, course, viewer_id)
-    packed_track = await load_packed_track(session, course, viewer_id) if include_points else None
-    return CourseView(response, packed_track)

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from byway.courses.queries import load_course_summaries
 from byway.posts.models import Post
 from byway.posts.schemas import PostResponse
-from byway.tours.responses import load_tour_summaries
+from byway.tours.summaries import load_tour_summaries
 from byway.users.schemas import UserSummary
 
 

@@ -61,7 +61,9 @@ def select_joined_member_ids(tour_id: UUID) -> Select[UUID]:
     )
 
 
-async def get_tour_among(session: AsyncSession, tours: Select[Tour], tour_id: UUID) -> Tour:
+async def get_tour_among[TourT](
+    session: AsyncSession, tours: Select[TourT], tour_id: UUID
+) -> TourT:
     tour = await session.scalar(tours.where(Tour.id == tour_id))
     if tour is None:
         raise NotFoundError(f"tour_id={tour_id} does not exist or is not accessible")
@@ -79,11 +81,6 @@ async def get_previewable_tour(session: AsyncSession, tour_id: UUID, viewer_id: 
 async def get_joined_tour(session: AsyncSession, tour_id: UUID, user_id: UUID) -> Tour:
     joined_tours = select(Tour).where(has_member(user_id, MemberStatus.JOINED))
     return await get_tour_among(session, joined_tours, tour_id)
-
-
-async def is_tour_visible(session: AsyncSession, tour_id: UUID, viewer_id: UUID) -> bool:
-    visible_tour = select_visible_tours(viewer_id).where(Tour.id == tour_id)
-    return await session.scalar(visible_tour) is not None
 
 
 def require_host(tour: Tour, user_id: UUID) -> None:

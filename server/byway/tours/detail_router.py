@@ -1,19 +1,19 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from anyio import to_process
+from fastapi import APIRouter, Response
 
-from byway.auth.dependencies import CurrentUser
+from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.gpx.document import GpxPoint
+from byway.gpx.responses import GPX_RESPONSE_SCHEMA, build_gpx_response
 from byway.routing.dependencies import RoutingEngineDependency
 from byway.tours import editing, lifecycle
-from byway.tours.access import get_previewable_tour
+from byway.tours.access import get_previewable_tour, get_visible_tour, load_route
 from byway.tours.dependencies import LockedHostedTour
+from byway.tours.exports import write_tour_gpx
 from byway.tours.responses import build_tour_or_preview, build_tour_response
-from byway.tours.schemas import (
-    TourOrPreviewResponse,
-    TourResponse,
-    TourUpdateRequest,
-)
+from byway.tours.schemas import TourOrPreviewResponse, TourResponse, TourUpdateRequest
 
 router = APIRouter(prefix="/{tour_id}")
 
@@ -24,6 +24,18 @@ async def get_tour(
 ) -> TourOrPreviewResponse:
     tour = await get_previewable_tour(session, tour_id, user.id)
     return await build_tour_or_preview(session, tour, user.id)
+
+
+@router.get("/gpx", response_class=Response, responses={200: GPX_RESPONSE_SCHEMA})
+async def export_tour_gpx(
+    tour_id: UUID, user: DetachedCurrentUser, resources: ResourcesDependency
+) -> Response:
+    async with resources.database.open_transaction() as session:
+        tour = await get_visible_tour(session, tour_id, user.id)
+        await load_route(session, tour)
+    waypoints = [GpxPoint(point.lat, point.lon, name=point.name) for point in tour.waypoints]
+    content = await to_process.run_sync(write_tour_gpx, tour.title, waypoints, tour.route_polyline)
+    return build_gpx_response(content)
 
 
 @router.patch("")

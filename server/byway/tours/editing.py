@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from byway.common.geometry import decode_polyline, encode_thumbnail_polyline
@@ -9,7 +10,7 @@ from byway.courses.popularity import record_course_use
 from byway.resources import Resources
 from byway.routing.engine import RoutingEngine
 from byway.routing.service import plan_route
-from byway.tours.access import load_route
+from byway.tours.access import get_visible_tour, load_route, lock_tours, require_host
 from byway.tours.lifecycle import require_planned
 from byway.tours.membership import join_tour
 from byway.tours.models import Tour, TourStatus, Waypoint, WaypointKind
@@ -46,7 +47,7 @@ async def set_route(
     tour.end_name = points[-1].name
 
 
-async def create_tour(
+async def insert_tour(
     session: AsyncSession,
     resources: Resources,
     engine: RoutingEngine,
@@ -54,6 +55,7 @@ async def create_tour(
     request: TourCreateRequest,
 ) -> Tour:
     tour = Tour(
+        id=request.id,
         host=host,
         title=request.title,
         description=request.description,
@@ -85,3 +87,23 @@ async def update_tour(
     if update.waypoints is not None:
         await load_route(session, tour)
         await set_route(session, resources, engine, tour, host_id, update.waypoints)
+
+
+async def create_tour(
+    session: AsyncSession,
+    resources: Resources,
+    engine: RoutingEngine,
+    host: User,
+    request: TourCreateRequest,
+) -> Tour:
+    """Insert the tour, or update it if `host` has already created one with `request.id`."""
+    # A retry can overlap the first attempt, whose row does not exist yet and cannot be locked.
+    lock_key = int.from_bytes(request.id.bytes[:8], signed=True)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    if not await lock_tours(session, Tour.id == request.id):
+        return await insert_tour(session, resources, engine, host, request)
+    tour = await get_visible_tour(session, request.id, host.id)
+    require_host(tour, host.id)
+    update = TourUpdateRequest.model_validate(request)
+    await update_tour(session, resources, engine, tour, host.id, update)
+    return tour

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
-from byway.tours import lists, membership
+from byway.tours import member_list, membership
 from byway.tours.access import get_visible_tour
 from byway.tours.dependencies import LockedHostedTour, LockedTour
 from byway.tours.models import MemberStatus
@@ -44,7 +44,7 @@ async def list_tour_members(
 ) -> TourMemberPage:
     """Oldest first. Only the host can list a status other than `joined` and `invited`."""
     tour = await get_visible_tour(session, tour_id, user.id)
-    return await lists.list_members(session, tour, user.id, status, page_request)
+    return await member_list.list_members(session, tour, user.id, status, page_request)
 
 
 @router.post("/members/{user_id}/approve", status_code=HTTPStatus.NO_CONTENT)

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from byway.auth.dependencies import CurrentUser
-from byway.common.dependencies import ResourcesDependency, SessionDependency
+from byway.common.dependencies import CurrentTime, ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.routing.dependencies import RoutingEngineDependency
 from byway.tours import editing, lists
@@ -22,46 +22,34 @@ router = APIRouter(prefix="/tours", tags=["tours"])
 
 @router.get("/popular")
 async def list_popular_tours(
-    user: CurrentUser, session: SessionDependency, resources: ResourcesDependency
+    user: CurrentUser, session: SessionDependency, now: CurrentTime
 ) -> list[TourSummary]:
     """The 50 planned or live public tours that most riders joined in the last 7 days."""
-    return await lists.list_popular_tours(session, user.id, resources.get_current_time())
+    return await lists.list_popular_tours(session, user.id, now)
 
 
 @router.get("/friends")
 async def list_friends_tours(
-    user: CurrentUser,
-    session: SessionDependency,
-    resources: ResourcesDependency,
-    page_request: PageRequestDependency,
+    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
 ) -> TourPage:
     """The upcoming tours that the rider's friends host, soonest first."""
-    now = resources.get_current_time()
-    return await lists.list_friends_tours(session, user.id, page_request, now)
+    return await lists.list_friends_tours(session, user.id, page, now)
 
 
 @router.get("/upcoming")
 async def list_upcoming_tours(
-    user: CurrentUser,
-    session: SessionDependency,
-    resources: ResourcesDependency,
-    page_request: PageRequestDependency,
+    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
 ) -> TourPage:
     """The upcoming tours that the rider has joined or is invited to, soonest first."""
-    now = resources.get_current_time()
-    return await lists.list_upcoming_tours(session, user.id, page_request, now)
+    return await lists.list_upcoming_tours(session, user.id, page, now)
 
 
 @router.get("/past")
 async def list_past_tours(
-    user: CurrentUser,
-    session: SessionDependency,
-    resources: ResourcesDependency,
-    page_request: PageRequestDependency,
+    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
 ) -> TourPage:
     """The rider's finished, cancelled and never started tours, latest first."""
-    now = resources.get_current_time()
-    return await lists.list_past_tours(session, user.id, page_request, now)
+    return await lists.list_past_tours(session, user.id, page, now)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field
 
@@ -27,6 +27,9 @@ WaypointList = Annotated[list[WaypointRequest], Field(min_length=2)]
 
 
 class TourCreateRequest(ApiModel):
+    """Repeating an `id` updates that tour, so a retry creates no duplicate."""
+
+    id: UUID = Field(default_factory=uuid4)
     title: TourTitle
     description: TourDescription = ""
     start_at: StartTime
@@ -92,7 +95,7 @@ class TourSummary(TourBasics):
     thumbnail_polyline: str
     start_name: str
     end_name: str
-    first_members: list[TourMemberSummary] = Field(default_factory=list)
+    first_members: list[TourMemberSummary]
 
 
 class TourPage(Page[TourSummary]):

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -109,6 +110,44 @@ async def test_create_from_deleted_course_succeeds(rider):
     response = await rider.post("/tours", json=build_tour_body(courseId=str(uuid4())))
 
     assert response.status_code == 201
+
+
+async def test_concurrent_retries_create_one_tour(rider):
+    body = build_tour_body(id=str(uuid4()))
+
+    responses = await asyncio.gather(*(rider.post("/tours", json=body) for _ in range(3)))
+
+    assert [response.json()["id"] for response in responses] == [body["id"]] * 3
+
+
+async def test_retry_saves_title_changed_since_first_attempt(rider):
+    tour_id = str(uuid4())
+    await rider.post("/tours", json=build_tour_body(id=tour_id, title="First attempt"))
+
+    await rider.post("/tours", json=build_tour_body(id=tour_id, title="Second attempt"))
+
+    assert (await rider.get(f"/tours/{tour_id}")).json()["title"] == "Second attempt"
+
+
+async def test_retry_counts_no_second_use_of_course(rider, create_course):
+    course = await create_course(rider)
+    body = build_tour_body(id=str(uuid4()), courseId=course["id"])
+    await rider.post("/tours", json=body)
+
+    await rider.post("/tours", json=body)
+
+    assert (await rider.get(f"/courses/{course['id']}")).json()["useCount"] == 1
+
+
+@pytest.mark.parametrize(("visibility", "expected_status"), [("public", 403), ("friends", 404)])
+async def test_id_of_another_riders_tour_is_rejected(
+    rider, other_rider, insert_tour, visibility, expected_status
+):
+    tour = await insert_tour(other_rider, visibility=visibility)
+
+    response = await rider.post("/tours", json=build_tour_body(id=str(tour.id)))
+
+    assert response.status_code == expected_status
 
 
 async def test_update_changes_only_given_fields(rider, insert_tour):
