@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from byway.auth.dependencies import CurrentUser
 from byway.common.dependencies import ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
-from byway.stamps import check_ins, stamp_tours
+from byway.stamps import check_ins, stamp_tours, summaries
 from byway.stamps.schemas import (
     CheckInRequest,
     CheckInResponse,
@@ -21,7 +21,7 @@ router = APIRouter(tags=["stamps"])
 async def list_stamp_tours(
     user: CurrentUser, session: SessionDependency, page_request: PageRequestDependency
 ) -> StampTourPage:
-    return await stamp_tours.list_stamp_tours(session, user.id, page_request)
+    return await summaries.list_stamp_tours(session, user.id, page_request)
 
 
 @router.get("/stamp-tours/{stamp_tour_id}")
