@@ -1,6 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 
+import { showErrorToast } from "../components/overlays/toasts";
 import { useIsOnline } from "../services/useServices";
 import { useThemeColors } from "../theme/useThemeColors";
 
@@ -12,6 +14,20 @@ export function useRefreshControl(
   const colors = useThemeColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const queryCache = useQueryClient().getQueryCache();
+
+  async function refreshData(): Promise<void> {
+    // A failed refetch resolves and leaves the cached data on screen, so only the cache reports it.
+    const unsubscribe = queryCache.subscribe((event) => {
+      if (event.type === "updated" && event.action.type === "error") {
+        showErrorToast(event.action.error);
+      }
+    });
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+    unsubscribe();
+  }
 
   return (
     <RefreshControl
@@ -20,10 +36,7 @@ export function useRefreshControl(
       refreshing={isRefreshing && isOnline}
       tintColor={colors.muted}
       colors={[colors["accent-strong"]]}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void refetch().finally(() => setIsRefreshing(false));
-      }}
+      onRefresh={refreshData}
     />
   );
 }
