@@ -68,9 +68,9 @@ async def settings(dev_settings, clear_tables, tmp_path):
 @pytest.fixture
 async def redis_server(tmp_path):
     server = RedisServer(tmp_path)
-    await server.start()
+    await server.start_process()
     yield server
-    await server.stop()
+    await server.kill_process()
 
 
 @pytest.fixture

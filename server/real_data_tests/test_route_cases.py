@@ -60,7 +60,7 @@ def build_region(tmp_path_factory):
 
 @pytest.fixture
 async def route_response(region, case, build_region, resources, rider):
-    await build_region(region).activate(resources)
+    await build_region(region).install_road_data(resources)
     return await rider.post("/route", json={"points": [case["start"], case["end"]]})
 
 

@@ -27,7 +27,7 @@ MAX_SEARCH_RESULT_COUNT = 20
 TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
 
 
-async def get_visible_rider(session: AsyncSession, viewer_id: UUID, rider_id: UUID) -> User:
+async def get_visible_rider(session: AsyncSession, rider_id: UUID, viewer_id: UUID) -> User:
     rider = await session.scalar(select_visible_riders(viewer_id).where(User.id == rider_id))
     if rider is None:
         raise NotFoundError(f"rider_id={rider_id} does not exist")
@@ -35,7 +35,7 @@ async def get_visible_rider(session: AsyncSession, viewer_id: UUID, rider_id: UU
 
 
 async def load_friendship_states(
-    session: AsyncSession, viewer_id: UUID, rider_ids: Sequence[UUID]
+    session: AsyncSession, rider_ids: Sequence[UUID], viewer_id: UUID
 ) -> dict[UUID, FriendshipState]:
     states = dict.fromkeys(rider_ids, FriendshipState.NONE) | {viewer_id: FriendshipState.SELF}
     friendships = await session.scalars(
@@ -55,9 +55,9 @@ async def load_friendship_states(
 
 
 async def get_friendship_state(
-    session: AsyncSession, viewer_id: UUID, rider_id: UUID
+    session: AsyncSession, rider_id: UUID, viewer_id: UUID
 ) -> FriendshipState:
-    return (await load_friendship_states(session, viewer_id, [rider_id]))[rider_id]
+    return (await load_friendship_states(session, [rider_id], viewer_id))[rider_id]
 
 
 async def find_users_by_nickname(session: AsyncSession, viewer_id: UUID, query: str) -> list[User]:
@@ -84,7 +84,7 @@ async def find_users_by_nickname(session: AsyncSession, viewer_id: UUID, query: 
 
 async def search_riders(session: AsyncSession, viewer_id: UUID, query: str) -> list[RiderResponse]:
     users = await find_users_by_nickname(session, viewer_id, query)
-    states = await load_friendship_states(session, viewer_id, [user.id for user in users])
+    states = await load_friendship_states(session, [user.id for user in users], viewer_id)
     return [
         RiderResponse(user=UserSummary.model_validate(user), friendship_state=states[user.id])
         for user in users
@@ -92,16 +92,16 @@ async def search_riders(session: AsyncSession, viewer_id: UUID, query: str) -> l
 
 
 async def load_profile(
-    session: AsyncSession, viewer_id: UUID, rider_id: UUID
+    session: AsyncSession, rider_id: UUID, viewer_id: UUID
 ) -> RiderProfileResponse:
-    rider = await get_visible_rider(session, viewer_id, rider_id)
+    rider = await get_visible_rider(session, rider_id, viewer_id)
     friend_count = select(func.count()).select_from(select_friends(rider_id).subquery())
     mutual_friends = await session.scalars(
         select_friends(viewer_id).where(User.id.in_(select_friend_ids(rider_id)))
     )
     return RiderProfileResponse(
         user=UserSummary.model_validate(rider),
-        friendship_state=await get_friendship_state(session, viewer_id, rider_id),
+        friendship_state=await get_friendship_state(session, rider_id, viewer_id),
         joined_at=rider.created_at,
         friend_count=(await session.scalars(friend_count)).one(),
         finished_tour_count=(await session.scalars(select_finished_tour_count(rider_id))).one(),

@@ -38,7 +38,7 @@ async def search_riders(
 async def get_rider_profile(
     rider_id: UUID, user: CurrentUser, session: SessionDependency
 ) -> RiderProfileResponse:
-    return await riders.load_profile(session, user.id, rider_id)
+    return await riders.load_profile(session, rider_id, user.id)
 
 
 @router.get("/friends")
@@ -48,7 +48,7 @@ async def list_friends(user: CurrentUser, session: SessionDependency) -> list[Us
 
 @router.delete("/friends/{rider_id}", status_code=HTTPStatus.NO_CONTENT)
 async def remove_friend(rider_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
-    await service.remove_friend(session, user.id, rider_id)
+    await service.remove_friend(session, rider_id, user.id)
 
 
 @router.get("/friend-requests")
@@ -68,25 +68,25 @@ async def send_friend_request(
     await resources.rate_limiter.record_request(
         resources.settings.rate_limit_friend_requests, action="friend_requests", subject=user.id
     )
-    await service.send_request(session, resources, user.id, rider_id)
+    await service.send_request(session, resources, rider_id, user.id)
 
 
 @router.delete("/friend-requests/{rider_id}", status_code=HTTPStatus.NO_CONTENT)
 async def withdraw_friend_request(
     rider_id: UUID, user: CurrentUser, session: SessionDependency
 ) -> None:
-    await service.withdraw_request(session, user.id, rider_id)
+    await service.withdraw_request(session, rider_id, user.id)
 
 
 @router.post("/friend-requests/{rider_id}/accept", status_code=HTTPStatus.NO_CONTENT)
 async def accept_friend_request(
     rider_id: UUID, user: CurrentUser, session: SessionDependency, resources: ResourcesDependency
 ) -> None:
-    await service.accept_request(session, resources, user.id, rider_id)
+    await service.accept_request(session, resources, rider_id, user.id)
 
 
 @router.post("/friend-requests/{rider_id}/decline", status_code=HTTPStatus.NO_CONTENT)
 async def decline_friend_request(
     rider_id: UUID, user: CurrentUser, session: SessionDependency
 ) -> None:
-    await service.decline_request(session, user.id, rider_id)
+    await service.decline_request(session, rider_id, user.id)

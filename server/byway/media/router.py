@@ -25,13 +25,13 @@ CACHE_CONTROL = "private, max-age=31536000, immutable"
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def open_photo_executor(app: FastAPI) -> AsyncIterator[None]:
     with ThreadPoolExecutor(RENDER_THREAD_COUNT, thread_name_prefix="photo") as executor:
         app.state.photo_executor = executor
         yield
 
 
-router = APIRouter(prefix="/media", tags=["media"], lifespan=lifespan)
+router = APIRouter(prefix="/media", tags=["media"], lifespan=open_photo_executor)
 
 
 @router.post("", status_code=HTTPStatus.CREATED, openapi_extra=describe_file_body())

@@ -20,17 +20,17 @@ async def get_active_rider(session: AsyncSession, rider_id: UUID) -> User:
     return rider
 
 
-async def create_block(session: AsyncSession, blocker_id: UUID, rider_id: UUID) -> None:
-    await lock_rider_pair(session, blocker_id, rider_id)
+async def create_block(session: AsyncSession, rider_id: UUID, blocker_id: UUID) -> None:
+    await lock_rider_pair(session, rider_id, blocker_id)
     await get_active_rider(session, rider_id)
     await session.execute(
         insert(Block).values(blocker_id=blocker_id, blocked_id=rider_id).on_conflict_do_nothing()
     )
-    await cancel_requests_between(session, blocker_id, rider_id)
-    await delete_friendship(session, blocker_id, rider_id)
+    await cancel_requests_between(session, rider_id, blocker_id)
+    await delete_friendship(session, rider_id, blocker_id)
 
 
-async def delete_block(session: AsyncSession, blocker_id: UUID, rider_id: UUID) -> None:
+async def delete_block(session: AsyncSession, rider_id: UUID, blocker_id: UUID) -> None:
     await session.execute(delete(Block).filter_by(blocker_id=blocker_id, blocked_id=rider_id))
 
 

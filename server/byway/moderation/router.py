@@ -20,12 +20,12 @@ async def list_blocked_riders(user: CurrentUser, session: SessionDependency) -> 
 
 @router.put("/blocks/{rider_id}", status_code=HTTPStatus.NO_CONTENT)
 async def create_block(rider_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
-    await blocks.create_block(session, user.id, rider_id)
+    await blocks.create_block(session, rider_id, user.id)
 
 
 @router.delete("/blocks/{rider_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_block(rider_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
-    await blocks.delete_block(session, user.id, rider_id)
+    await blocks.delete_block(session, rider_id, user.id)
 
 
 @router.post("/reports", status_code=HTTPStatus.NO_CONTENT)

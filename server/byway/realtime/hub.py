@@ -25,14 +25,14 @@ class RoomHub:
         room = self._rooms.setdefault(tour_id, TourRoom(tour_id))
         room.connections.add(connection)
         try:
-            await self._subscriber.subscribe(auth_channel, self._handle_auth_event)
-            await self._subscriber.subscribe(tour_channel, room.handle_event)
+            await self._subscriber.add_subscription(auth_channel, self._handle_auth_event)
+            await self._subscriber.add_subscription(tour_channel, room.handle_event)
             yield room
         finally:
             room.connections.remove(connection)
             if not room.connections:
                 del self._rooms[tour_id]
-                await self._subscriber.unsubscribe(tour_channel)
+                await self._subscriber.remove_subscription(tour_channel)
 
     async def close(self) -> None:
         await self._subscriber.close()

@@ -11,7 +11,7 @@ from byway.realtime.tour_socket import TourSocket
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def open_room_hub(app: FastAPI) -> AsyncIterator[None]:
     app.state.room_hub = RoomHub(app.state.resources)
     app.state.frame_rate_limiter = FrameRateLimiter(app.state.resources)
     try:
@@ -20,7 +20,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         await app.state.room_hub.close()
 
 
-router = APIRouter(tags=["realtime"], lifespan=lifespan)
+router = APIRouter(tags=["realtime"], lifespan=open_room_hub)
 
 
 @router.websocket("/tours/{tour_id}/socket")

@@ -27,7 +27,7 @@ class Subscription:
 class ChannelSubscriber:
     """Redis does not replay messages, so a lost connection ends every subscription.
 
-    `handle_interruption` is then called, and the next `subscribe` connects again.
+    `handle_interruption` is then called, and the next `add_subscription` connects again.
     """
 
     def __init__(self, redis: Redis, handle_interruption: Callable[[], None]) -> None:
@@ -37,7 +37,7 @@ class ChannelSubscriber:
         self._reader_task: asyncio.Task[None] | None = None
         self._command_lock = asyncio.Lock()
 
-    async def subscribe(self, channel: str, handle_message: MessageHandler) -> None:
+    async def add_subscription(self, channel: str, handle_message: MessageHandler) -> None:
         """Return once Redis has confirmed. A channel keeps the handler of its first call."""
         async with asyncio.timeout(REDIS_TIMEOUT_S):
             async with self._command_lock:
@@ -50,7 +50,7 @@ class ChannelSubscriber:
                 confirmation = self._subscriptions[channel].confirmation
             await confirmation.wait()
 
-    async def unsubscribe(self, channel: str) -> None:
+    async def remove_subscription(self, channel: str) -> None:
         async with self._command_lock:
             if self._subscriptions.pop(channel, None):
                 await self._pubsub.unsubscribe(channel)

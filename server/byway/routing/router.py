@@ -13,14 +13,14 @@ from byway.routing.service import check_route_limits, find_route, get_road_data
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def open_routing_engine(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
     with closing(RoutingEngine(resources.settings.routing_thread_count)) as engine:
         app.state.routing_engine = engine
         yield
 
 
-router = APIRouter(tags=["routing"], lifespan=lifespan)
+router = APIRouter(tags=["routing"], lifespan=open_routing_engine)
 
 
 @router.post("/route")

@@ -112,7 +112,7 @@ class Sfu:
     async def _hold_subscription(self) -> None:
         self._subscription_ended.clear()
         channel = build_signaling_channel(self._resources)
-        await self._subscriber.subscribe(channel, self._messages.put_nowait)
+        await self._subscriber.add_subscription(channel, self._messages.put_nowait)
         await self._subscription_ended.wait()
 
     async def _handle_next_message(self) -> None:

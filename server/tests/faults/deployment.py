@@ -48,10 +48,10 @@ class Deployment:
     async def start_processes(self, *names):
         """Return once the API is healthy. The SFU and the worker may still be starting."""
         for name in names:
-            await self.process_by_name[name].start()
+            await self.process_by_name[name].start_process()
         async with self.create_client() as client:
             await send_until_acknowledged(client, "GET", "/health")
 
     async def kill_processes(self, *names):
         for name in names:
-            await self.process_by_name[name].stop()
+            await self.process_by_name[name].kill_process()

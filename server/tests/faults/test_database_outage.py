@@ -18,9 +18,9 @@ UNAVAILABLE = (503, "service_unavailable")
 async def proxy(dev_settings):
     url = make_url(dev_settings.database_url)
     proxy = TcpProxy(url.host, url.port or 5432)
-    await proxy.start()
+    await proxy.start_forwarding()
     yield proxy
-    await proxy.stop()
+    await proxy.stop_forwarding()
 
 
 @pytest.fixture
@@ -58,13 +58,13 @@ async def blocked_request(request_profile, resources):
 
 
 async def test_refused_connection_is_503(proxy, request_profile):
-    await proxy.stop()
+    await proxy.stop_forwarding()
 
     assert await request_profile() == UNAVAILABLE
 
 
 async def test_connection_dropped_during_query_is_503(proxy, blocked_request):
-    await proxy.stop()
+    await proxy.stop_forwarding()
 
     assert await blocked_request == UNAVAILABLE
 
@@ -84,7 +84,7 @@ async def test_query_terminated_by_database_shutdown_is_503(blocked_request, res
 async def test_unresponsive_database_is_503_for_more_requests_than_connections(
     proxy, request_profile
 ):
-    proxy.pause()
+    proxy.pause_forwarding()
 
     results = await asyncio.gather(*(request_profile() for _ in range(25)))
 
@@ -92,8 +92,8 @@ async def test_unresponsive_database_is_503_for_more_requests_than_connections(
 
 
 async def test_first_request_after_database_restart_succeeds(proxy, request_profile):
-    await proxy.stop()
-    await proxy.start()
+    await proxy.stop_forwarding()
+    await proxy.start_forwarding()
 
     assert await request_profile() == (200, None)
 
@@ -102,7 +102,7 @@ async def test_new_socket_is_told_to_try_again_later(
     proxy, proxied_app, open_socket, insert_tour, rider
 ):
     tour = await insert_tour(rider, status="live")
-    await proxy.stop()
+    await proxy.stop_forwarding()
 
     tour_socket = await open_socket(rider, tour.id, proxied_app)
 
@@ -115,7 +115,7 @@ async def test_open_socket_keeps_delivering_positions(
     tour = await insert_tour(rider, status="live")
     tour_socket = await open_socket(rider, tour.id, proxied_app)
     await tour_socket.receive_frame("position")
-    await proxy.stop()
+    await proxy.stop_forwarding()
 
     await tour_socket.send_frame(
         type="position", lat=41.31, lon=2, ts=int(clock.now.timestamp() * 1000)

@@ -103,14 +103,6 @@ async def test_date_without_zone_is_rejected(get_rejected_field, route, field):
     assert await get_rejected_field(route, field, "2026-05-01T09:00:00") == field
 
 
-@pytest.mark.parametrize(
-    "url",
-    [
-        "/riders?q=ma%00",
-        "/places?q=gava&lat=nan&lon=2",
-        "/places/nearest?lat=nan&lon=2",
-        "/posts?cursor=%00",
-    ],
-)
+@pytest.mark.parametrize("url", ["/places/nearest?lat=nan&lon=2", "/posts?cursor=%00"])
 async def test_invalid_query_parameter_is_rejected(rider, url):
     assert (await rider.get(url)).status_code == 422

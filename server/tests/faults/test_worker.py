@@ -48,9 +48,9 @@ async def worker_task(resources):
 @pytest.mark.usefixtures("worker_task")
 async def test_worker_sends_pushes_after_redis_outage(redis_server, resources, push_sender):
     with capture_logs() as logs:
-        await redis_server.stop()
+        await redis_server.kill_process()
         await wait_until(lambda: "backing_service_unreachable" in [log["event"] for log in logs])
-    await redis_server.start()
+    await redis_server.start_process()
 
     await enqueue_pushes(resources, [USER_ID], NotificationType.CHAT, uuid4())
 

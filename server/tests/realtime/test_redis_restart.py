@@ -7,7 +7,7 @@ async def app(redis_server, start_app):
 
 
 async def test_redis_outage_asks_clients_to_reconnect(redis_server, host_socket):
-    await redis_server.stop()
+    await redis_server.kill_process()
 
     assert await host_socket.receive_close_code() == 1013
 
@@ -19,7 +19,7 @@ async def test_dropped_subscription_asks_clients_to_reconnect(resources, host_so
 
 
 async def test_socket_is_refused_during_redis_outage(redis_server, open_socket, rider, live_tour):
-    await redis_server.stop()
+    await redis_server.kill_process()
 
     tour_socket = await open_socket(rider, live_tour.id)
 
@@ -29,9 +29,9 @@ async def test_socket_is_refused_during_redis_outage(redis_server, open_socket, 
 async def test_positions_are_delivered_after_redis_restart(
     redis_server, host_socket, open_live_socket, send_position, rider
 ):
-    await redis_server.stop()
+    await redis_server.kill_process()
     await host_socket.receive_close_code()
-    await redis_server.start()
+    await redis_server.start_process()
     new_socket = await open_live_socket(rider)
 
     await send_position(new_socket, lat=41.31)

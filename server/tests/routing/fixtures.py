@@ -20,7 +20,7 @@ class PrebuiltRegion:
         extract = process_extract(osm_file, self.tile_directory, ignore_step)
         self._extract = replace(extract, places=extract.places[:max_place_count])
 
-    async def activate(self, resources):
+    async def install_road_data(self, resources):
         road_data_id = uuid4()
         tile_directory = get_tile_directory(resources.settings, road_data_id)
         tile_directory.parent.mkdir(parents=True, exist_ok=True)
@@ -43,4 +43,4 @@ def sample_region(sample_osm_file):
 @pytest.fixture
 async def road_data(sample_region, resources):
     """Give the test's application the roads and places of the sample region."""
-    await sample_region.activate(resources)
+    await sample_region.install_road_data(resources)

@@ -1,8 +1,8 @@
-import asyncio
-import contextlib
 import os
 import sys
 from pathlib import Path
+
+from tests.support.child_process import ChildProcess
 
 BYWAY_EXECUTABLE = Path(sys.executable).with_name("byway")
 
@@ -20,17 +20,8 @@ def build_environment(settings):
     }
 
 
-class ServerProcess:
-    """A production `byway` command, such as `api`, in a process that the test may kill."""
+class ServerProcess(ChildProcess):
+    """A production `byway` command, such as `api`."""
 
     def __init__(self, settings, *arguments):
-        self._command = (BYWAY_EXECUTABLE, *arguments)
-        self._environment = build_environment(settings)
-
-    async def start(self):
-        self._process = await asyncio.create_subprocess_exec(*self._command, env=self._environment)
-
-    async def stop(self):
-        with contextlib.suppress(ProcessLookupError):
-            self._process.kill()
-        await self._process.wait()
+        super().__init__(BYWAY_EXECUTABLE, *arguments, env=build_environment(settings))

@@ -15,24 +15,21 @@ class TcpProxy:
         self._is_forwarding = asyncio.Event()
         self._writers = []
 
-    async def start(self):
-        self.resume()
+    async def start_forwarding(self):
+        self._is_forwarding.set()
         self._server = await asyncio.start_server(self._serve_client, "127.0.0.1", self.port)
 
-    async def stop(self):
+    async def stop_forwarding(self):
         """Drop every connection, and refuse new ones."""
         self._server.close()
         while self._writers:
             self._writers.pop().transport.abort()
-        self.resume()
+        self._is_forwarding.set()
         await self._server.wait_closed()
 
-    def pause(self):
+    def pause_forwarding(self):
         """Keep connections open and accept new ones, but deliver nothing."""
         self._is_forwarding.clear()
-
-    def resume(self):
-        self._is_forwarding.set()
 
     async def _serve_client(self, client_reader, client_writer):
         self._writers.append(client_writer)

@@ -11,13 +11,13 @@ async def app(redis_server, start_app):
 @pytest.fixture
 async def running_sfu(resources):
     process = ServerProcess(resources.settings, "voice")
-    await process.start()
+    await process.start_process()
     yield process
-    await process.stop()
+    await process.kill_process()
 
 
 async def test_audio_continues_while_redis_is_down(host, member, redis_server):
-    await redis_server.stop()
+    await redis_server.kill_process()
     await member.socket.receive_close_code()
 
     assert await member.speak_to(host) == [b"speech"]

@@ -17,7 +17,7 @@ class RunningSfu(Sfu):
         super().__init__(resources)
         self._task = asyncio.create_task(self.serve_rooms())
 
-    async def stop(self):
+    async def stop_serving(self):
         self._task.cancel()
         await asyncio.wait([self._task])
 
@@ -26,13 +26,13 @@ class RunningSfu(Sfu):
 async def running_sfu(resources):
     sfu = RunningSfu(resources)
     yield sfu
-    await sfu.stop()
+    await sfu.stop_serving()
 
 
 @pytest.fixture
 async def start_second_sfu(resources):
     async with AsyncExitStack() as exit_stack:
-        yield lambda: exit_stack.push_async_callback(RunningSfu(resources).stop)
+        yield lambda: exit_stack.push_async_callback(RunningSfu(resources).stop_serving)
 
 
 async def test_members_of_a_live_tour_hear_each_other(host, member):
@@ -76,7 +76,7 @@ async def test_host_mute_survives_a_move_to_another_sfu(
     await host.receive_participants()
     start_second_sfu()
 
-    await running_sfu.stop()
+    await running_sfu.stop_serving()
 
     assert (await join_voice(other_rider)).participants == [
         {"userId": other_rider.id, "isMuted": False, "isMutedByHost": True}
@@ -143,7 +143,7 @@ async def test_two_sfus_put_a_tour_in_one_room(start_second_sfu, join_voice, rid
 
 
 async def test_stopping_sfu_tells_its_clients_to_reconnect(host, running_sfu):
-    await running_sfu.stop()
+    await running_sfu.stop_serving()
 
     assert await host.receive_close_reason() == "interrupted"
 
