@@ -55,12 +55,15 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
       </View>
       <FormLayout
         footer={
-          <Button
-            label="Sign in"
-            isBusy={signInMutation.isPending}
-            isDisabled={code.length < CODE_LENGTH}
-            onPress={() => submitCode(code)}
-          />
+          <>
+            <ErrorBanner error={signInMutation.error} />
+            <Button
+              label="Sign in"
+              isBusy={signInMutation.isPending}
+              isDisabled={code.length < CODE_LENGTH}
+              onPress={() => submitCode(code)}
+            />
+          </>
         }
       >
         <View className="gap-2">
@@ -73,7 +76,6 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
           </Text>
         </View>
         <CodeInput code={code} onChange={handleCodeChange} />
-        <ErrorBanner error={signInMutation.error} />
         <ResendCodeButton email={email} onCodeSent={discardAttempt} />
       </FormLayout>
     </Screen>

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { MAP_COLORS_BY_THEME } from "../../../theme/mapColors";
 import { getRiderColor } from "../../../theme/riderColors";
 import { useThemeColors, useThemeName } from "../../../theme/useThemeColors";
 
+const SCRIM_OVERHANG = 32;
 const CONTOUR_PATH =
   "M-62-8C-64-38-34-44-12-50S34-68 54-44 52-8 62 14 44 56 16 50-14 62-38 48-60 18-62-8Z";
 const CONTOUR_SCALES = [2.3, 1.9, 1.5, 1.15, 0.8, 0.45];
@@ -26,6 +28,22 @@ const RIDER_POINTS = [
   { x: 196, y: 214 },
   { x: 134, y: 246 },
 ];
+
+/** On a short screen the artwork is cropped at the top, so its route passes under the status bar. */
+function StatusBarScrim({ color }: { color: string }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Svg width="100%" height={insets.top + SCRIM_OVERHANG} style={{ position: "absolute" }}>
+      <Defs>
+        <LinearGradient id="scrim" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.35" stopColor={color} stopOpacity={1} />
+          <Stop offset="1" stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#scrim)" />
+    </Svg>
+  );
+}
 
 /** A group on a winding road between three hills, fading into the screen's background. */
 export function SignInArtwork(): ReactNode {
@@ -61,6 +79,7 @@ export function SignInArtwork(): ReactNode {
           <Path d={ROUTE_PATH} stroke={colors["route-casing"]} strokeWidth={10} />
           <Path d={ROUTE_PATH} stroke={colors.route} strokeWidth={6} />
         </G>
+        <Rect width={390} height={441} fill="url(#fade)" />
         <G stroke={colors["on-dark"]} strokeWidth={3}>
           <Circle cx={84} cy={92} r={7} fill={colors["waypoint-end"]} />
           <Circle cx={322} cy={372} r={7} fill={colors["waypoint-start"]} />
@@ -68,8 +87,8 @@ export function SignInArtwork(): ReactNode {
             <Circle key={index} cx={x} cy={y} r={11} fill={getRiderColor(index).fill} />
           ))}
         </G>
-        <Rect width={390} height={441} fill="url(#fade)" />
       </Svg>
+      <StatusBarScrim color={mapColors.land} />
     </View>
   );
 }
