@@ -32,6 +32,9 @@ test("Friends", async ({ server, createRider, openPhone }) => {
   await phone.getButton("Back").click();
   await phone.updateDevice({ isOffline: true });
   await phone.captureScreen("friends-offline");
+
+  await phone.page.getByLabel("Search by nickname").fill("neus");
+  await phone.captureScreen("friends-search-offline");
 });
 
 test("Friends without content", async ({ apiUrl, createRider, openPhone }) => {

@@ -1,6 +1,7 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 
+import { OfflineSearchState } from "../../../components/states/OfflineSearchState";
 import { QueryList } from "../../../components/states/QueryList";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
@@ -9,10 +10,11 @@ import { useRiderSearchQuery } from "../queries";
 import { FriendshipRowActions } from "./FriendshipRowActions";
 import { RiderRow } from "./RiderRow";
 
-const SEARCH_DEBOUNCE_MS = 250;
+const SEARCH_DEBOUNCE_MS = 200;
 
 export function RiderSearchResults({ nickname }: { nickname: string }): ReactNode {
   const searchQuery = useRiderSearchQuery(useDebouncedValue(nickname, SEARCH_DEBOUNCE_MS));
+  if (searchQuery.isPaused) return <OfflineSearchState />;
   return (
     <QueryList
       query={searchQuery}

@@ -68,6 +68,18 @@ it("updates a search result after its request is sent", async () => {
   expect(await screen.findByRole("button", { name: "Withdraw request to Neus" })).toBeVisible();
 });
 
+it("replaces earlier results with an explanation when a search is offline", async () => {
+  const app = await renderFriends();
+  app.api.onGet("/riders").reply(200, []);
+  fireEvent.changeText(screen.getByLabelText("Search by nickname"), "zzz");
+  await screen.findByText("No riders found");
+  act(() => app.adapters.network.setAvailable(false));
+
+  fireEvent.changeText(screen.getByLabelText("Search by nickname"), "neu");
+
+  expect(await screen.findByText("No connection")).toBeVisible();
+});
+
 it("does not show Accept as busy while a request is being declined", async () => {
   const app = await renderFriends();
   app.api.onPost().reply(() => new Promise(() => {}));

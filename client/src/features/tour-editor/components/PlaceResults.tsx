@@ -1,8 +1,8 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
 import type { PlaceResponse } from "../../../api/generated";
+import { OfflineSearchState } from "../../../components/states/OfflineSearchState";
 import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
@@ -60,16 +60,7 @@ export function PlaceResults({ text, origin, onChoose }: PlaceResultsProps): Rea
     );
   }
 
-  if (query.isPaused) {
-    return (
-      <StateMessage
-        icon={WifiOff}
-        tone="warning"
-        title="No connection"
-        message="The search runs as soon as you’re back online."
-      />
-    );
-  }
+  if (query.isPaused) return <OfflineSearchState />;
   return (
     <QueryState query={query} skeleton={<RowListSkeleton />}>
       {renderPlaces}
