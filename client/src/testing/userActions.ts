@@ -14,7 +14,9 @@ export async function selectTab(name: string) {
   await advanceTime(100);
 }
 
+/** Acts on the topmost screen. */
 export async function pullToRefresh() {
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  const [refreshControl] = screen.UNSAFE_getAllByType(RefreshControl).slice(-1);
+  fireEvent(refreshControl, "refresh");
   await advanceTime(100);
 }

@@ -59,6 +59,12 @@ export function useRiderProfileQuery(riderId: string): UseQueryResult<RiderProfi
   return useQuery(getRiderProfileOptions({ path: { rider_id: riderId } }));
 }
 
+/** Returns a function that refetches everything that a rider's screen shows. */
+export function useRefreshRider(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, "friends", "posts");
+}
+
 export function useFriendshipMutation(
   rider: UserSummary,
 ): UseMutationResult<unknown, Error, FriendshipAction> {

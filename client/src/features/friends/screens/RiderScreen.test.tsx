@@ -4,7 +4,7 @@ import type { FriendshipState, RiderProfileResponse } from "../../../api/generat
 import { buildErrorBody } from "../../../testing/factories";
 import { buildRiderProfile } from "../../../testing/friendFactories";
 import { createTestApp } from "../../../testing/testApp";
-import { pressButton } from "../../../testing/userActions";
+import { pressButton, pullToRefresh } from "../../../testing/userActions";
 
 async function renderRider(
   friendshipState: FriendshipState,
@@ -55,6 +55,15 @@ it("removes a friend after the confirmation", async () => {
   await pressButton("Remove");
 
   expect(app.api.history.delete).toMatchObject([{ url: "/friends/jordi" }]);
+});
+
+it("reloads the friendship on a pull", async () => {
+  const app = await renderRider("request_sent");
+  app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", "friends"));
+
+  await pullToRefresh();
+
+  expect(screen.getByRole("button", { name: "Remove friend" })).toBeVisible();
 });
 
 it("has no report menu on the rider’s own profile", async () => {

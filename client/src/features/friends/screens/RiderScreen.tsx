@@ -15,12 +15,13 @@ import { navigateBack } from "../../../navigation/navigateBack";
 import { ModerationSheet } from "../../moderation/components/ModerationSheet";
 import { PostList } from "../../posts/components/PostList";
 import { RiderOverview, RiderOverviewSkeleton } from "../components/RiderOverview";
-import { useRiderProfileQuery } from "../queries";
+import { useRefreshRider, useRiderProfileQuery } from "../queries";
 
 export function RiderScreen(): ReactNode {
   const bottomPadding = useScrollEndPadding();
   const { riderId } = useLocalSearchParams<{ riderId: string }>();
   const profileQuery = useRiderProfileQuery(riderId);
+  const refreshRider = useRefreshRider();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const profile = isNotFoundError(profileQuery.error) ? undefined : profileQuery.data;
   const hasMenu = profile !== undefined && profile.friendshipState !== "self";
@@ -45,6 +46,7 @@ export function RiderScreen(): ReactNode {
           <PostList
             authorId={riderId}
             bottomPadding={bottomPadding}
+            onRefresh={refreshRider}
             header={
               <>
                 <RiderOverview profile={loadedProfile} />
