@@ -46,6 +46,14 @@ export default defineConfig(
   {
     rules: {
       "no-nested-ternary": "error",
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap would open the screen twice. Use router.navigate.",
+        },
+      ],
       "import/order": [
         "error",
         {

@@ -1,16 +1,9 @@
-import type { Href } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 
 import { navigateBack } from "../navigation/navigateBack";
 import { IconButton } from "./IconButton";
 
-export function BackButton({ parentHref }: { parentHref?: Href }): ReactNode {
-  return (
-    <IconButton
-      icon={ChevronLeft}
-      accessibilityLabel="Back"
-      onPress={() => navigateBack(parentHref)}
-    />
-  );
+export function BackButton(): ReactNode {
+  return <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigateBack} />;
 }

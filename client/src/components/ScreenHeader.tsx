@@ -1,4 +1,3 @@
-import type { Href } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -8,8 +7,6 @@ import { REDUCED_MAX_FONT_SCALE, Text } from "./Text";
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Where Back leads when a link opened this screen. */
-  parentHref?: Href;
   /** Replaces the Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -18,8 +15,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
-  parentHref,
-  leading = <BackButton parentHref={parentHref} />,
+  leading = <BackButton />,
   trailing,
 }: ScreenHeaderProps): ReactNode {
   return (

@@ -1,7 +1,7 @@
-import { type Href, router } from "expo-router";
+import { router } from "expo-router";
 
-/** A screen that a link opened has no history, so Back leads to its parent instead. */
-export function navigateBack(parentHref: Href = "/"): void {
+/** Opens Home if there is no earlier screen. */
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace(parentHref);
+  else router.replace("/");
 }
