@@ -25,7 +25,7 @@ export function PermissionPrompt({
   message,
   className = "",
 }: PermissionPromptProps): ReactNode {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
   const status = usePermissionStatus(permission);
   if (status === "granted") return null;
 
@@ -39,23 +39,13 @@ export function PermissionPrompt({
           {message}
         </Text>
       </View>
-      {status === "denied" ? (
-        <Button
-          label="Open settings"
-          size="small"
-          onPress={() =>
-            runDetached("openSystemSettings", adapters.permissions.openSystemSettings())
-          }
-        />
-      ) : (
-        <Button
-          label={`Allow ${permission}`}
-          size="small"
-          onPress={() =>
-            runDetached("requestPermission", permissions.requestPermission(permission))
-          }
-        />
-      )}
+      <Button
+        label={status === "denied" ? "Open settings" : `Allow ${permission}`}
+        size="small"
+        onPress={() =>
+          runDetached("requestOrOpenSettings", permissions.requestOrOpenSettings(permission))
+        }
+      />
     </Card>
   );
 }

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
-import { IconButton } from "../../../components/IconButton";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../../components/FloatingButton";
 import { Screen } from "../../../components/Screen";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { StateMessage } from "../../../components/states/StateMessage";
@@ -17,8 +16,6 @@ import { HOME_TABS, type HomeTab } from "../components/homeTabs";
 import { NextRideBanner } from "../components/NextRideBanner";
 import { findNextRide } from "../core/nextRide";
 import { useRefreshHome } from "../queries";
-
-const FLOATING_BUTTON_CLEARANCE = 84;
 
 export function HomeScreen(): ReactNode {
   const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
@@ -46,15 +43,7 @@ export function HomeScreen(): ReactNode {
           />
         }
       />
-      <View className="absolute bottom-4 right-4">
-        <IconButton
-          {...createProps}
-          icon={Plus}
-          variant="accent"
-          size="glove"
-          accessibilityLabel="Create a tour"
-        />
-      </View>
+      <FloatingButton {...createProps} icon={Plus} accessibilityLabel="Create a tour" />
     </Screen>
   );
 }
