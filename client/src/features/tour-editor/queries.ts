@@ -7,6 +7,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useState } from "react";
 
 import {
   computeRoute,
@@ -21,6 +22,7 @@ import {
 import { getTourOptions, searchPlacesOptions } from "../../api/generated/@tanstack/react-query.gen";
 import { invalidateTags } from "../../api/queryClient";
 import type { Coordinate } from "../../core/geometry";
+import { useAdapters } from "../../services/useServices";
 import { buildPointName, type DraftWaypoint, type NamedWaypoint } from "./core/waypoints";
 
 // These results change only with a new import, and are of no use after the editor closes.
@@ -70,11 +72,15 @@ export function useSaveTourMutation(
   tourId: string | undefined,
 ): UseMutationResult<TourResponse, Error, TourCreateRequest> {
   const queryClient = useQueryClient();
+  const { createUuid } = useAdapters();
+  // Every attempt sends the same id, so a retry after a lost response creates no duplicate.
+  const [newTourId] = useState(() => createUuid());
+
   return useMutation({
     mutationFn: async (body) => {
       const request =
         tourId === undefined
-          ? createTour({ body })
+          ? createTour({ body: { ...body, id: newTourId } })
           : updateTour({ path: { tour_id: tourId }, body });
       return (await request).data;
     },

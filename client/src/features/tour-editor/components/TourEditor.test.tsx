@@ -56,6 +56,7 @@ describe("a new tour", () => {
     await pressButton("Save tour");
 
     expect(getSavedTour()).toEqual({
+      id: expect.any(String),
       title: "Sunday bends",
       description: "Full tank, please.",
       startAt: "2099-05-03T08:00:00.000Z",
@@ -123,6 +124,16 @@ describe("a new tour", () => {
 
     expect(screen.getByText(/server isn’t available/)).toBeVisible();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
+  });
+
+  it("is sent with the same id again after a timeout", async () => {
+    app.api.onPost("/tours").timeout();
+    await pressButton("Save tour");
+
+    await pressButton("Save tour");
+
+    const [firstAttempt, secondAttempt] = listRequestBodies(app.api, "post", "/tours");
+    expect(secondAttempt.id).toBe(firstAttempt.id);
   });
 
   it("drops the error of a failed save when the route is opened again", async () => {

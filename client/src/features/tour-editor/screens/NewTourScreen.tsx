@@ -12,7 +12,7 @@ import { sampleWaypoints } from "../core/trackSampling";
 function TourCopyEditor({ tourId }: { tourId: string }): ReactNode {
   const query = useFullTourQuery(tourId);
   const tour = query.data;
-  if (!tour) return <SourceStateScreen title="Ride again" subject="tour" query={query} />;
+  if (!tour) return <SourceStateScreen title="Plan a tour" subject="tour" query={query} />;
 
   const { title, description, waypoints } = tour;
   return <TourEditor initialPoints={waypoints} initialDetails={{ title, description }} />;
