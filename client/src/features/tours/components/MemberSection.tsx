@@ -42,9 +42,15 @@ interface MemberSectionProps {
   tour: TourResponse;
   status: MemberStatus;
   title: string;
+  className?: string;
 }
 
-export function MemberSection({ tour, status, title }: MemberSectionProps): ReactNode {
+export function MemberSection({
+  tour,
+  status,
+  title,
+  className = "",
+}: MemberSectionProps): ReactNode {
   const query = useMembersQuery(tour.id, status);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // Most tours have no requests or invitations, so those sections appear only with content.
@@ -53,7 +59,7 @@ export function MemberSection({ tour, status, title }: MemberSectionProps): Reac
   return (
     <QueryState query={query} skeleton={<RowListSkeleton />} subject="tour">
       {(members) => (
-        <View className="pb-2">
+        <View className={`pb-2 ${className}`}>
           <CountedSectionTitle title={title} count={members.length} />
           {members.slice(0, rowCount).map((member) => (
             <MemberRow key={member.userId} tour={tour} member={member} />

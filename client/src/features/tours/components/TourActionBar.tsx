@@ -64,7 +64,7 @@ export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactN
       onPress: () => router.navigate(`/tours/${tour.id}/invite`),
     },
     rideAgain: {
-      label: "Ride again",
+      label: tour.status === "cancelled" ? "Plan it again" : "Ride again",
       icon: Repeat,
       isDisabled: !isOnline,
       onPress: () => router.navigate(`/tours/new?copyTourId=${tour.id}`),

@@ -16,6 +16,7 @@ import { useAccount } from "../../../services/useAccount";
 import { useUnitSystem } from "../../../services/useServices";
 import { getCardBadge } from "../core/badges";
 import { describeHost } from "../core/labels";
+import { hasEnded } from "../core/schedule";
 import { MemberAvatars } from "./MemberAvatars";
 
 function RouteEndpoints({ tour }: { tour: TourSummary }): ReactNode {
@@ -44,7 +45,11 @@ export function TourCard({ tour }: { tour: TourSummary }): ReactNode {
         <RouteThumbnail polylines={polylines} />
         <View className="flex-1">
           <View className="min-h-6 flex-row flex-wrap items-center justify-between">
-            <Text variant="secondary" weight="semibold" color="accent-text">
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color={hasEnded(tour) ? "muted" : "accent-text"}
+            >
               {formatDayAndTime(tour.startAt)}
             </Text>
             {badge && <Badge {...badge} />}

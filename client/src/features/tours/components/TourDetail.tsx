@@ -49,7 +49,14 @@ export function TourDetail({ tour }: { tour: TourResponse }): ReactNode {
       <TourHeading tour={tour} />
       <TourFigures tour={tour} />
       <HostRow tour={tour} />
-      {isHost && <MemberSection tour={tour} status="requested" title="Requests" />}
+      {isHost && (
+        <MemberSection
+          tour={tour}
+          status="requested"
+          title="Requests"
+          className="my-2 border-y border-border bg-surface"
+        />
+      )}
       <NotificationOffer tour={tour} />
       <WaypointSchedule tour={tour} />
       {tour.description !== "" && (

@@ -60,7 +60,7 @@ export function TourMenu({ tour }: { tour: TourResponse }): ReactNode {
       <IconButton
         icon={Ellipsis}
         accessibilityLabel="More actions"
-        isDisabled={mutation.isPending || isExporting}
+        isBusy={mutation.isPending || isExporting}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -101,6 +101,17 @@ it("opens the editor for the host", async () => {
   expect(app.getPathname()).toBe("/tours/garraf/edit");
 });
 
+it.each([
+  ["finished", "Ride again"],
+  ["cancelled", "Plan it again"],
+] as const)("copies a %s tour with “%s”", async (status, buttonName) => {
+  const app = await renderTour(buildTour({ status }));
+
+  await pressButton(buttonName);
+
+  expect(app.getPathname()).toBe("/tours/new");
+});
+
 it("leads back to Home when a link opened it", async () => {
   const app = await renderTour(buildTour());
 
@@ -213,6 +224,17 @@ it("cancels the tour once the host confirms", async () => {
   await pressButton("Cancel tour");
 
   expect(screen.getByText("This tour was cancelled.")).toBeOnTheScreen();
+});
+
+it("shows the menu as busy while its action is pending", async () => {
+  const app = await renderTour(buildTour());
+  app.api.onPost(`${PATH}/cancel`).reply(() => new Promise(() => {}));
+  await pressButton("More actions");
+  await pressButton("Cancel tour");
+
+  await pressButton("Cancel tour");
+
+  expect(screen.getByRole("button", { name: "More actions" })).toBeBusy();
 });
 
 it("finishes the tour once the host confirms", async () => {
