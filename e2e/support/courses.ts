@@ -34,6 +34,16 @@ export async function saveRecording(phone: Phone, name: string) {
   await phone.page.getByRole("heading", { name }).waitFor();
 }
 
+export async function swipeCourseLeft(phone: Phone, name: string) {
+  const title = phone.getText(name);
+  await title.dragTo(title, {
+    sourcePosition: { x: 180, y: 10 },
+    targetPosition: { x: 10, y: 10 },
+    steps: 10,
+    force: true,
+  });
+}
+
 export async function createCourse(owner: Rider, name = "Ordal pass"): Promise<CourseResponse> {
   return owner.callApi("POST", "/courses?includePoints=false", {
     id: randomUUID(),

@@ -1,4 +1,10 @@
-import { buildRideFixes, createCourse, recordRide, saveRecording } from "../support/courses";
+import {
+  buildRideFixes,
+  createCourse,
+  recordRide,
+  saveRecording,
+  swipeCourseLeft,
+} from "../support/courses";
 import { expect, test } from "../support/fixtures";
 
 // The server starts a worker process for its first upload.
@@ -120,15 +126,10 @@ test("swiping a course in My Records deletes it", async ({ createRider, openPhon
   await createCourse(marta);
   const phone = await openPhone(marta, "/my-records");
 
-  const title = phone.getText("Ordal pass");
-  await title.dragTo(title, {
-    sourcePosition: { x: 180, y: 10 },
-    targetPosition: { x: 10, y: 10 },
-    steps: 10,
-    force: true,
-  });
+  await swipeCourseLeft(phone, "Ordal pass");
   await phone.getButton("Delete Ordal pass").click();
   await phone.getButton("Delete course").click();
 
   await expect(phone.getText("No rides recorded yet")).toBeVisible();
+  expect((await marta.callApi("GET", "/courses/mine")).items).toEqual([]);
 });

@@ -23,7 +23,7 @@ import {
   listOwnCoursesInfiniteOptions,
   listPopularCoursesOptions,
 } from "../../api/generated/@tanstack/react-query.gen";
-import { CURSOR_PAGINATION, flattenPages } from "../../api/pagination";
+import { CURSOR_PAGINATION, flattenPages, updatePageItems } from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
 import { buildUploadOptions } from "../../api/uploads";
 import { showErrorToast } from "../../components/overlays/toasts";
@@ -31,7 +31,6 @@ import { encodePolyline } from "../../core/geometry";
 import { runDetached } from "../../core/logging";
 import type { PickedDocument } from "../../ports/DocumentPicker";
 import { useAccount } from "../../services/useAccount";
-import type { OwnCourse } from "./core/course";
 import { buildTrackLines } from "./core/trackLines";
 import { calculateElevationProfileM } from "./core/trackStatistics";
 import { calculateTransferTimeoutMs } from "./core/transfers";
@@ -144,22 +143,37 @@ export async function deleteServerCourse(
   } catch (error) {
     if (!isNotFoundError(error)) throw error;
   }
+  queryClient.setQueryData(listOwnCoursesInfiniteOptions().queryKey, (data) =>
+    updatePageItems(data, (courses) => courses.filter(({ id }) => id !== courseId)),
+  );
   void invalidateTags(queryClient, ...AFFECTED_TAGS);
 }
 
 /** `onDeleted` runs even if the deletion has already unmounted the caller. */
-export function useDeleteCourseMutation(
-  onDeleted?: () => void,
-): UseMutationResult<void, Error, OwnCourse> {
+export function useDeleteSyncedCourseMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, string> {
   const account = useAccount();
-  const { queryClient, device } = account;
   return useMutation({
-    mutationFn: async ({ id, syncState }) => {
-      if (syncState === "synced") await deleteServerCourse(queryClient, id);
-      await getLocalCourses(account).removeCourse(id);
+    mutationFn: async (courseId) => {
+      await deleteServerCourse(account.queryClient, courseId);
+      await getLocalCourses(account).removeCourse(courseId);
+    },
+    onSuccess: onDeleted,
+  });
+}
+
+/** Works offline. `onDeleted` runs even if the deletion has already unmounted the caller. */
+export function useDeleteLocalCourseMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, string> {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: async (courseId) => {
+      await getLocalCourses(account).removeCourse(courseId);
       // An upload can finish while the rider confirms, or succeed and lose its response.
-      if (syncState !== "synced" && device.connectivity.isOnline) {
-        runDetached("deleteServerCourse", deleteServerCourse(queryClient, id));
+      if (account.device.connectivity.isOnline) {
+        runDetached("deleteServerCourse", deleteServerCourse(account.queryClient, courseId));
       }
     },
     onSuccess: onDeleted,

@@ -68,7 +68,8 @@ export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNod
             <IconButton
               icon={Share}
               accessibilityLabel="Export GPX"
-              isDisabled={!isOnline || isExporting}
+              isBusy={isExporting}
+              isDisabled={!isOnline}
               onPress={exportGpx}
             />
           )}

@@ -9,6 +9,7 @@ import { IconButton } from "../../../components/IconButton";
 import { ActionSheet, type SheetAction } from "../../../components/overlays/ActionSheet";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { navigateBack } from "../../../navigation/navigateBack";
+import { useIsOnline } from "../../../services/useServices";
 import type { OwnCourse } from "../core/course";
 import { useCourseDeletion } from "../hooks/useCourseDeletion";
 import { useUpdateCourseMutation } from "../queries";
@@ -34,16 +35,24 @@ function RenameSheet({ course, onClose }: { course: OwnCourse; onClose: () => vo
 export function OwnCourseMenu({ course }: { course: OwnCourse }): ReactNode {
   const [openSheet, setOpenSheet] = useState<"menu" | "rename" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const requestDeletion = useCourseDeletion(() => navigateBack());
+  const { requestDeletion, dialog } = useCourseDeletion(navigateBack);
+  const isSynced = course.syncState === "synced";
+  const offlineReason = useIsOnline() ? undefined : "Needs a connection";
 
   const actions: SheetAction[] = [
     {
       title: "Rename",
       icon: Pencil,
-      disabledReason: course.syncState === "synced" ? undefined : "Available once it’s uploaded",
+      disabledReason: isSynced ? offlineReason : "Available once it’s uploaded",
       onPress: () => setOpenSheet("rename"),
     },
-    { title: "Delete", icon: Trash, isDestructive: true, onPress: () => requestDeletion(course) },
+    {
+      title: "Delete",
+      icon: Trash,
+      isDestructive: true,
+      disabledReason: isSynced ? offlineReason : undefined,
+      onPress: () => requestDeletion(course),
+    },
   ];
 
   return (
@@ -57,6 +66,7 @@ export function OwnCourseMenu({ course }: { course: OwnCourse }): ReactNode {
         <ActionSheet title={course.name} actions={actions} onClose={closeSheet} />
       )}
       {openSheet === "rename" && <RenameSheet course={course} onClose={closeSheet} />}
+      {dialog}
     </>
   );
 }

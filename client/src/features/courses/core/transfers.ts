@@ -9,9 +9,3 @@ const MIN_BYTES_PER_MS = 10;
 export function calculateTransferTimeoutMs(sizeBytes: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_BYTES_PER_MS);
 }
-
-/** Keeps letters and digits of any script, which every file system and navigation unit accepts. */
-export function buildGpxFileName(title: string): string {
-  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ["Byway"];
-  return `${words.join("-")}.gpx`;
-}

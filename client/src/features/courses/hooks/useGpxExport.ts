@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { exportCourseGpx, exportTourGpx } from "../../../api/generated";
 import { showErrorToast, showToast } from "../../../components/overlays/toasts";
 import { useAdapters } from "../../../services/useServices";
-import { buildGpxFileName } from "../core/transfers";
+import { buildGpxFileName } from "../core/gpxFileName";
 
 // The generated functions ask for a Blob, which React Native cannot write to a file. Without a
 // response type, axios returns the GPX as text and still parses the JSON of an error.

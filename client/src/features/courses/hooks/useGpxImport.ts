@@ -1,7 +1,9 @@
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 
 import { getErrorMessage } from "../../../api/errors";
+import type { PickedDocument } from "../../../ports/DocumentPicker";
 import { useAdapters } from "../../../services/useServices";
 import { MAX_UPLOAD_BYTES } from "../core/transfers";
 import { useImportCourseMutation } from "../queries";
@@ -15,27 +17,33 @@ interface GpxImport {
 /** Lets the rider pick a file, imports it, and opens the new course. */
 export function useGpxImport(): GpxImport {
   const { documentPicker } = useAdapters();
-  const mutation = useImportCourseMutation();
+  const importMutation = useImportCourseMutation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const showError = (error: unknown): void => setErrorMessage(getErrorMessage(error));
 
-  async function pickAndImport(): Promise<void> {
-    setErrorMessage(null);
-    const document = await documentPicker.pickDocument();
+  function importDocument(document: PickedDocument | null): void {
     if (document === null) return;
     if (document.sizeBytes > MAX_UPLOAD_BYTES) {
       setErrorMessage("That file is too large. GPX files can be up to 25 MB.");
       return;
     }
-    mutation.mutate(document, {
+    importMutation.mutate(document, {
       onSuccess: (course) => router.navigate(`/courses/${course.id}`),
       onError: showError,
     });
   }
 
+  // Picking continues after the picker has closed, while the file downloads from a cloud drive.
+  const pickMutation = useMutation({
+    mutationFn: () => documentPicker.pickDocument(),
+    onMutate: () => setErrorMessage(null),
+    onSuccess: importDocument,
+    onError: showError,
+  });
+
   return {
-    importGpx: () => void pickAndImport().catch(showError),
-    isImporting: mutation.isPending,
+    importGpx: () => pickMutation.mutate(),
+    isImporting: pickMutation.isPending || importMutation.isPending,
     errorMessage,
   };
 }

@@ -9,6 +9,7 @@ import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryList } from "../../../components/states/QueryList";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { CardListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { Text } from "../../../components/Text";
@@ -40,10 +41,11 @@ export function MyRecordsScreen(): ReactNode {
   const isOnline = useIsOnline();
   const query = useOwnCoursesQuery();
   const localCourses = useLocalCourses();
-  const requestDeletion = useCourseDeletion();
+  const { requestDeletion, dialog } = useCourseDeletion();
   const { importGpx, isImporting, errorMessage } = useGpxImport();
   const hasData = query.data !== undefined || localCourses.length > 0;
   const courses = hasData ? mergeOwnCourses(localCourses, query.data ?? []) : undefined;
+  const isServerListMissing = hasData && query.data === undefined && !query.isFetching;
 
   return (
     <Screen hasBottomInset={false}>
@@ -64,11 +66,11 @@ export function MyRecordsScreen(): ReactNode {
       {errorMessage !== null && (
         <Banner tone="danger" message={errorMessage} className="mx-4 mb-3 rounded-control" />
       )}
-      {isOnline && query.isLoadingError && hasData && (
-        <Banner
-          tone="warning"
-          message="Your synced courses didn’t load. Pull down to try again."
-          className="mx-4 mb-3 rounded-control"
+      {isServerListMissing && (
+        <SectionErrorCard
+          subject="Your synced courses"
+          onRetry={query.refetch}
+          className="mx-4 mb-3"
         />
       )}
       <QueryList
@@ -83,6 +85,7 @@ export function MyRecordsScreen(): ReactNode {
           <OwnCourseRow key={course.id} course={course} onDelete={requestDeletion} />
         )}
       />
+      {dialog}
     </Screen>
   );
 }

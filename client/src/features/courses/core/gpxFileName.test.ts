@@ -1,4 +1,4 @@
-import { buildGpxFileName } from "./transfers";
+import { buildGpxFileName } from "./gpxFileName";
 
 it.each([
   ["Gavà / Sitges: day 2", "Gavà-Sitges-day-2.gpx"],
