@@ -2,47 +2,22 @@
 
 import asyncio
 import signal
-from datetime import UTC, datetime
 from typing import Annotated
 
 import typer
 import uvloop
-from fastapi import FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 
-from byway.application import create_app, create_http_server
+from byway.application import create_http_server
 from byway.common.logs import configure_logging
-from byway.ports import Adapters
 from byway.resources import open_resources
-from byway.settings import Settings
 from byway.voice.sfu import run_sfu
 from byway.worker import run_worker
-from dev.server import base_map, data_reset, stamp_tours
+from dev.server import data_reset
+from dev.server.application import create_dev_app
 from dev.server.databases import check_redis, open_temporary_database, prepare_database
-from dev.server.fakes import RecordingEmailSender, RecordingPushSender
 from dev.server.road_data import prepare_road_data
-from dev.server.router import create_dev_router
 from dev.server.seed.demo_content import seed_demo_content
 from dev.server.settings import DevSettings, build_server_settings, load_dev_settings
-from dev.server.simulated_rides import create_simulated_ride_router
-
-
-def create_dev_app(settings: Settings) -> FastAPI:
-    email_sender = RecordingEmailSender()
-    push_sender = RecordingPushSender()
-    app = create_app(settings, Adapters(email_sender, push_sender, lambda: datetime.now(UTC)))
-    app.include_router(create_dev_router(email_sender, push_sender))
-    app.include_router(base_map.router)
-    app.include_router(stamp_tours.router)
-    app.include_router(create_simulated_ride_router())
-    # Only the browser preview needs CORS.
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
-        allow_methods=["*"],
-        allow_headers=["*"],
-    )
-    return app
 
 
 async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> None:

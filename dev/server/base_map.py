@@ -8,14 +8,9 @@ from pathlib import Path
 import numpy as np
 import osmium
 import shapely
-from fastapi import APIRouter
-from fastapi.responses import FileResponse
 from osmium.osm.types import Area, Node, NodeRefList, OSMEntity, Way
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
-
-from byway.common.dependencies import ResourcesDependency
-from byway.settings import Settings
 
 KIND_BY_TAG_BY_GEOMETRY_TYPE = {
     "Point": {
@@ -55,17 +50,6 @@ SEA_EXTENT_RATIO = 3
 WKB_FACTORY = osmium.geom.WKBFactory()
 
 type GeoJson = dict[str, object]
-
-router = APIRouter(prefix="/dev")
-
-
-def get_base_map_file(settings: Settings) -> Path:
-    return settings.data_directory / "base-map.json"
-
-
-@router.get("/base-map")
-async def get_base_map(resources: ResourcesDependency) -> FileResponse:
-    return FileResponse(get_base_map_file(resources.settings))
 
 
 def list_coordinates(nodes: NodeRefList) -> list[tuple[float, float]]:

@@ -1,14 +1,31 @@
+"""The dev server's region: its roads and places, and the preview's base map."""
+
 from pathlib import Path
 
+from fastapi import APIRouter
+from fastapi.responses import FileResponse
 from sqlalchemy import select
 
+from byway.common.dependencies import ResourcesDependency
 from byway.resources import Resources
 from byway.routing.commands import import_with_progress
 from byway.routing.importer import calculate_sha256
 from byway.routing.models import RoadData
 from byway.routing.tiles import get_tile_directory
-from dev.server.base_map import get_base_map_file, write_base_map
+from byway.settings import Settings
+from dev.server.base_map import write_base_map
 from dev.server.sample_region.generator import write_sample_region
+
+router = APIRouter(prefix="/dev")
+
+
+def get_base_map_file(settings: Settings) -> Path:
+    return settings.data_directory / "base-map.json"
+
+
+@router.get("/base-map")
+async def get_base_map(resources: ResourcesDependency) -> FileResponse:
+    return FileResponse(get_base_map_file(resources.settings))
 
 
 async def is_imported(resources: Resources, osm_file: Path) -> bool:

@@ -1,7 +1,5 @@
 """The hills west of Barcelona: real names and approximate positions, as (lat, lon)."""
 
-type LatLon = tuple[float, float]
-
 TOWNS = {
     "Castelldefels": (41.286, 1.982),
     "Corbera de Llobregat": (41.416, 1.928),

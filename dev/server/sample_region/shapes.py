@@ -11,7 +11,7 @@ from shapely import LineString, Point, Polygon, affinity
 from shapely.geometry.base import BaseGeometry
 
 from byway.common.geometry import METERS_PER_DEGREE, FloatArray
-from dev.server.sample_region.geography import LatLon
+from byway.routing.legs import LatLon
 
 REGION_LATITUDE = 41.4
 KM_PER_DEGREE_LAT = METERS_PER_DEGREE / 1000
