@@ -16,6 +16,21 @@ async def test_member_can_send_in_every_tour_status(rider, insert_tour, status):
     assert await list_message_texts(rider, tour) == ["Full tanks"]
 
 
+@pytest.mark.parametrize("status", ["planned", "live", "finished", "cancelled"])
+async def test_socket_carries_chat_in_every_tour_status(rider, insert_tour, open_socket, status):
+    socket = await open_socket(rider, (await insert_tour(rider, status=status)).id)
+
+    await socket.send_frame(type="chat", text="Full tanks", clientId=CLIENT_ID)
+
+    assert (await socket.receive_frame("chat"))["message"]["text"] == "Full tanks"
+
+
+async def test_message_is_pushed_to_other_members(rider, other_rider, live_tour, deliver_pushes):
+    await post_message(rider, live_tour)
+
+    assert await deliver_pushes() == [(other_rider.id, "chat", str(live_tour.id))]
+
+
 async def test_posted_message_reaches_open_socket(rider, other_rider, live_tour, open_socket):
     socket = await open_socket(other_rider, live_tour.id)
 

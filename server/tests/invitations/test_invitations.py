@@ -77,6 +77,14 @@ async def test_invite_takes_existing_membership_into_account(
     assert await get_viewer_status(friend, tour) == expected_status
 
 
+async def test_accepting_joins_invite_only_tour(rider, friend, tour):
+    await invite_rider(rider, tour, friend)
+
+    await friend.post(f"/tours/{tour.id}/join")
+
+    assert await get_viewer_status(friend, tour) == "joined"
+
+
 async def test_concurrent_accepts_join_once(rider, friend, tour):
     await invite_rider(rider, tour, friend)
 

@@ -4,7 +4,9 @@ import httpx
 import pytest
 from sqlalchemy import select
 
+from byway.auth.jobs import delete_expired_credentials
 from byway.notifications.models import NotificationType
+from byway.push.messages import TITLE_AND_BODY_TEMPLATES
 from byway.push.models import PushToken
 from byway.push.provider import TransientPushError
 from byway.push.sender import open_push_sender
@@ -37,6 +39,10 @@ async def test_chat_push_shows_tour_sender_and_text(send_chat_push):
     assert alert == {"title": "Garraf bends", "body": "Jordi: Meet at {nine}"}
 
 
+def test_every_notification_type_has_a_text():
+    assert set(TITLE_AND_BODY_TEMPLATES) == set(NotificationType)
+
+
 async def test_longest_message_fits_payload_limit(send_chat_push):
     assert len(await send_chat_push("🏍" * 500)) <= 4096
 
@@ -55,6 +61,18 @@ async def test_new_token_replaces_token_of_session(
 async def test_signed_out_device_gets_no_push(send_push, provider_servers, rider, register_token):
     await register_token(rider, "ios")
     await rider.delete("/auth/sessions/current")
+
+    await send_push()
+
+    assert list_apns_paths(provider_servers) == []
+
+
+async def test_device_gets_no_push_after_90_idle_days(
+    send_push, provider_servers, rider, register_token, resources, clock
+):
+    await register_token(rider, "ios")
+    clock.advance_time(days=90)
+    await delete_expired_credentials(resources)
 
     await send_push()
 

@@ -32,6 +32,7 @@ async def test_rider_without_nickname_cannot_use_other_routes(create_rider):
         ("O’Neill_46", "O’Neill_46"),
         ("山田\u3000太郎", "山田 太郎"),
         ("Pau 🏴\u200d☠\ufe0f", "Pau 🏴\u200d☠\ufe0f"),
+        ("Jo", "Jo"),
         ("🛵" * 20, "🛵" * 20),
     ],
 )
