@@ -16,17 +16,11 @@ export const getRecorder = defineAccountService(
     }),
 );
 
-export async function startRecorderAndSync(account: Account): Promise<void> {
+export async function startRecorder(account: Account): Promise<void> {
   const recorder = getRecorder(account);
   await recorder.restoreRecording().catch((error: unknown) => logError("restoreRecording", error));
-  account.onClose(async (reason) => {
-    if (reason === "deleted") {
-      recorder.discardRecording();
-      await getTrackStorage(account).deleteAllTracks();
-      account.device.adapters.fileSharer.deleteSharedFiles();
-    } else {
-      recorder.pauseRecording();
-    }
+  account.onClose((reason) => {
+    if (reason === "deleted") recorder.discardRecording();
+    else recorder.pauseRecording();
   });
-  getCourseSync(account).start();
 }

@@ -12,7 +12,6 @@ interface RecordToggle {
   /** True also while the recording is paused. */
   isRecording: boolean;
   isPaused: boolean;
-  distanceM: number;
   /** Starts a recording, or opens the dialog that ends it. */
   toggleRecording: () => void;
   dialog: ReactNode;
@@ -64,7 +63,6 @@ export function useRecordToggle(
   return {
     isRecording: recording !== null,
     isPaused: recording?.header.isPaused ?? false,
-    distanceM: recording?.totals.distanceM ?? 0,
     toggleRecording,
     dialog,
   };
