@@ -9,7 +9,8 @@ async function refreshListDuringOutage() {
   app.api.onGet("/tours/popular").reply(200, [buildTour()]);
   await app.renderRoute("/");
   await screen.findByText("Garraf bends");
-  app.api.onGet("/tours/popular").reply(503, { code: "service_unavailable", message: "" });
+  app.api.resetHandlers();
+  app.api.onGet().reply(503, { code: "service_unavailable", message: "" });
   await pullToRefresh();
 }
 
