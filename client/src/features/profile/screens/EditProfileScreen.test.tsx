@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildCurrentUser } from "../../../testing/factories";
 import { listRequestBodies } from "../../../testing/fakeApi";
 import { createTestApp } from "../../../testing/testApp";
-import { pressButton } from "../../../testing/userActions";
+import { pressButton, selectTab } from "../../../testing/userActions";
 
 async function openEditor(user = buildCurrentUser()) {
   const app = createTestApp({ user });
@@ -13,11 +13,21 @@ async function openEditor(user = buildCurrentUser()) {
   return app;
 }
 
-it("returns to the profile with the saved nickname", async () => {
+it("opens Home after saving", async () => {
+  const app = await openEditor();
+  fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+
+  await pressButton("Save");
+
+  expect(app.getPathname()).toBe("/");
+});
+
+it("shows the saved nickname on the profile", async () => {
   await openEditor();
   fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
 
   await pressButton("Save");
+  await selectTab("Profile");
 
   expect(await screen.findByRole("heading", { name: "Martona" })).toBeVisible();
 });

@@ -1,9 +1,9 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { showToast } from "../../../components/overlays/toasts";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { navigateBack } from "../../../navigation/navigateBack";
 import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
 import { ProfileForm } from "../components/ProfileForm";
 import { useProfileForm } from "../hooks/useProfileForm";
@@ -19,7 +19,7 @@ export function EditProfileScreen(): ReactNode {
   function handleSaved(): void {
     markSaved();
     showToast("success", "Profile saved.");
-    navigateBack();
+    router.dismissTo("/");
   }
 
   return (
