@@ -29,7 +29,7 @@ export function FriendsScreen(): ReactNode {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <OfflineBanner detail="search and requests need a connection" />
+        <OfflineBanner detail="requests need a connection" />
         {nickname === "" ? (
           <FriendList onFindRiders={() => searchFieldRef.current?.focus()} />
         ) : (

@@ -6,6 +6,10 @@ import type { UserSummary } from "../../../api/generated";
 import { Avatar } from "../../../components/Avatar";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
+import { countCharacters } from "../../../core/text";
+
+/** A longer nickname would not fit at the full size on a 360-point screen. */
+const MAX_FULL_SIZE_LENGTH = 14;
 
 interface RiderIdentityProps {
   rider: UserSummary;
@@ -14,11 +18,17 @@ interface RiderIdentityProps {
 }
 
 export function RiderIdentity({ rider, children }: RiderIdentityProps): ReactNode {
+  const isLong = countCharacters(rider.nickname) > MAX_FULL_SIZE_LENGTH;
   return (
     <View className="flex-row items-center gap-4 pb-1">
       <Avatar rider={rider} size={84} />
       <View className="flex-1 gap-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isLong ? "subheading" : "heading"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {rider.nickname}
         </Text>
         {rider.bikeModel !== null && (
