@@ -37,8 +37,10 @@ describe("createDefaultTitle", () => {
     expect(createDefaultTitle([gava, gelida])).toBe("Gavà to Gelida");
   });
 
-  it("names a round trip after its start", () => {
-    expect(createDefaultTitle([gava, gelida, gava])).toBe("Gavà round trip");
+  it("calls a route that ends in its starting town a round trip", () => {
+    expect(createDefaultTitle([gava, gelida, buildWaypoint("Gavà", 41.301)])).toBe(
+      "Gavà round trip",
+    );
   });
 
   it("is empty when it would exceed the title's limit", () => {

@@ -7,7 +7,7 @@ import { z } from "zod";
 
 import type { TourVisibility } from "../../../api/generated";
 import { countCharacters, createTextSchema } from "../../../core/text";
-import { isRoundTrip, type NamedWaypoint } from "./waypoints";
+import type { NamedWaypoint } from "./waypoints";
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 1000;
@@ -49,7 +49,7 @@ export function describeItinerary(waypoints: readonly NamedWaypoint[]): string {
   const [start, ...laterWaypoints] = waypoints;
   const end = laterWaypoints.at(-1);
   if (!start || !end) return "";
-  return isRoundTrip(waypoints) ? `${start.name} round trip` : `${start.name} to ${end.name}`;
+  return start.name === end.name ? `${start.name} round trip` : `${start.name} to ${end.name}`;
 }
 
 export function createDefaultTitle(waypoints: readonly NamedWaypoint[]): string {
