@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
 import { Rider } from "../support/rider";
+import { readSignInCode } from "../support/signIn";
 
 test("profile and settings with demo content", async ({ server, createRider, openPhone }) => {
   await server.post("/dev/demo-content");
@@ -22,15 +23,17 @@ test("profile and settings with demo content", async ({ server, createRider, ope
   await phone.captureScreen("settings-account");
   await phone.getButton("Delete my account and data").click();
   await phone.captureScreen("settings-delete-account");
+  await phone.getButton("Keep my account").click();
+  await phone.getButton("Sign out").click();
+  await phone.captureScreen("settings-sign-out");
 });
 
 test("profile of a new rider", async ({ server, createRider, openPhone }) => {
   await createRider("Jordi");
   const email = "montserrat@example.com";
   await server.post("/auth/codes", { data: { email } });
-  const [{ subject }] = await (await server.get(`/dev/emails?to=${email}`)).json();
   const response = await server.post("/auth/sessions", {
-    data: { email, code: subject.slice(0, 6) },
+    data: { email, code: await readSignInCode(server, email) },
   });
   const phone = await openPhone(new Rider(server, await response.json()));
   await expect(phone.getButton("Start riding")).toBeVisible();
@@ -47,4 +50,16 @@ test("profile of a new rider", async ({ server, createRider, openPhone }) => {
   await phone.getButton("Start riding").click();
   await phone.selectTab("Profile");
   await phone.captureScreen("profile-empty");
+});
+
+test("profile without a connection or photo access", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), "/profile", {
+    isOffline: true,
+    permissions: { photos: "denied", camera: "denied" },
+  });
+  await expect(phone.getText(/^Offline/)).toBeVisible();
+  await phone.captureScreen("profile-offline");
+
+  await phone.getButton("Edit profile").click();
+  await phone.captureScreen("profile-edit-offline-denied");
 });

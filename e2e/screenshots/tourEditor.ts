@@ -30,6 +30,10 @@ test("tour editor: a new tour", async ({ createRider, openPhone }) => {
   await phone.getButton("Next: details").click();
   await phone.captureScreen("editor-details");
 
+  await phone.page.route("**/tours", (route) => route.fulfill({ status: 500 }));
+  await phone.getButton("Save tour").click();
+  await phone.captureScreen("editor-details-error");
+
   await phone.page.getByLabel("Title").fill("");
   await phone.page.getByLabel("Date").fill("2020-01-01");
   await phone.getButton("Save tour").click();
@@ -42,7 +46,9 @@ test("tour editor: a new tour", async ({ createRider, openPhone }) => {
 });
 
 test("tour editor: search", async ({ createRider, openPhone }) => {
-  const phone = await openPhone(await createRider("Marta"), "/tours/new");
+  const phone = await openPhone(await createRider("Marta"), "/tours/new", {
+    permissions: { location: "denied" },
+  });
   await addPlaces(phone, "Gavà", "Begues");
   await searchPlaces(phone, "");
   await phone.captureScreen("editor-search");
@@ -107,6 +113,11 @@ test("tour editor: from a course", async ({ createRider, openPhone }) => {
   const phone = await openPhone(marta, `/tours/new?courseId=${course.id}`);
   await expect(phone.getText("No highways")).toBeVisible();
   await phone.captureScreen("editor-from-course");
+
+  await phone.page.route("**/tours", () => {});
+  await phone.getButton("Next: details").click();
+  await phone.getButton("Save tour").click();
+  await phone.captureScreen("editor-details-saving");
 
   await phone.page.route("**/courses/*", () => {});
   await phone.page.goto("/tours/new?courseId=pending");

@@ -20,7 +20,14 @@ test("Home and My Tours", async ({ server, createRider, openPhone }) => {
   await phone.selectTab("Past");
   await phone.captureScreen("my-tours-past");
 
+  await phone.getText("Over the Ordal pass").click();
+  await expect(phone.getButton("Ride again")).toBeVisible();
+  await phone.captureScreen("tour-finished");
+
+  await phone.getButton("Back").click();
   await phone.updateDevice({ isOffline: true });
+  await phone.captureScreen("my-tours-offline");
+
   await phone.getButton("Back").click();
   await phone.captureScreen("home-offline");
 });
@@ -67,6 +74,9 @@ test("Tour Detail of the host", async ({ server, createRider, openPhone }) => {
   await phone.getButton("Invite").click();
   await phone.page.getByRole("checkbox", { name: "Laia" }).click();
   await phone.captureScreen("tour-invite");
+
+  await phone.updateDevice({ isOffline: true });
+  await phone.captureScreen("tour-invite-offline");
 });
 
 test("Tour Detail of other riders", async ({ server, createRider, openPhone }) => {
@@ -118,6 +128,11 @@ test("Tour Detail without access", async ({ apiUrl, createRider, openPhone }) =>
   await expect(phone.getText("This tour isn’t available")).toBeVisible();
   await phone.captureScreen("tour-unavailable");
 
+  await phone.page.route(`${apiUrl}/tours/*`, (route) => route.fulfill(SERVER_ERROR));
+  await phone.page.reload();
+  await expect(phone.getButton("Retry")).toBeVisible();
+  await phone.captureScreen("tour-error");
+
   await phone.page.route(`${apiUrl}/tours/*`, () => {});
   await phone.page.reload();
   await expect(phone.getButton("Back")).toBeVisible();
@@ -149,7 +164,7 @@ test("a tour with long names, from one rider to 200", async ({ createRider, open
 
   await host.callApi("POST", `/tours/${tour.id}/cancel`);
   await phone.getText("200 riders").click();
-  await expect(phone.getButton("Ride again")).toBeVisible();
+  await expect(phone.getButton("Plan it again")).toBeVisible();
   await phone.captureScreen("tour-cancelled");
 
   await phone.getButton("Show 50 more").scrollIntoViewIfNeeded();

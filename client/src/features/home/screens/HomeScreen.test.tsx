@@ -33,6 +33,34 @@ it("shows a tour’s date, title, distance, member count and host on its card", 
   );
 });
 
+it("has no map view in its list", async () => {
+  await createApp({ popular: [buildTour()] }).renderRoute("/");
+  await screen.findByText("Garraf bends");
+
+  expect(screen.queryByTestId("map-surface")).toBeNull();
+});
+
+it("shows a skeleton while the list loads", async () => {
+  const app = createApp();
+  app.api.onGet("/tours/popular").reply(() => new Promise(() => {}));
+
+  await app.renderRoute("/");
+
+  expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+});
+
+it("loads a failed list again on Retry", async () => {
+  const app = createApp();
+  app.api.onGet("/tours/popular").reply(500);
+  await app.renderRoute("/");
+  await screen.findByText("That didn’t load");
+  app.api.onGet("/tours/popular").reply(200, [buildTour()]);
+
+  await pressButton("Retry");
+
+  expect(screen.getByText("Garraf bends")).toBeOnTheScreen();
+});
+
 it("opens a tour from its card", async () => {
   const app = createApp({ popular: [buildTour()] });
   await app.renderRoute("/");

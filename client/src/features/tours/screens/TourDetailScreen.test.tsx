@@ -138,6 +138,12 @@ it("disables joining offline and says why", async () => {
   expect(screen.getByText("Offline · joining needs a connection")).toBeOnTheScreen();
 });
 
+it("shows the date, title, host and distance of a tour whose route is private", async () => {
+  await renderTour(buildTourPreview({ startAt: "2040-05-05T09:00:00" }));
+
+  expect(screen.root).toHaveTextContent(/5 May.*Garraf bends.*Jordi.*7\.2km.*Request to join/);
+});
+
 it("hides the route after an invitation to an invite-only tour is declined", async () => {
   const app = await renderTour(
     buildTour({ host, visibility: "invite_only", viewerStatus: "invited" }),
