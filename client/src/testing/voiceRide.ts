@@ -1,5 +1,5 @@
 import type { VoiceCloseReason, VoiceParticipant } from "../api/generated";
-import { getTourSocketPool } from "../features/realtime/tourSockets";
+import { getTourSocketPool } from "../features/realtime/tourSocketPool";
 import { getVoiceChat } from "../features/voice/voiceChat";
 import { createTestDevice } from "./testDevice";
 

@@ -3,7 +3,7 @@ import { createStore } from "zustand";
 import type { TourResponse } from "../../api/generated";
 import { showToast } from "../../components/overlays/toasts";
 import { type Account, defineAccountService } from "../../services/account";
-import { getTourSocketPool, type TourSocketHandle } from "../realtime/tourSockets";
+import { getTourSocketPool, type TourSocketHandle } from "../realtime/tourSocketPool";
 import { getVoiceChat } from "../voice/voiceChat";
 import { ActiveRide } from "./activeRide";
 

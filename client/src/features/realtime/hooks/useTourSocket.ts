@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import type { ServerFrame } from "../../../api/generated";
 import { useAccount } from "../../../services/useAccount";
 import type { FrameListener } from "../tourSocket";
-import { getTourSocketPool } from "../tourSockets";
+import { getTourSocketPool } from "../tourSocketPool";
 
 interface TourSocketOptions {
   /** Only joined members may connect. */

@@ -1,6 +1,6 @@
 import { buildErrorBody, buildFix } from "../../testing/factories";
 import { createTestDevice } from "../../testing/testDevice";
-import { getTourSocketPool } from "./tourSockets";
+import { getTourSocketPool } from "./tourSocketPool";
 
 async function openSocket({ serverTime = Date.now() } = {}) {
   const { api, adapters, openAccount } = createTestDevice();
@@ -49,13 +49,20 @@ describe("connecting", () => {
 });
 
 describe("sharing", () => {
-  it("keeps the one connection while another handle is held", async () => {
+  it("opens no second connection for a second handle", async () => {
+    const { pool, transport } = await openSocket();
+
+    pool.acquireSocket("garraf");
+
+    expect(transport.requestedUrls).toHaveLength(1);
+  });
+
+  it("stays connected while another handle is held", async () => {
     const { pool, transport, release } = await openSocket();
     pool.acquireSocket("garraf");
 
     release();
 
-    expect(transport.requestedUrls).toHaveLength(1);
     expect(transport.isConnected).toBe(true);
   });
 
