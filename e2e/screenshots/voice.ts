@@ -13,7 +13,7 @@ test("voice", async ({ createRider, openPhone }) => {
   );
   const member = await joinRideWithVoice(
     await openPhone(maximiliano, `/tours/${tour.id}/ride`, {
-      position: buildFixOnRoute(tour, 2400),
+      position: buildFixOnRoute(tour, 2170),
     }),
   );
   await host.captureScreen("voice-muted");

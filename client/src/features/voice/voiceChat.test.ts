@@ -158,7 +158,7 @@ it.each([
   ["leaving the ride", ({ voiceChat }: VoiceRide) => voiceChat.leaveRide()],
   ["signing out", ({ account }: VoiceRide) => account.close("signedOut")],
   ["joining on another phone", ({ server }: VoiceRide) => server.closePeer("replaced")],
-])("releases everything after %s", async (_name, endVoice) => {
+])("releases the connection, microphone and audio session after %s", async (_name, endVoice) => {
   const ride = await connectUnmuted();
 
   await endVoice(ride);

@@ -20,7 +20,7 @@ export function VoiceSection(): ReactNode {
       <SwitchRow
         icon={Headphones}
         title="Voice chat"
-        subtitle={isActive ? "Stays on while your phone is locked" : "Off. You’re still on the map"}
+        subtitle={isActive ? "Stays on with the screen off" : "Off. You’re still on the map"}
         value={isActive}
         onValueChange={(isOn) => (isOn ? voiceChat.turnOn() : voiceChat.turnOff())}
       />

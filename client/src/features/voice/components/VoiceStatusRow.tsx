@@ -16,6 +16,9 @@ import type { ColorName } from "../../../theme/colors";
 import { describeVoice, type VoiceSummaryKind } from "../core/describeVoice";
 import { useVoiceState } from "../hooks/useVoice";
 
+/** A longer text needs the whole row on a small phone. */
+const MAX_TEXT_LENGTH_BESIDE_COUNT = 26;
+
 const APPEARANCES: Record<VoiceSummaryKind, { icon: LucideIcon; color: ColorName }> = {
   speaking: { icon: AudioLines, color: "accent-text" },
   idle: { icon: Headphones, color: "muted" },
@@ -44,6 +47,7 @@ export function VoiceStatusRow({ members }: VoiceStatusRowProps): ReactNode {
   });
   const { icon, color } = APPEARANCES[kind];
   const participantCount = state.participantByUserId.size;
+  const isCountShown = participantCount > 0 && text.length <= MAX_TEXT_LENGTH_BESIDE_COUNT;
 
   return (
     <View accessible className="flex-row items-center gap-2">
@@ -59,7 +63,7 @@ export function VoiceStatusRow({ members }: VoiceStatusRowProps): ReactNode {
       >
         {text}
       </Text>
-      {participantCount > 0 && (
+      {isCountShown && (
         <Text variant="secondary" color="muted">{`${participantCount} in voice`}</Text>
       )}
     </View>

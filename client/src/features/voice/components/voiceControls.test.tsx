@@ -40,7 +40,16 @@ describe("MuteButton", () => {
     expect(screen.getByRole("button", { name: "Mute" })).toBeOnTheScreen();
   });
 
-  it("confirms a press by touch", async () => {
+  it("stops transmitting when the rider mutes", async () => {
+    const { webRtc } = await renderInVoice(<MuteButton />);
+    await pressButton("Unmute");
+
+    await pressButton("Mute");
+
+    expect(webRtc.latestConnection.microphoneSender.isTransmitting).toBe(false);
+  });
+
+  it("gives haptic feedback for a press", async () => {
     const { haptics } = await renderInVoice(<MuteButton />);
 
     await pressButton("Unmute");
@@ -103,6 +112,18 @@ describe("VoiceStatusRow", () => {
     act(() => server.emitParticipants(buildParticipant("marta"), buildParticipant("jordi")));
 
     expect(screen.getByText("2 in voice")).toBeOnTheScreen();
+  });
+
+  it("hides the count while a long name needs the room", async () => {
+    const user = buildRider("Maximiliano Wolfgang");
+    const { server, socketTransport } = await renderInVoice(
+      <VoiceStatusRow members={[{ user }]} />,
+    );
+    act(() => server.emitParticipants(buildParticipant(user.id)));
+
+    act(() => socketTransport.emitFrame({ type: "speaking", userIds: [user.id] }));
+
+    expect(screen.queryByText("1 in voice")).toBeNull();
   });
 });
 

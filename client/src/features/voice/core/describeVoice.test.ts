@@ -25,7 +25,7 @@ it.each([
 });
 
 it("names the speaker to a rider who cannot speak", () => {
-  const situation = { ...UNMUTED_IN_SILENCE, isMicrophoneDenied: true, otherSpeakerNames: ["Pau"] };
+  const input = { ...UNMUTED_IN_SILENCE, isMicrophoneDenied: true, otherSpeakerNames: ["Pau"] };
 
-  expect(describeVoice(situation)).toEqual({ kind: "speaking", text: "Pau is speaking" });
+  expect(describeVoice(input)).toEqual({ kind: "speaking", text: "Pau is speaking" });
 });

@@ -7,7 +7,7 @@ interface VoiceSummary {
   text: string;
 }
 
-interface VoiceSituation {
+interface VoiceSummaryInput {
   status: VoiceStatus;
   isMuted: boolean;
   isMutedByHost: boolean;
@@ -31,17 +31,17 @@ function describeSpeakers([firstName, ...otherNames]: readonly string[]): string
 }
 
 /** Returns the one fact about voice that matters most to a rider who can only glance. */
-export function describeVoice(situation: VoiceSituation): VoiceSummary {
-  const { status, otherSpeakerNames } = situation;
+export function describeVoice(input: VoiceSummaryInput): VoiceSummary {
+  const { status, otherSpeakerNames } = input;
   if (status !== "connected") return SUMMARY_BY_STATUS[status];
   if (otherSpeakerNames.length > 0) {
     return { kind: "speaking", text: describeSpeakers(otherSpeakerNames) };
   }
-  if (situation.isMutedByHost) return { kind: "restricted", text: "The host muted you" };
-  if (situation.isMicrophoneDenied) {
+  if (input.isMutedByHost) return { kind: "restricted", text: "The host muted you" };
+  if (input.isMicrophoneDenied) {
     return { kind: "restricted", text: "No microphone access" };
   }
-  if (situation.isMuted) return { kind: "muted", text: "You’re muted" };
-  if (situation.isSpeaking) return { kind: "speaking", text: "You’re speaking" };
+  if (input.isMuted) return { kind: "muted", text: "You’re muted" };
+  if (input.isSpeaking) return { kind: "speaking", text: "You’re speaking" };
   return { kind: "idle", text: "Your mic is on" };
 }
