@@ -42,7 +42,7 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
     await createRider("Montserrat Puigdemon"),
   ]);
   const phone = await openPhone(marta, `/tours/${tour.id}/ride`, {
-    position: buildFixOnRoute(tour, 4000),
+    position: buildFixOnRoute(tour, 10_100),
   });
   await expect(phone.getButton("Join ride")).toBeVisible();
   await phone.captureScreen("live-ride-join");
@@ -50,9 +50,9 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
   await phone.getButton("Join ride").click();
   await phone.getButton("Unmute").click();
   await phone.getButton("Record").click();
-  await sharePosition(phone, tour, jordi, 4220);
-  await sharePosition(phone, tour, neus, 3840, { speedMps: 0 });
-  await sharePosition(phone, tour, pau, 3680, { ts: Date.now() - 130_000 });
+  await sharePosition(phone, tour, jordi, 10_230);
+  await sharePosition(phone, tour, neus, 9950, { speedMps: 0 });
+  await sharePosition(phone, tour, pau, 9820, { ts: Date.now() - 130_000 });
   await expect(getRiderMarker(phone, "Pau")).toBeAttached();
   await phone.captureScreen("live-ride");
 
@@ -62,7 +62,7 @@ test("live ride with a group", async ({ createRider, openPhone }) => {
 
   await postMessage(pau, tour.id, "Need help", {
     kind: "need_help",
-    position: buildFixOnRoute(tour, 3620),
+    position: buildFixOnRoute(tour, 9760),
   });
   await phone.getText("Pau needs help").click();
   await phone.captureScreen("live-ride-signal");
@@ -122,16 +122,24 @@ test("live ride alone", async ({ createRider, openPhone }) => {
   await phone.updateDevice({ position: offsetCoordinate(buildFixOnRoute(tour, 4000), 500, 200) });
   await phone.captureScreen("live-ride-off-route");
 
+  await phone.updateDevice({ position: buildFixOnRoute(tour, tour.distanceM) });
+  await phone.captureScreen("live-ride-arrived");
+
   await phone.updateDevice({ permissions: { location: "denied" } });
   await phone.page.reload();
   await phone.getButton("Join ride").click();
   await phone.captureScreen("live-ride-location-denied");
+
+  await phone.getButton("Unmute").click();
+  await phone.getButton("Minimise the ride").click();
+  await expect(phone.getText("Live ride · Mic on")).toBeVisible();
+  await phone.captureScreen("live-ride-minimized");
 });
 
 test("live ride with 200 riders", async ({ createRider, openPhone }) => {
   const marta = await createRider("Marta");
   const members: Rider[] = [];
-  for (let number = 1; number < 200; number++) members.push(await createRider(`Rider ${number}`));
+  for (let index = 1; index < 200; index += 1) members.push(await createRider(`Rider ${index}`));
   const tour = await createLiveTour(marta, members);
   const phone = await openPhone(marta, `/tours/${tour.id}/ride`, {
     position: buildFixOnRoute(tour, 4000),

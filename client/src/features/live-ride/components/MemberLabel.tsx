@@ -29,12 +29,7 @@ export function MemberLabel({ coordinate, text, placement, color }: MemberLabelP
   const { x, y } = calculateLabelOffset(placement, width);
   const { angleDegrees, leaderLength } = placement;
   return (
-    <MapMarker
-      coordinate={coordinate}
-      appearanceKey={`${text} ${x} ${y}`}
-      // A long leader passes beneath the other labels.
-      zIndex={leaderLength === LONG_LEADER_LENGTH ? 2 : 3}
-    >
+    <MapMarker coordinate={coordinate} appearanceKey={`${text} ${x} ${y}`} zIndex={3}>
       <View
         className="items-center justify-center"
         style={{ width: width + 2 * Math.abs(x), height: MARKER_HEIGHT }}

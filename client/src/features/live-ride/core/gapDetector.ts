@@ -13,7 +13,7 @@ interface OrderedRider {
   ts: number;
 }
 
-function listFrontToBack(riders: RidersById, now: number): OrderedRider[] {
+function listRidersFrontToBack(riders: RidersById, now: number): OrderedRider[] {
   return listLiveRiders(riders, now)
     .flatMap(({ userId, position: { ts }, match: { progressM } }) =>
       progressM === null ? [] : { userId, progressM, ts },
@@ -29,7 +29,7 @@ export class GapDetector {
 
   /** Returns the id of the first rider behind each new gap. */
   detectNewGaps(riders: RidersById, now: number): string[] {
-    const orderedRiders = listFrontToBack(riders, now);
+    const orderedRiders = listRidersFrontToBack(riders, now);
     this.addGroupedRiders(orderedRiders);
     const group = orderedRiders.filter(({ userId }) => this.groupedUserIds.has(userId));
     const trailingRiders = group.filter(({ userId }) => this.trailingUserIds.has(userId));

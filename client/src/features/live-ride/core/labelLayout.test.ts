@@ -47,15 +47,24 @@ it("leaves out the label of a marker outside the area", () => {
 });
 
 it("uses a long leader when the marker is surrounded", () => {
-  const placements = layOutRiders([CENTER], { obstacles: [{ ...CENTER, radius: 40 }] });
+  const placements = layOutRiders([CENTER], { obstacles: [{ ...CENTER, radius: 30 }] });
 
   expect(placements.get("0")?.leaderLength).toBe(64);
+});
+
+it("draws no leader through an obstacle", () => {
+  const obstacles = [
+    { ...CENTER, radius: 30 },
+    { x: 0, y: 37, radius: 10 },
+  ];
+
+  expect(layOutRiders([CENTER], { obstacles }).get("0")?.angleDegrees).toBe(0);
 });
 
 it("leaves out the last labels when room is short", () => {
   const placements = layOutRiders(Array.from({ length: 12 }, () => CENTER));
 
-  expect([...placements.keys()]).toEqual(["0", "1", "2", "3", "4", "5"]);
+  expect([...placements.keys()]).toEqual(["0", "1", "2", "3"]);
 });
 
 it("keeps a previous placement that still fits", () => {
@@ -65,7 +74,7 @@ it("keeps a previous placement that still fits", () => {
 });
 
 it("gives up a long leader once a short one fits", () => {
-  const previous = layOutRiders([CENTER], { obstacles: [{ ...CENTER, radius: 40 }] });
+  const previous = layOutRiders([CENTER], { obstacles: [{ ...CENTER, radius: 30 }] });
 
   expect(layOutRiders([CENTER], { previous }).get("0")?.leaderLength).toBe(37);
 });

@@ -44,7 +44,7 @@ const SHORT_LEADER_LENGTH = 37;
 export const LONG_LEADER_LENGTH = 64;
 const MIN_GAP = 2;
 /** Leaves room for the attribution, and for a camera that has moved since it last reported. */
-const EDGE_MARGIN = { x: 12, y: 18 };
+const EDGE_MARGIN = { side: 12, top: 4, bottom: 18 };
 
 const DIRECTIONS = [
   { angleDegrees: 180, shifts: [0, 0.5, -0.5, 1, -1] },
@@ -60,16 +60,18 @@ const PLACEMENTS = [SHORT_LEADER_LENGTH, LONG_LEADER_LENGTH].flatMap((leaderLeng
   ),
 );
 
+function calculateLeaderOffset(angleDegrees: number, length: number): Point {
+  const angleRadians = angleDegrees * RADIANS_PER_DEGREE;
+  return { x: Math.sin(angleRadians) * length, y: -Math.cos(angleRadians) * length };
+}
+
 /** From a marker's center to the center of its label. */
 export function calculateLabelOffset(
   { angleDegrees, leaderLength, shift }: LabelPlacement,
   width: number,
 ): Point {
-  const angleRadians = angleDegrees * RADIANS_PER_DEGREE;
-  return {
-    x: Math.sin(angleRadians) * leaderLength + shift * (width / 2 - LABEL_RADIUS),
-    y: -Math.cos(angleRadians) * leaderLength,
-  };
+  const { x, y } = calculateLeaderOffset(angleDegrees, leaderLength);
+  return { x: x + shift * (width / 2 - LABEL_RADIUS), y };
 }
 
 /** A label leaves a placement that still fits only for a shorter leader, so that it does not jump. */
@@ -78,27 +80,30 @@ function listCandidates(previousPlacement: LabelPlacement | undefined): LabelPla
   return [previousPlacement, ...PLACEMENTS].sort((a, b) => a.leaderLength - b.leaderLength);
 }
 
-function buildLabelShape({ anchor, width }: LabelRequest, placement: LabelPlacement): Capsule {
-  const offset = calculateLabelOffset(placement, width);
-  return {
-    x: anchor.x + offset.x,
-    y: anchor.y + offset.y,
-    radius: LABEL_RADIUS,
-    halfLength: width / 2 - LABEL_RADIUS,
-  };
+/** The one point of the leader that another label could lie across, and the label itself. */
+function buildShapes({ anchor, width }: LabelRequest, placement: LabelPlacement): Capsule[] {
+  const label = calculateLabelOffset(placement, width);
+  const leader = calculateLeaderOffset(placement.angleDegrees, SHORT_LEADER_LENGTH);
+  const halfLength = width / 2 - LABEL_RADIUS;
+  return [
+    { x: anchor.x + leader.x, y: anchor.y + leader.y, radius: 0, halfLength: 0 },
+    { x: anchor.x + label.x, y: anchor.y + label.y, radius: LABEL_RADIUS, halfLength },
+  ];
 }
 
-function isInsideArea({ x, y, radius, halfLength }: Capsule, area: Size): boolean {
+function isInsideArea({ x, y, radius, halfLength }: Capsule, { width, height }: Size): boolean {
   return (
-    Math.abs(x) + halfLength + radius <= area.width / 2 - EDGE_MARGIN.x &&
-    Math.abs(y) + radius <= area.height / 2 - EDGE_MARGIN.y
+    Math.abs(x) + halfLength + radius <= width / 2 - EDGE_MARGIN.side &&
+    y - radius >= EDGE_MARGIN.top - height / 2 &&
+    y + radius <= height / 2 - EDGE_MARGIN.bottom
   );
 }
 
 function areOverlapping(first: Capsule, second: Capsule): boolean {
-  const gapX = Math.abs(first.x - second.x) - first.halfLength - second.halfLength;
-  const distance = Math.hypot(Math.max(gapX, 0), first.y - second.y);
-  return distance < first.radius + second.radius + MIN_GAP;
+  const dx = Math.max(Math.abs(first.x - second.x) - first.halfLength - second.halfLength, 0);
+  const dy = first.y - second.y;
+  const minDistance = first.radius + second.radius + MIN_GAP;
+  return dx * dx + dy * dy < minDistance * minDistance;
 }
 
 interface LayoutInput {
@@ -123,10 +128,10 @@ export function layOutLabels(
   const placements = new Map<string, LabelPlacement>();
   for (const label of labels) {
     const candidates = listCandidates(previousPlacements.get(label.id));
-    const placement = candidates.find((candidate) => hasRoom(buildLabelShape(label, candidate)));
+    const placement = candidates.find((candidate) => buildShapes(label, candidate).every(hasRoom));
     if (placement === undefined) continue;
     placements.set(label.id, placement);
-    occupiedShapes.push(buildLabelShape(label, placement));
+    occupiedShapes.push(...buildShapes(label, placement));
   }
   return placements;
 }

@@ -6,12 +6,7 @@ import { buildFix } from "../../../testing/factories";
 import { listRequestBodies } from "../../../testing/fakeApi";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
 import { getCamera, joinLiveRide, openLiveRide } from "../../../testing/liveRide";
-import {
-  buildLiveTour,
-  buildPositionFrame,
-  buildRidingFix,
-  buildSignal,
-} from "../../../testing/rideFactories";
+import { buildLiveTour, buildRidingFix, buildSignal } from "../../../testing/rideFactories";
 import { createTestApp, type TestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
 import { pressButton } from "../../../testing/userActions";
