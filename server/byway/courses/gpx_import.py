@@ -28,7 +28,7 @@ MAX_AVERAGE_SPEED_MPS = 100
 def build_draft_from_gpx(content: bytes, file_name: str, current_time: datetime) -> CourseDraft:
     document = parse_gpx(content)
     rows = [
-        build_point_row(point, segment_index, max_time=current_time + MAX_CLOCK_OFFSET)
+        build_point_row(point, segment_index)
         for segment_index, segment in enumerate(select_segments(document))
         for point in segment
     ]
@@ -38,6 +38,7 @@ def build_draft_from_gpx(content: bytes, file_name: str, current_time: datetime)
         raise CoursePointLimitExceededError(f"point_count={len(rows)} exceeds {MAX_POINT_COUNT=}")
 
     track = create_track(rows)
+    erase_implausible_values(track, max_time=current_time + MAX_CLOCK_OFFSET)
     # The times of route points and waypoints say when they were planned, not ridden.
     if document.track_segments and has_usable_timestamps(track):
         started_at = find_start_time(track)
@@ -52,14 +53,18 @@ def select_segments(document: GpxDocument) -> list[list[GpxPoint]]:
     return document.track_segments or document.routes or [document.waypoints]
 
 
-def build_point_row(point: GpxPoint, segment_index: int, *, max_time: datetime) -> PointRow:
-    ts = None
-    if point.time is not None and MIN_PLAUSIBLE_TIME <= point.time <= max_time:
-        ts = round(point.time.timestamp() * 1000)
-    alt = None
-    if point.elevation_m is not None and abs(point.elevation_m) <= MAX_ALTITUDE_M:
-        alt = point.elevation_m
-    return point.lat, point.lon, ts, alt, segment_index
+def build_point_row(point: GpxPoint, segment_index: int) -> PointRow:
+    ts = None if point.time is None else round(point.time.timestamp() * 1000)
+    return point.lat, point.lon, ts, point.elevation_m, segment_index
+
+
+def erase_implausible_values(track: Track, *, max_time: datetime) -> None:
+    times_s = track["ts"] / 1000
+    is_time_plausible = (times_s >= MIN_PLAUSIBLE_TIME.timestamp()) & (
+        times_s <= max_time.timestamp()
+    )
+    track["ts"][~is_time_plausible] = np.nan
+    track["alt"][np.abs(track["alt"]) > MAX_ALTITUDE_M] = np.nan
 
 
 def has_usable_timestamps(track: Track) -> bool:

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import NamedTuple
 
 
-@dataclass(frozen=True, slots=True)
-class GpxPoint:
+class GpxPoint(NamedTuple):
     lat: float
     lon: float
     elevation_m: float | None = None

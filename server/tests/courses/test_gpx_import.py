@@ -35,6 +35,18 @@ async def test_each_trkseg_becomes_segment(import_gpx):
     assert [point["segmentIndex"] for point in course["points"]] == [0, 0, 1, 1]
 
 
+async def test_each_rte_becomes_segment(import_gpx):
+    course = await import_gpx(build_gpx(ROUTE_OF_2224_M * 2))
+
+    assert [point["segmentIndex"] for point in course["points"]] == [0, 0, 1, 1]
+
+
+async def test_points_keep_order_repetitions_and_outliers(import_gpx):
+    course = await import_gpx(build_gpx(build_track(build_points("trkpt", 41.01, 41, 41, 60, 41))))
+
+    assert [point["lat"] for point in course["points"]] == [41.01, 41, 41, 60, 41]
+
+
 async def test_timestamps_give_start_and_duration(import_gpx):
     points = build_timed_points("trkpt", "2024-05-28T08:00:00Z", "2024-05-28T08:01:30Z")
 
@@ -68,6 +80,19 @@ async def test_unusable_timestamps_become_null(import_gpx, start_time, end_time)
     course = await import_gpx(build_gpx(build_track(points)))
 
     assert [course["startedAt"], course["durationS"], course["points"][0]["ts"]] == [None] * 3
+
+
+@pytest.mark.parametrize(("untimed_point_count", "expected_duration_s"), [(1, 480), (2, None)])
+async def test_timestamps_count_if_90_percent_of_points_have_one(
+    import_gpx, untimed_point_count, expected_duration_s
+):
+    timed_points = "".join(
+        f'<trkpt lat="41.0{minute}" lon="2"><time>2024-05-28T08:0{minute}:00Z</time></trkpt>'
+        for minute in range(9)
+    )
+    points = timed_points + build_points("trkpt", 41.09) * untimed_point_count
+
+    assert (await import_gpx(build_gpx(build_track(points))))["durationS"] == expected_duration_s
 
 
 async def test_planning_times_of_route_are_ignored(import_gpx):
