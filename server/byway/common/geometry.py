@@ -4,15 +4,11 @@ import math
 
 import numpy as np
 import polyline
-import shapely
 from numpy.typing import ArrayLike, NDArray
 
 EARTH_RADIUS_M = 6_371_000
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 POLYLINE_PRECISION = 6
-MAX_THUMBNAIL_POINT_COUNT = 120
-# A thumbnail is about 120 points wide, so smaller deviations are invisible.
-THUMBNAIL_TOLERANCE_RATIO = 1 / 400
 
 type FloatArray = NDArray[np.float64]
 
@@ -38,27 +34,3 @@ def encode_polyline(path: ArrayLike) -> str:
 
 def decode_polyline(encoded_path: str) -> FloatArray:
     return np.array(polyline.decode(encoded_path, POLYLINE_PRECISION))
-
-
-def simplify_path(
-    path: FloatArray, *, tolerance_degrees: float, max_point_count: int
-) -> FloatArray:
-    """Apply Douglas-Peucker, doubling the tolerance until `max_point_count` is met."""
-    if len(path) <= 2:
-        return path
-    line = shapely.LineString(path)
-    tolerance_degrees = max(tolerance_degrees, 10**-POLYLINE_PRECISION)
-    while True:
-        points = shapely.get_coordinates(line.simplify(tolerance_degrees, preserve_topology=False))
-        if len(points) <= max_point_count:
-            return points
-        tolerance_degrees *= 2
-
-
-def encode_thumbnail_polyline(path: FloatArray) -> str:
-    tolerance_degrees = float(np.ptp(path, axis=0).max()) * THUMBNAIL_TOLERANCE_RATIO
-    return encode_polyline(
-        simplify_path(
-            path, tolerance_degrees=tolerance_degrees, max_point_count=MAX_THUMBNAIL_POINT_COUNT
-        )
-    )

@@ -7,8 +7,9 @@ from uuid import UUID
 from pydantic import ValidationError
 
 from byway.common.errors import InvalidInputError
+from byway.common.simplification import MAP_RESOLUTION, THUMBNAIL_RESOLUTION
 from byway.courses.errors import CoursePointLimitExceededError, CourseTooShortError
-from byway.courses.polylines import MAP_RESOLUTION, THUMBNAIL_RESOLUTION, encode_track
+from byway.courses.polylines import encode_track
 from byway.courses.schemas import MAX_POINT_COUNT, CourseUploadRequest
 from byway.courses.statistics import (
     TrackStatistics,

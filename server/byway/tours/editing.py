@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from byway.common.geometry import decode_polyline, encode_thumbnail_polyline
+from byway.common.geometry import decode_polyline
+from byway.common.simplification import THUMBNAIL_RESOLUTION, encode_simplified_segments
 from byway.courses.popularity import record_course_use
 from byway.resources import Resources
 from byway.routing.engine import RoutingEngine
@@ -26,6 +27,12 @@ def build_waypoints(points: Sequence[WaypointRequest]) -> list[Waypoint]:
     ]
 
 
+def encode_thumbnail(route_polyline: str) -> str:
+    path = decode_polyline(route_polyline)
+    [thumbnail] = encode_simplified_segments(path, [(0, len(path) - 1)], THUMBNAIL_RESOLUTION)
+    return thumbnail
+
+
 async def set_route(
     session: AsyncSession,
     resources: Resources,
@@ -39,9 +46,7 @@ async def set_route(
     tour.legs = [leg.model_dump(mode="json") for leg in route.legs]
     tour.distance_m = route.distance_m
     tour.duration_s = route.duration_s
-    tour.thumbnail_polyline = await asyncio.to_thread(
-        lambda: encode_thumbnail_polyline(decode_polyline(route.polyline))
-    )
+    tour.thumbnail_polyline = await asyncio.to_thread(encode_thumbnail, route.polyline)
     tour.waypoints = build_waypoints(points)
     tour.start_name = points[0].name
     tour.end_name = points[-1].name

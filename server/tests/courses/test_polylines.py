@@ -1,7 +1,8 @@
 import math
 
 from byway.common.geometry import decode_polyline
-from byway.courses.polylines import THUMBNAIL_RESOLUTION, encode_track
+from byway.common.simplification import THUMBNAIL_RESOLUTION
+from byway.courses.polylines import encode_track
 from byway.courses.track import create_track
 
 

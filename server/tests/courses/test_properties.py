@@ -6,10 +6,11 @@ from hypothesis import assume, given, settings
 from hypothesis import strategies as st
 
 from byway.common.geometry import decode_polyline, encode_polyline
+from byway.common.simplification import THUMBNAIL_RESOLUTION
 from byway.courses.drafts import MIN_DISTANCE_M
 from byway.courses.exports import write_course_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
-from byway.courses.polylines import THUMBNAIL_RESOLUTION, encode_track
+from byway.courses.polylines import encode_track
 from byway.courses.statistics import calculate_statistics
 from byway.courses.track import PackedTrack, calculate_offsets_m, create_track, trim_track
 from tests.courses.uploads import START_TS
