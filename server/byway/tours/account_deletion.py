@@ -21,25 +21,24 @@ async def detach_host(
     tour.description = ""
 
 
-async def detach_user_from_tours(
-    session: AsyncSession, resources: Resources, user_id: UUID
-) -> None:
-    """Cancel the tours that `user_id` hosts, and delete their memberships.
-
-    A hosted tour that another rider ever joined remains without a host, because it holds that
-    rider's history and messages.
-    """
-    tours = await lock_tours(session, has_member(user_id, *MemberStatus))
-    hosted_tours = [tour for tour in tours if tour.host_id == user_id]
-    for tour in hosted_tours:
-        await detach_host(session, resources, tour, user_id)
-    for tour in tours:
-        await leave_tour(session, resources, tour, user_id)
-    await session.execute(delete(TourMember).where(TourMember.user_id == user_id))
-
-    other_joins = select(TourMember).where(
+async def delete_orphaned_tours(session: AsyncSession, tour_ids: list[UUID]) -> None:
+    """A tour outlives its host only for the history and messages of riders who ever joined it."""
+    joins = select(TourMember).where(
         TourMember.tour_id == Tour.id, TourMember.joined_at.is_not(None)
     )
     await session.execute(
-        delete(Tour).where(Tour.id.in_([tour.id for tour in hosted_tours]), ~other_joins.exists())
+        delete(Tour).where(Tour.id.in_(tour_ids), Tour.host_id.is_(None), ~joins.exists())
     )
+
+
+async def detach_user_from_tours(
+    session: AsyncSession, resources: Resources, user_id: UUID
+) -> None:
+    """Cancel the tours that `user_id` hosts, and delete their memberships."""
+    tours = await lock_tours(session, has_member(user_id, *MemberStatus))
+    for tour in tours:
+        if tour.host_id == user_id:
+            await detach_host(session, resources, tour, user_id)
+        await leave_tour(session, resources, tour, user_id)
+    await session.execute(delete(TourMember).where(TourMember.user_id == user_id))
+    await delete_orphaned_tours(session, [tour.id for tour in tours])

@@ -8,6 +8,7 @@ from byway.common.pagination import PageRequest, fetch_page
 from byway.tours.access import require_host
 from byway.tours.models import MemberStatus, Tour, TourMember
 from byway.tours.schemas import TourMemberPage
+from byway.users.models import User
 from byway.users.visibility import is_user_visible_to
 
 
@@ -26,9 +27,12 @@ async def list_members(
         .join(TourMember.user)
         .options(contains_eager(TourMember.user))
     )
-    # Riders of one group see each other despite a block, so that nobody goes missing on the road.
     viewer = await session.get(TourMember, (tour.id, viewer_id))
-    if viewer is None or viewer.status is not MemberStatus.JOINED:
+    is_viewer_joined = viewer is not None and viewer.status is MemberStatus.JOINED
+    if is_viewer_joined and status is MemberStatus.JOINED:
+        # Joined riders see each other despite a block, so that nobody goes missing on the road.
+        statement = statement.where(User.deletion_requested_at.is_(None))
+    else:
         statement = statement.where(is_user_visible_to(viewer_id))
     members, next_cursor = await fetch_page(
         session,

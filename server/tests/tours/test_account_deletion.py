@@ -4,6 +4,11 @@ from sqlalchemy import select
 from byway.tours.models import Tour
 
 
+async def list_stored_titles(resources):
+    async with resources.database.open_transaction() as session:
+        return list(await session.scalars(select(Tour.title)))
+
+
 @pytest.mark.parametrize(
     ("status", "expected_status"),
     [("planned", "cancelled"), ("live", "cancelled"), ("finished", "finished")],
@@ -55,8 +60,7 @@ async def test_deletion_deletes_only_tours_that_nobody_else_joined(
 
     await rider.delete("/users/me")
 
-    async with resources.database.open_transaction() as session:
-        assert list(await session.scalars(select(Tour.title))) == ["Group"]
+    assert await list_stored_titles(resources) == ["Group"]
 
 
 async def test_deletion_lowers_member_count_of_joined_tour(rider, other_rider, insert_tour):
@@ -65,3 +69,26 @@ async def test_deletion_lowers_member_count_of_joined_tour(rider, other_rider, i
     await rider.delete("/users/me")
 
     assert (await other_rider.get(f"/tours/{tour.id}")).json()["memberCount"] == 1
+
+
+async def test_tour_of_deleted_host_is_deleted_with_its_last_member(
+    rider, other_rider, insert_tour, resources
+):
+    await insert_tour(rider, members=[other_rider])
+    await rider.delete("/users/me")
+
+    await other_rider.delete("/users/me")
+
+    assert await list_stored_titles(resources) == []
+
+
+async def test_member_list_omits_rider_whose_join_overlapped_their_deletion(
+    rider, other_rider, insert_tour, insert_member
+):
+    tour = await insert_tour(other_rider)
+    await rider.delete("/users/me")
+    await insert_member(tour, rider)
+
+    page = (await other_rider.get(f"/tours/{tour.id}/members")).json()
+
+    assert [member["userId"] for member in page["items"]] == [other_rider.id]

@@ -1,8 +1,8 @@
 import pytest
 
 
-async def list_member_nicknames(rider, tour):
-    page = (await rider.get(f"/tours/{tour.id}/members")).json()
+async def list_member_nicknames(rider, tour, **params):
+    page = (await rider.get(f"/tours/{tour.id}/members", params=params)).json()
     return [member["user"]["nickname"] for member in page["items"]]
 
 
@@ -46,3 +46,14 @@ async def test_joined_riders_see_each_other_despite_block(
     await create_block(rider, other_rider)
 
     assert await list_member_nicknames(other_rider, tour) == ["Marta", "Jordi"]
+
+
+async def test_block_hides_invited_rider_from_member(
+    rider, other_rider, create_rider, insert_tour, create_block
+):
+    host = await create_rider("Neus")
+    tour = await insert_tour(host, members=[other_rider], status_by_rider={rider: "invited"})
+
+    await create_block(rider, other_rider)
+
+    assert await list_member_nicknames(other_rider, tour, status="invited") == []
