@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -17,6 +18,12 @@ TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # Bounds the writes to last_used_at, so that most requests only read the session.
 LAST_USED_RESOLUTION = timedelta(hours=1)
+# Built once, because every request runs it.
+SELECT_SESSION_WITH_USER = (
+    select(AuthSession)
+    .options(joinedload(AuthSession.user, innerjoin=True))
+    .where(AuthSession.id == bindparam("session_id"))
+)
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -45,11 +52,8 @@ async def authenticate_token(
 ) -> AuthSession:
     """Return the session that `token` names, with its user loaded."""
     now = resources.get_current_time()
-    auth_session = await session.get(
-        AuthSession,
-        decode_session_id(resources.settings, token),
-        options=[joinedload(AuthSession.user, innerjoin=True)],
-    )
+    session_id = decode_session_id(resources.settings, token)
+    auth_session = await session.scalar(SELECT_SESSION_WITH_USER, {"session_id": session_id})
     if (
         auth_session is None
         or now - auth_session.last_used_at >= SESSION_IDLE_TIMEOUT
@@ -57,5 +61,6 @@ async def authenticate_token(
     ):
         raise UnauthenticatedError("session has ended")
     if now - auth_session.last_used_at >= LAST_USED_RESOLUTION:
-        auth_session.last_used_at = now
+        # Assigning the attribute would raise StaleDataError after a concurrent sign-out.
+        await session.execute(update(AuthSession).filter_by(id=session_id).values(last_used_at=now))
     return auth_session

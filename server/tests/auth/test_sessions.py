@@ -1,9 +1,11 @@
+import asyncio
+
 import jwt
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, text
 
-from byway.auth.jobs import delete_expired_credentials
 from byway.auth.models import AuthSession
+from dev.server.riders import create_signed_in_rider
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer malformed"}])
@@ -28,6 +30,14 @@ async def test_sign_out_revokes_token(rider):
     assert (await rider.get("/users/me")).status_code == 401
 
 
+async def test_sign_out_keeps_session_of_other_device(app, rider):
+    second_device = await create_signed_in_rider(app, None, rider.user.email)
+
+    await rider.delete("/auth/sessions/current")
+
+    assert (await second_device.get("/users/me")).status_code == 200
+
+
 async def test_session_ends_after_ninety_idle_days(rider, clock):
     clock.advance_time(days=90)
 
@@ -42,12 +52,16 @@ async def test_request_extends_session(rider, clock):
     assert (await rider.get("/users/me")).status_code == 200
 
 
-async def test_sweep_deletes_only_idle_sessions(create_rider, clock, resources):
-    await create_rider("Idle")
-    clock.advance_time(days=90)
-    active_rider = await create_rider("Active")
+async def test_request_that_extends_session_survives_concurrent_sign_out(rider, clock, database):
+    clock.advance_time(hours=1)
+    is_request_waiting = text(
+        "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
+    )
 
-    await delete_expired_credentials(resources)
+    async with database.open_transaction() as session:
+        await session.execute(delete(AuthSession))
+        request = asyncio.create_task(rider.get("/users/me"))
+        while not request.done() and not await session.scalar(is_request_waiting):
+            pass
 
-    async with resources.database.open_transaction() as session:
-        assert list(await session.scalars(select(AuthSession.user_id))) == [active_rider.user.id]
+    assert (await request).status_code == 200

@@ -99,6 +99,34 @@ async def test_code_is_invalid_after_five_failed_attempts(
     assert response.status_code == expected_status
 
 
+async def test_each_code_is_random(request_code):
+    codes = {await request_code() for _ in range(3)}
+
+    assert len(codes) > 1
+
+
+async def test_code_does_not_sign_in_another_address(guest, request_code):
+    response = await sign_in(guest, await request_code("jordi@example.com"))
+
+    assert response.status_code == 400
+
+
+async def test_new_code_resets_failed_attempts(guest, request_code):
+    incorrect_code = build_incorrect_code(await request_code())
+    await asyncio.gather(*(sign_in(guest, incorrect_code) for _ in range(5)))
+
+    response = await sign_in(guest, await request_code())
+
+    assert response.status_code == 200
+
+
+async def test_code_is_valid_until_ten_minutes(guest, request_code, clock):
+    code = await request_code()
+    clock.advance_time(minutes=9, seconds=59)
+
+    assert (await sign_in(guest, code)).status_code == 200
+
+
 async def test_code_expires_after_ten_minutes(guest, request_code, clock):
     code = await request_code()
     clock.advance_time(minutes=10)
@@ -134,10 +162,11 @@ async def test_sixth_code_for_one_address_is_rate_limited(guest, request_code):
     assert "5 per 15 minutes" in response.json()["message"]
 
 
-async def test_codes_are_rate_limited_per_ip_address(guest, request_code, resources):
-    resources.settings.rate_limit_codes_per_ip = "1 per hour"
-    await request_code("jordi@example.com")
+async def test_101st_code_for_one_ip_address_is_rate_limited(guest, request_code):
+    for number in range(100):
+        await request_code(f"rider{number}@example.com")
 
     response = await guest.post("/auth/codes", json={"email": EMAIL})
 
     assert response.status_code == 429
+    assert "100 per hour" in response.json()["message"]
