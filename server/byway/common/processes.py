@@ -1,8 +1,14 @@
 import asyncio
+import gc
 import signal
 from collections.abc import Awaitable
 
 import uvloop
+
+
+def freeze_imported_objects() -> None:
+    """Exempt them from garbage collection, whose full pass otherwise pauses for about 250 ms."""
+    gc.freeze()
 
 
 def run_process[ResultT](operation: Awaitable[ResultT]) -> ResultT:
