@@ -50,7 +50,7 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         sort_time, row_id = base64.urlsafe_b64decode(cursor).decode().split(" ")
         return datetime.fromisoformat(sort_time).astimezone(UTC), UUID(row_id)
     except (ValueError, OverflowError) as error:
-        raise InvalidInputError("cursor is not a nextCursor value of this list") from error
+        raise InvalidInputError("cursor is not a nextCursor value", field="cursor") from error
 
 
 async def fetch_page[RowT](

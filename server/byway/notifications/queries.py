@@ -43,7 +43,10 @@ def select_detailed_notifications(user_id: UUID) -> Select[Notification]:
 
 
 def select_unread_count(user_id: UUID) -> Select[int]:
-    unread_notifications = (
-        select_visible_notifications(user_id).where(~Notification.read).limit(MAX_UNREAD_COUNT)
+    unread_ids = (
+        select_visible_notifications(user_id)
+        .with_only_columns(Notification.id)
+        .where(~Notification.read)
+        .limit(MAX_UNREAD_COUNT)
     )
-    return select(func.count()).select_from(unread_notifications.subquery())
+    return select(func.count()).select_from(unread_ids.subquery())

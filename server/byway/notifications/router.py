@@ -7,18 +7,14 @@ from byway.common.dependencies import SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.notifications import service
 from byway.notifications.queries import select_unread_count
-from byway.notifications.schemas import (
-    NotificationPage,
-    NotificationTarget,
-    UnreadCountResponse,
-)
+from byway.notifications.schemas import NotificationPage, NotificationTarget, UnreadCountResponse
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
 
 @router.get("")
 async def list_notifications(
-    page_request: PageRequestDependency, user: CurrentUser, session: SessionDependency
+    user: CurrentUser, session: SessionDependency, page_request: PageRequestDependency
 ) -> NotificationPage:
     return await service.list_notifications(session, user.id, page_request)
 

@@ -14,7 +14,7 @@ from byway.notifications.models import (
     NotificationType,
 )
 from byway.notifications.queries import select_detailed_notifications
-from byway.notifications.schemas import NotificationPage, NotificationResponse
+from byway.notifications.schemas import NotificationPage
 from byway.push.jobs import enqueue_pushes
 from byway.resources import Resources
 from byway.users.models import User
@@ -31,8 +31,7 @@ async def list_notifications(
         time_column=Notification.created_at,
         id_column=Notification.id,
     )
-    items = [NotificationResponse.model_validate(notification) for notification in notifications]
-    return NotificationPage(items=items, next_cursor=next_cursor)
+    return NotificationPage(items=notifications, next_cursor=next_cursor)
 
 
 async def create_notifications(

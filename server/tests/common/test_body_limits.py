@@ -30,6 +30,15 @@ async def test_declared_length_over_limit_is_413(rider, path, max_bytes):
     assert (response.status_code, response.json()["maxBytes"]) == (413, max_bytes)
 
 
+async def test_body_of_exactly_64_kb_is_accepted(guest):
+    body = b'{"email": "marta@example.com"}'.ljust(65_536)
+    headers = {"Content-Type": "application/json"}
+
+    response = await guest.post("/auth/codes", content=body, headers=headers)
+
+    assert response.status_code == 204
+
+
 async def test_streamed_body_is_not_read_past_limit(guest):
     body = CountingBody()
 

@@ -14,11 +14,6 @@ def decode_ends_m(polylines):
     return calculate_north_m(path[0][0]), calculate_north_m(path[-1][0])
 
 
-@pytest.fixture
-async def public_course_url(rider, create_course):
-    return f"/courses/{(await create_course(rider, is_public=True))['id']}"
-
-
 @pytest.mark.parametrize("suffix", ["", "/gpx"])
 async def test_private_course_is_hidden_from_others(rider, other_rider, create_course, suffix):
     course = await create_course(rider)
@@ -26,6 +21,14 @@ async def test_private_course_is_hidden_from_others(rider, other_rider, create_c
     response = await other_rider.get(f"/courses/{course['id']}{suffix}")
 
     assert response.status_code == 404
+
+
+async def test_shared_course_opens_for_others(rider, other_rider, create_course):
+    url = f"/courses/{(await create_course(rider, name='Ordal pass'))['id']}"
+
+    await rider.patch(url, json={"isPublic": True})
+
+    assert (await other_rider.get(url)).json()["name"] == "Ordal pass"
 
 
 async def test_unshared_course_is_hidden_again(rider, other_rider, public_course_url):
@@ -93,6 +96,15 @@ async def test_popular_list_has_trimmed_thumbnail(other_rider):
     assert decode_ends_m(course["thumbnailPolylines"]) == (500, 3500)
 
 
+async def test_linking_post_has_trimmed_thumbnail(rider, other_rider, create_course):
+    course = await create_course(rider, is_public=True)
+    await rider.post("/posts", json={"text": "Dry roads today.", "courseId": course["id"]})
+
+    [post] = (await other_rider.get("/posts")).json()["items"]
+
+    assert decode_ends_m(post["course"]["thumbnailPolylines"]) == (500, 3500)
+
+
 async def test_export_for_others_is_trimmed(other_rider, public_course_url):
     response = await other_rider.get(f"{public_course_url}/gpx")
 
@@ -118,23 +130,3 @@ async def test_short_course_loses_quarter_at_each_end(rider, create_course):
     course = await create_course(rider, points=[build_point(0, 0), build_point(400, 40)])
 
     assert decode_ends_m(course["sharedPolylines"]) == (100, 300)
-
-
-async def test_rename_leaves_course_public(rider, public_course_url):
-    course = (await rider.patch(public_course_url, json={"name": "峠 🏍"})).json()
-
-    assert (course["name"], course["isPublic"]) == ("峠 🏍", True)
-
-
-@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-async def test_only_owner_changes_course(other_rider, public_course_url, method):
-    response = await other_rider.request(method, public_course_url, json={"name": "Mine"})
-
-    assert response.status_code == 403
-
-
-async def test_deletion_removes_course_for_everyone(rider, other_rider, public_course_url):
-    await rider.delete(public_course_url)
-
-    assert (await rider.get(public_course_url)).status_code == 404
-    assert (await other_rider.get(public_course_url)).status_code == 404

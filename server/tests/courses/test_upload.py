@@ -121,6 +121,12 @@ async def test_upload_holds_no_database_connection_while_body_streams(rider, res
     assert connection_counts == [0]
 
 
+async def test_200000_points_are_accepted(rider, create_course):
+    points = [build_point(0, 0)] * 199_999 + [build_point(1000, 100)]
+
+    assert (await create_course(rider, points=points))["distanceM"] == 1000
+
+
 async def test_200001_points_exceed_limit(rider):
     response = await rider.post("/courses", json=build_upload(points=[build_point(0, 0)] * 200_001))
 

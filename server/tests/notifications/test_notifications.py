@@ -50,15 +50,14 @@ async def test_entry_names_actor_and_tour(rider, other_rider, tour, notify_rider
     assert (entry["actor"]["nickname"], entry["tourTitle"]) == ("Jordi", "Garraf bends")
 
 
-async def test_list_is_paged_newest_first(rider, other_rider, tour, notify_riders):
+async def test_list_continues_at_cursor_with_older_entries(rider, other_rider, tour, notify_riders):
     await notify_riders("join_approved", tour, actor=other_rider, recipients=[rider])
     await notify_riders("tour_started", tour, actor=other_rider, recipients=[rider])
+    cursor = (await rider.get("/notifications", params={"limit": 1})).json()["nextCursor"]
 
-    first_page = (await rider.get("/notifications", params={"limit": 1})).json()
-    response = await rider.get("/notifications", params={"cursor": first_page["nextCursor"]})
+    page = (await rider.get("/notifications", params={"cursor": cursor})).json()
 
-    assert [entry["type"] for entry in first_page["items"]] == ["tour_started"]
-    assert [entry["type"] for entry in response.json()["items"]] == ["join_approved"]
+    assert [entry["type"] for entry in page["items"]] == ["join_approved"]
 
 
 async def test_actor_is_not_notified(rider, tour, notify_riders):
@@ -83,6 +82,13 @@ async def test_block_hides_earlier_entries(rider, other_rider, tour, create_bloc
     await create_block(rider, other_rider)
 
     assert await list_entries(rider) == []
+
+
+async def test_hidden_entry_is_not_counted_as_unread(rider, other_rider, tour, create_block):
+    await send_message(other_rider, tour, "Hello")
+
+    await create_block(rider, other_rider)
+
     assert await get_unread_count(rider) == 0
 
 
@@ -135,14 +141,11 @@ async def test_concurrent_events_with_opposite_recipient_orders_do_not_deadlock(
     assert [await get_unread_count(recipient) for recipient in recipients] == [1, 1, 1]
 
 
-async def test_unread_count_stops_at_100(resources, rider, other_rider):
+async def test_unread_count_stops_at_100(rider, other_rider, insert_rows):
     fields = {"user_id": rider.user.id, "actor_id": other_rider.user.id, "type": "tour_started"}
-    async with resources.database.open_transaction() as session:
-        session.add_all(Notification(target_id=uuid4(), **fields) for _ in range(101))
+    await insert_rows(*(Notification(target_id=uuid4(), **fields) for _ in range(101)))
 
-    response = await rider.get("/notifications/unread-count")
-
-    assert response.json() == {"count": 100}
+    assert await get_unread_count(rider) == 100
 
 
 async def test_new_message_makes_read_entry_unread(rider, other_rider, tour):

@@ -11,8 +11,8 @@ SPOTS = [
 
 @pytest.fixture
 def create_stamp_tour(resources):
-    async def create_with_title(title):
-        draft = StampTourDraft(title=title, description="Two town squares.", spots=SPOTS)
+    async def create_with_title(title, **fields):
+        draft = StampTourDraft(title=title, description="Two town squares.", spots=SPOTS, **fields)
         async with resources.database.open_transaction() as session:
             return await stamp_tours.create_stamp_tour(session, draft)
 

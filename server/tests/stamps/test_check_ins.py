@@ -39,6 +39,22 @@ async def test_invalid_check_in_is_rejected(rider, spot, post_check_in, fields, 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
 
 
+async def test_check_in_uses_radius_of_spot(rider, create_stamp_tour, post_check_in):
+    stamp_tour = await create_stamp_tour("Wide squares", radius_m=102)
+
+    await post_check_in(rider, stamp_tour.spots[0], lat=LAT_101_M_NORTH)
+
+    assert await list_stamp_names(rider) == ["Begues"]
+
+
+async def test_each_rider_collects_own_stamp(rider, other_rider, spot, post_check_in):
+    await post_check_in(other_rider, spot)
+
+    await post_check_in(rider, spot)
+
+    assert await list_stamp_names(rider) == ["Begues"]
+
+
 async def test_check_in_at_unknown_spot_is_404(rider):
     body = {"lat": 41.33, "lon": 1.92, "accuracyM": 5}
 

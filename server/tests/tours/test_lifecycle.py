@@ -92,3 +92,13 @@ async def test_sweep_finishes_ride_12_hours_after_start(
     await finish_overdue_tours(resources)
 
     assert (await rider.get(f"/tours/{tour.id}")).json()["status"] == expected_status
+
+
+@pytest.mark.parametrize("status", ["planned", "finished", "cancelled"])
+async def test_sweep_changes_only_live_tours(rider, insert_tour, resources, clock, status):
+    tour = await insert_tour(rider, status=status, started_at=clock.now)
+    clock.advance_time(days=1)
+
+    await finish_overdue_tours(resources)
+
+    assert (await rider.get(f"/tours/{tour.id}")).json()["status"] == status

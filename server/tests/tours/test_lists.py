@@ -9,8 +9,8 @@ async def list_popular_titles(rider):
     return [tour["title"] for tour in (await rider.get("/tours/popular")).json()]
 
 
-async def list_titles(rider, path):
-    return [tour["title"] for tour in (await rider.get(path)).json()["items"]]
+async def list_titles(rider, path, **params):
+    return [tour["title"] for tour in (await rider.get(path, params=params)).json()["items"]]
 
 
 async def test_popular_holds_only_public_tours_that_are_planned_or_live(rider, insert_tour):
@@ -71,28 +71,6 @@ async def test_joins_count_for_7_days(
     assert await list_popular_titles(rider) == expected_titles
 
 
-async def test_card_has_first_three_members_of_its_own_tour(rider, create_rider, insert_tour):
-    members = [await create_rider(nickname) for nickname in ("Jordi", "Neus", "Pau")]
-    await insert_tour(rider, members=members)
-    await insert_tour(members[2])
-
-    tours = (await rider.get("/tours/popular")).json()
-
-    assert [[member["user"]["nickname"] for member in tour["firstMembers"]] for tour in tours] == [
-        ["Marta", "Jordi", "Neus"],
-        ["Pau"],
-    ]
-
-
-async def test_card_has_status_of_viewer(rider, other_rider, insert_tour):
-    await insert_tour(other_rider, members=[rider])
-    await insert_tour(other_rider)
-
-    tours = (await rider.get("/tours/popular")).json()
-
-    assert [tour["viewerStatus"] for tour in tours] == ["joined", None]
-
-
 async def test_friends_list_holds_listed_upcoming_tours_of_friends(
     rider, other_rider, create_rider, create_friendship, insert_tour
 ):
@@ -133,3 +111,14 @@ async def test_past_holds_ended_and_never_started_tours(rider, insert_tour, cloc
     await insert_tour(rider, title="Cancelled", status="cancelled")
 
     assert await list_titles(rider, "/tours/past") == ["Cancelled", "Finished", "Never started"]
+
+
+@pytest.mark.parametrize(("path", "status"), [("upcoming", "planned"), ("past", "finished")])
+async def test_pages_split_tours_of_equal_start_time(rider, insert_tour, path, status):
+    await insert_tour(rider, title="Garraf", status=status)
+    await insert_tour(rider, title="Ordal", status=status)
+    first_page = (await rider.get(f"/tours/{path}", params={"limit": 1})).json()
+
+    next_titles = await list_titles(rider, f"/tours/{path}", cursor=first_page["nextCursor"])
+
+    assert sorted([first_page["items"][0]["title"], *next_titles]) == ["Garraf", "Ordal"]

@@ -2,6 +2,9 @@ import asyncio
 
 import pytest
 
+from byway.tours.models import TourMember
+from byway.users.models import User
+
 
 async def list_join_orders(rider, tour, **params):
     page = (await rider.get(f"/tours/{tour.id}/members", params=params)).json()
@@ -29,6 +32,30 @@ async def test_join_rejects_ended_tour(rider, other_rider, insert_tour, status):
     response = await other_rider.post(f"/tours/{tour.id}/join")
 
     assert (response.status_code, response.json()["code"]) == (409, "tour_ended")
+
+
+async def test_tour_has_no_member_cap(rider, other_rider, insert_tour, insert_rows):
+    tour = await insert_tour(rider)
+    users = [User(nickname=f"Rider {number}") for number in range(999)]
+    await insert_rows(
+        *(TourMember(tour_id=tour.id, user=user, role="rider", status="joined") for user in users)
+    )
+
+    response = await other_rider.post(f"/tours/{tour.id}/join")
+
+    assert response.json()["memberCount"] == 1001
+
+
+async def test_member_list_has_role_and_status(rider, other_rider, insert_tour):
+    tour = await insert_tour(rider)
+    await other_rider.post(f"/tours/{tour.id}/join")
+
+    page = (await rider.get(f"/tours/{tour.id}/members")).json()
+
+    assert [(member["userId"], member["role"], member["status"]) for member in page["items"]] == [
+        (rider.id, "host", "joined"),
+        (other_rider.id, "rider", "joined"),
+    ]
 
 
 async def test_concurrent_joins_count_each_rider_once(rider, create_rider, insert_tour):
