@@ -5,7 +5,6 @@ import { ScrollView, View } from "react-native";
 import { isNotFoundError } from "../../../api/errors";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryState } from "../../../components/states/QueryState";
-import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { Skeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { UnavailableState } from "../../../components/states/UnavailableState";
@@ -37,7 +36,6 @@ function ConversationSkeleton(): ReactNode {
 export function Conversation({ tourId, isLive, ...actions }: ConversationProps): ReactNode {
   const historyQuery = useMessageHistoryQuery(tourId);
   const entries = useTimeline(tourId, historyQuery.data);
-  const isHistoryMissing = !historyQuery.data?.isFetched && !historyQuery.isFetching;
   useMarkChatRead(tourId, entries.find((entry) => !entry.isOwn)?.clientId);
 
   if (isNotFoundError(historyQuery.error)) return <UnavailableState subject="chat" />;
@@ -45,20 +43,8 @@ export function Conversation({ tourId, isLive, ...actions }: ConversationProps):
   return (
     <View className="flex-1 border-t border-border">
       <OfflineBanner detail="messages send when you’re back" className="rounded-none" />
-      {entries.length > 0 && isHistoryMissing && (
-        <SectionErrorCard
-          subject="Earlier messages"
-          onRetry={historyQuery.refetch}
-          className="mx-4 mt-3"
-        />
-      )}
       {entries.length > 0 ? (
-        <MessageList
-          tourId={tourId}
-          entries={entries}
-          nextCursor={historyQuery.data?.nextCursor ?? null}
-          {...actions}
-        />
+        <MessageList tourId={tourId} entries={entries} historyQuery={historyQuery} {...actions} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
           <QueryState query={historyQuery} skeleton={<ConversationSkeleton />}>

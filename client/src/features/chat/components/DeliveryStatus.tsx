@@ -47,7 +47,7 @@ export function DeliveryStatus({ message }: { message: TimelineMessage }): React
             color="danger-text"
             text={`Not sent. ${message.rejectionReason}`}
           />
-          <RejectedItemActions itemId={message.clientId} />
+          <RejectedItemActions itemId={message.clientId} subject="message" />
         </>
       );
   }

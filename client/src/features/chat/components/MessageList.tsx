@@ -1,9 +1,12 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { FlatList } from "react-native";
 
 import { Button } from "../../../components/Button";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { useIsOnline } from "../../../services/useServices";
 import { useMembersQuery } from "../../tours/queries";
+import { EMPTY_HISTORY, type MessageHistory } from "../core/history";
 import type { TimelineEntry } from "../core/timeline";
 import { useLoadOlderMessagesMutation } from "../queries";
 import { type MessageActions, MessageRow } from "./MessageRow";
@@ -14,13 +17,13 @@ const AUTOSCROLL_THRESHOLD = 80;
 interface MessageListProps extends MessageActions {
   tourId: string;
   entries: readonly TimelineEntry[];
-  nextCursor: string | null;
+  historyQuery: UseQueryResult<MessageHistory>;
 }
 
 export function MessageList({
   tourId,
   entries,
-  nextCursor,
+  historyQuery,
   ...actions
 }: MessageListProps): ReactNode {
   const listRef = useRef<FlatList<TimelineEntry>>(null);
@@ -33,9 +36,32 @@ export function MessageList({
     if (newestOwnClientId !== null) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestOwnClientId]);
 
+  const { nextCursor, isFetched } = historyQuery.data ?? EMPTY_HISTORY;
   const canLoadOlder = nextCursor !== null && isOnline;
   function loadOlderMessages(): void {
     if (canLoadOlder && !loadMutation.isPending) loadMutation.mutate(nextCursor);
+  }
+
+  function renderHistoryControl(): ReactElement | undefined {
+    if (!isFetched && !historyQuery.isFetching) {
+      return (
+        <SectionErrorCard
+          subject="Earlier messages"
+          onRetry={historyQuery.refetch}
+          className="mx-4"
+        />
+      );
+    }
+    if (!canLoadOlder) return undefined;
+    return (
+      <Button
+        label={loadMutation.isError ? "Retry loading earlier messages" : "Earlier messages"}
+        variant="plain"
+        size="small"
+        isBusy={loadMutation.isPending}
+        onPress={loadOlderMessages}
+      />
+    );
   }
 
   // An inverted list keeps the newest message in view as the keyboard opens. FlashList 2.0 has none.
@@ -62,17 +88,7 @@ export function MessageList({
       }}
       contentContainerStyle={{ paddingVertical: 8 }}
       onEndReached={loadOlderMessages}
-      ListFooterComponent={
-        canLoadOlder ? (
-          <Button
-            label={loadMutation.isError ? "Retry loading earlier messages" : "Earlier messages"}
-            variant="plain"
-            size="small"
-            isBusy={loadMutation.isPending}
-            onPress={loadOlderMessages}
-          />
-        ) : undefined
-      }
+      ListFooterComponent={renderHistoryControl()}
     />
   );
 }

@@ -145,10 +145,11 @@ it("sends a refused message again on Retry", async () => {
   expect(screen.getByText(/^Sent/)).toBeVisible();
 });
 
-it("removes a refused message on Delete", async () => {
+it("removes a refused message after confirmation", async () => {
   await renderWithRefusedMessage();
-
   await pressButton("Delete");
+
+  await pressButton("Delete message");
 
   expect(screen.getByText("No messages yet")).toBeVisible();
 });

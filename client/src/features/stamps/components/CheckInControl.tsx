@@ -45,19 +45,13 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   const radius = joinQuantity(formatDistance(spot.radiusM, unitSystem));
   const maxAccuracy = joinQuantity(formatDistance(MAX_ACCURACY_M, unitSystem));
   const hintByStatus = {
-    noFix: isLocationGranted ? "Waiting for a GPS signal…" : "Location is off.",
+    noFix: "Waiting for a GPS signal…",
     outOfRange: `Get within ${radius} to collect this stamp.`,
     inaccurate: `GPS must be accurate to ${maxAccuracy}. Move under open sky, and turn on precise location.`,
     eligible: "Park safely, then collect your stamp.",
   };
   return (
     <>
-      {spot.rejectionReason !== undefined && (
-        <View>
-          <Banner tone="danger" message={`Check-in not accepted. ${spot.rejectionReason}`} />
-          <RejectedItemActions itemId={spot.id} />
-        </View>
-      )}
       <Button
         label="Check in"
         icon={Stamp}
@@ -66,9 +60,17 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
           if (eligibility.status === "eligible") onCheckIn(eligibility.fix);
         }}
       />
-      <Text variant="secondary" color="muted" className="text-center" aria-live="polite">
-        {hintByStatus[eligibility.status]}
-      </Text>
+      {isLocationGranted && (
+        <Text variant="secondary" color="muted" className="text-center" aria-live="polite">
+          {hintByStatus[eligibility.status]}
+        </Text>
+      )}
+      {spot.rejectionReason !== undefined && (
+        <View>
+          <Banner tone="danger" message={`Check-in not accepted. ${spot.rejectionReason}`} />
+          <RejectedItemActions itemId={spot.id} subject="check-in" />
+        </View>
+      )}
     </>
   );
 }

@@ -54,8 +54,8 @@ export function NewStampSheet({
             {isComplete ? stampTourTitle : spot.name}
           </Text>
           <Text color="muted" className="text-center">
-            {formatProgress(stampCount, spots.length)} ·{" "}
-            {isComplete ? `finished at ${spot.name}` : `${spots.length - stampCount} to go`}
+            {formatProgress(stampCount, spots.length)}
+            {!isComplete && ` · ${spots.length - stampCount} to go`}
           </Text>
         </View>
         <StampProgressBar stampCount={stampCount} spotCount={spots.length} />

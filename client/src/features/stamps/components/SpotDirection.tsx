@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Figure } from "../../../components/Figure";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { calculateBearingDegrees, calculateDistanceMeters } from "../../../core/geometry";
 import { formatDistance } from "../../../core/quantities";
 import type { LocationFix } from "../../../ports/LocationProvider";
@@ -44,7 +44,7 @@ export function SpotDirection({ spot, fix }: SpotDirectionProps): ReactNode {
         <Text variant="cardTitle" numberOfLines={3}>
           {spot.name}
         </Text>
-        <Text color="muted">
+        <Text color="muted" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {distanceM <= spot.radiusM
             ? "You’re here"
             : `To the ${getDirectionName(spotBearingDegrees)}`}

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
+import Stamp from "lucide-react-native/icons/stamp";
 import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import type { CollectedStamp } from "../../../api/generated";
 import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { Skeleton } from "../../../components/states/Skeleton";
@@ -15,9 +17,9 @@ import { useQueuedCheckIns } from "../hooks/useQueuedCheckIns";
 import { useCollectedStampsQuery } from "../queries";
 import { EmptySeal, StampSeal } from "./StampSeal";
 
-type Stamp = Pick<CollectedStamp, "spot" | "createdAt">;
+type StampSummary = Pick<CollectedStamp, "spot" | "createdAt">;
 
-function StampTile({ spot, createdAt }: Stamp): ReactNode {
+function StampTile({ spot, createdAt }: StampSummary): ReactNode {
   return (
     <Touchable
       className="w-[88px] items-center px-1 pt-1"
@@ -47,7 +49,9 @@ function CollectionSkeleton(): ReactNode {
 function EmptyCollection(): ReactNode {
   return (
     <Card className="mx-4 flex-row items-center gap-3 p-3">
-      <EmptySeal size={56} />
+      <EmptySeal size={56}>
+        <Icon icon={Stamp} color="muted" size={24} strokeWidth={1.6} />
+      </EmptySeal>
       <View className="flex-1">
         <Text weight="semibold">No stamps yet</Text>
         <Text variant="secondary" color="muted">
@@ -71,7 +75,7 @@ function CollectionPlaceholder({
 
 export function StampCollection(): ReactNode {
   const stampsQuery = useCollectedStampsQuery();
-  const queuedStamps: Stamp[] = useQueuedCheckIns().filter(
+  const queuedStamps: StampSummary[] = useQueuedCheckIns().filter(
     ({ spot }) => !stampsQuery.data?.some(({ spotId }) => spotId === spot.id),
   );
   const stamps = [...queuedStamps.reverse(), ...(stampsQuery.data ?? [])];

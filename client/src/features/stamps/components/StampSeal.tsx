@@ -1,10 +1,9 @@
 import Flag from "lucide-react-native/icons/flag";
 import Mountain from "lucide-react-native/icons/mountain";
 import Signpost from "lucide-react-native/icons/signpost";
-import Stamp from "lucide-react-native/icons/stamp";
 import Sun from "lucide-react-native/icons/sun";
 import Trees from "lucide-react-native/icons/trees";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
@@ -61,7 +60,7 @@ export function StampSeal({ order, size }: StampSealProps): ReactNode {
 }
 
 /** Marks where a stamp is still missing. */
-export function EmptySeal({ size }: { size: number }): ReactNode {
+export function EmptySeal({ size, children }: PropsWithChildren<{ size: number }>): ReactNode {
   const colors = useThemeColors();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -74,7 +73,7 @@ export function EmptySeal({ size }: { size: number }): ReactNode {
           strokeDasharray={[9, 6]}
         />
       </Svg>
-      <Icon icon={Stamp} color="muted" size={size * 0.42} strokeWidth={1.6} />
+      {children}
     </View>
   );
 }

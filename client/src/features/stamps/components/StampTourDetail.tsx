@@ -64,7 +64,7 @@ export function StampTourDetail({ stampTour, spots }: StampTourDetailProps): Rea
       <PermissionPrompt
         permission="location"
         icon={MapPinOff}
-        message="Byway needs your location to point the way and to check you in."
+        message="Byway needs your location to point the way and check in."
         className="mx-4 mb-2"
       />
       <View role="radiogroup" accessibilityLabel="Check-in spots">
