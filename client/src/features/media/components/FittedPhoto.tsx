@@ -10,6 +10,20 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { useThemeColors } from "../../../theme/useThemeColors";
 
+function PhotoError(): ReactNode {
+  return (
+    <View className="w-72 items-center gap-2">
+      <Icon icon={ImageOff} color="on-dark" size={36} />
+      <Text variant="subheading" color="on-dark" className="text-center">
+        This photo didn’t load
+      </Text>
+      <Text color="on-dark" className="text-center">
+        Check your connection, then open it again.
+      </Text>
+    </View>
+  );
+}
+
 /** Takes the photo's own shape, which the viewer's gallery uses as the bounds for panning. */
 export function FittedPhoto({ url }: { url: string }): ReactNode {
   const colors = useThemeColors();
@@ -17,13 +31,17 @@ export function FittedPhoto({ url }: { url: string }): ReactNode {
   const displayUri = useMediaUrl(url, "display");
   const thumbnailUri = useMediaUrl(url, "thumbnail");
   const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
-  const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedUris, setFailedUris] = useState<string[]>([]);
+  // Without a signal, the thumbnail from the feed is often still in the cache.
+  const uri = [displayUri, thumbnailUri].find((candidate) => !failedUris.includes(candidate));
 
+  if (uri === undefined) return <PhotoError />;
   return (
     <View className="items-center justify-center" style={fitContainer(aspectRatio, frame)}>
       <Image
         testID="fitted-photo"
-        source={{ uri: displayUri }}
+        source={{ uri }}
         placeholder={{ uri: thumbnailUri }}
         contentFit="contain"
         placeholderContentFit="contain"
@@ -32,21 +50,13 @@ export function FittedPhoto({ url }: { url: string }): ReactNode {
         accessibilityLabel=""
         onLoad={({ source }) => {
           setAspectRatio(source.width / source.height);
-          setStatus("loaded");
+          setIsLoaded(true);
         }}
-        onError={() => setStatus("failed")}
+        onError={() => setFailedUris([...failedUris, uri])}
         style={StyleSheet.absoluteFill}
       />
-      {status === "loading" && (
+      {!isLoaded && (
         <ActivityIndicator accessibilityLabel="Loading photo" color={colors["on-dark"]} />
-      )}
-      {status === "failed" && (
-        <View className="mx-8 items-center gap-2 rounded-card bg-slate-800 p-4">
-          <Icon icon={ImageOff} color="on-dark" size={28} />
-          <Text weight="semibold" color="on-dark" className="text-center">
-            This photo didn’t load. Check your connection and open it again.
-          </Text>
-        </View>
       )}
     </View>
   );

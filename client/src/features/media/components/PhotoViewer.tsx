@@ -88,7 +88,7 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps): 
                 key={url}
                 accessibilityLabel={`Show photo ${index + 1}`}
                 onPress={() => galleryRef.current?.setIndex(index)}
-                className={`h-14 w-14 overflow-hidden rounded-xl border-2 ${index === currentIndex ? "border-accent" : "border-slate-800"}`}
+                className={`h-14 w-14 overflow-hidden rounded-xl border-2 bg-slate-800 ${index === currentIndex ? "border-accent" : "border-slate-800"}`}
               >
                 <Photo url={url} size="thumbnail" />
               </Touchable>

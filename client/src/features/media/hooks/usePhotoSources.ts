@@ -21,9 +21,15 @@ export function useIsPickingPhotos(): boolean {
   return useIsMutating({ mutationKey: PICKING_MUTATION_KEY }) > 0;
 }
 
+export interface PhotoSourceAction {
+  title: string;
+  icon: LucideIcon;
+  onPress: () => void;
+}
+
 interface PhotoSources {
   /** One action for each source whose permission is not denied. */
-  actions: { title: string; icon: LucideIcon; onPress: () => void }[];
+  actions: PhotoSourceAction[];
   isPicking: boolean;
 }
 

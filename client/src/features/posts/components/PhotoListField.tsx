@@ -9,7 +9,7 @@ import { useThemeColors } from "../../../theme/useThemeColors";
 import { DraftPhotoPreview } from "../../media/components/DraftPhotoPreview";
 import { PhotoAccessHint } from "../../media/components/PhotoAccessHint";
 import { type DraftPhoto, getPhotoKey } from "../../media/core/draftPhotos";
-import { usePhotoSources } from "../../media/hooks/usePhotoSources";
+import { type PhotoSourceAction, usePhotoSources } from "../../media/hooks/usePhotoSources";
 import type { PhotoUploads } from "../../media/hooks/usePhotoUploads";
 import { MAX_POST_PHOTO_COUNT } from "../core/postDraft";
 
@@ -37,6 +37,26 @@ function RemoveButton({ label, onPress }: { label: string; onPress: () => void }
   );
 }
 
+function SourceButton({
+  title,
+  icon,
+  onPress,
+  isDisabled,
+}: PhotoSourceAction & { isDisabled: boolean }): ReactNode {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      className={`min-h-20 flex-1 items-center justify-center gap-1 rounded-control border border-dashed border-route-dimmed bg-surface ${isDisabled ? "opacity-40" : "opacity-100"}`}
+    >
+      <Icon icon={icon} color="accent-text" size={24} />
+      <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface PhotoListFieldProps {
   photos: DraftPhoto[];
   uploads: PhotoUploads;
@@ -55,11 +75,10 @@ export function PhotoListField({
   const sources = usePhotoSources({ maxCount: remainingCount }, (pickedPhotos) =>
     onChange([...photos, ...pickedPhotos]),
   );
-  const addActions = remainingCount > 0 && !sources.isPicking ? sources.actions : [];
 
   if (photos.length === 0 && sources.actions.length === 0) return <PhotoAccessHint />;
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       <View className="flex-row items-baseline justify-between">
         <Text variant="secondary" weight="semibold">
           Photos
@@ -68,43 +87,37 @@ export function PhotoListField({
           {photos.length} of {MAX_POST_PHOTO_COUNT}
         </Text>
       </View>
-      <View className="-m-1 flex-row flex-wrap">
-        {photos.map((photo, index) => (
-          <GridCell key={getPhotoKey(photo)}>
-            <DraftPhotoPreview photo={photo} uploadState={uploads.getUploadState(photo)} />
-            {!isDisabled && (
-              <RemoveButton
-                label={`Remove photo ${index + 1}`}
-                onPress={() => onChange(photos.filter((other) => other !== photo))}
-              />
-            )}
-          </GridCell>
-        ))}
-        {sources.isPicking && (
-          <GridCell>
-            <ActivityIndicator accessibilityLabel="Preparing photos" color={colors.muted} />
-          </GridCell>
-        )}
-        {addActions.map(({ title, icon, onPress }) => (
-          <GridCell key={title}>
-            <Touchable
-              disabled={isDisabled}
-              onPress={onPress}
-              className="flex-1 items-center justify-center gap-1.5 rounded-control border border-dashed border-route-dimmed"
-            >
-              <Icon icon={icon} color="accent-text" size={26} />
-              <Text
-                variant="caption"
-                weight="semibold"
-                className="text-center"
-                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          </GridCell>
-        ))}
-      </View>
+      {(photos.length > 0 || sources.isPicking) && (
+        <View className="-m-1 flex-row flex-wrap">
+          {photos.map((photo, index) => (
+            <GridCell key={getPhotoKey(photo)}>
+              <DraftPhotoPreview photo={photo} uploadState={uploads.getUploadState(photo)} />
+              {!isDisabled && (
+                <RemoveButton
+                  label={`Remove photo ${index + 1}`}
+                  onPress={() => onChange(photos.filter((other) => other !== photo))}
+                />
+              )}
+            </GridCell>
+          ))}
+          {sources.isPicking && (
+            <GridCell>
+              <ActivityIndicator accessibilityLabel="Preparing photos" color={colors.muted} />
+            </GridCell>
+          )}
+        </View>
+      )}
+      {remainingCount > 0 && (
+        <View className="flex-row gap-2">
+          {sources.actions.map((action) => (
+            <SourceButton
+              key={action.title}
+              {...action}
+              isDisabled={isDisabled || sources.isPicking}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

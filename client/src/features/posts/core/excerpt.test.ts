@@ -12,6 +12,10 @@ it("does not end in the middle of a word", () => {
   expect(buildExcerpt(`${"a".repeat(275)} hairpins`)).toBe(`${"a".repeat(275)}…`);
 });
 
+it("puts no punctuation before the ellipsis", () => {
+  expect(buildExcerpt(`${"a".repeat(275)}, hairpins`)).toBe(`${"a".repeat(275)}…`);
+});
+
 it("cuts after six lines", () => {
   expect(buildExcerpt("1\n2\n3\n4\n5\n6\n7")).toBe("1\n2\n3\n4\n5\n6…");
 });

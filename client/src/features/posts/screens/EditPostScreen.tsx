@@ -15,7 +15,10 @@ function PostFormSkeleton(): ReactNode {
   return (
     <View className="gap-5 p-4">
       <Skeleton className="h-36 rounded-control" />
-      <Skeleton className="h-28 w-2/3 rounded-control" />
+      <View className="flex-row gap-2">
+        <Skeleton className="h-20 flex-1 rounded-control" />
+        <Skeleton className="h-20 flex-1 rounded-control" />
+      </View>
       <Skeleton className="h-14 rounded-control" />
     </View>
   );

@@ -61,13 +61,32 @@ it("opens the viewer at the tapped photo", async () => {
   expect(await screen.findByText("2 of 3")).toBeVisible();
 });
 
-it("says that a photo did not load in the viewer", async () => {
-  await renderFeed([buildPost({ photoUrls: ["/media/a.jpg"] })]);
-  await pressButton("Open photo 1 of 1");
+describe("a photo that does not load in the viewer", () => {
+  function failImageRequest() {
+    fireEvent(screen.getByTestId("fitted-photo"), "error", { nativeEvent: { error: "timeout" } });
+  }
 
-  fireEvent(screen.getByTestId("fitted-photo"), "error", { nativeEvent: { error: "timeout" } });
+  async function openFailingPhoto() {
+    await renderFeed([buildPost({ photoUrls: ["/media/a.jpg"] })]);
+    await pressButton("Open photo 1 of 1");
+    failImageRequest();
+  }
 
-  expect(screen.getByText(/This photo didn’t load/)).toBeOnTheScreen();
+  it("is replaced by its thumbnail", async () => {
+    await openFailingPhoto();
+
+    expect(screen.getByTestId("fitted-photo")).toHaveProp("source", [
+      { uri: expect.stringContaining("thumbnail") },
+    ]);
+  });
+
+  it("is explained when its thumbnail fails too", async () => {
+    await openFailingPhoto();
+
+    failImageRequest();
+
+    expect(screen.getByText("This photo didn’t load")).toBeOnTheScreen();
+  });
 });
 
 it("hides the viewer when a notification opens another screen", async () => {

@@ -2,17 +2,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import Images from "lucide-react-native/icons/images";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { IconButton } from "../../../components/IconButton";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../../components/FloatingButton";
 import { Screen } from "../../../components/Screen";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { TabHeader } from "../../../components/TabHeader";
 import { BellButton } from "../../notifications/components/BellButton";
 import { PostList } from "../components/PostList";
-
-const FLOATING_BUTTON_CLEARANCE = 88;
 
 function openPostEditor(): void {
   router.navigate("/posts/new");
@@ -37,15 +34,7 @@ export function FeedScreen(): ReactNode {
           />
         }
       />
-      <View className="absolute bottom-4 right-4">
-        <IconButton
-          icon={SquarePen}
-          variant="accent"
-          size="glove"
-          accessibilityLabel="New post"
-          onPress={openPostEditor}
-        />
-      </View>
+      <FloatingButton icon={SquarePen} accessibilityLabel="New post" onPress={openPostEditor} />
     </Screen>
   );
 }
