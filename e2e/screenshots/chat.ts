@@ -60,6 +60,14 @@ test("chat without messages", async ({ createRider, openPhone }) => {
   await phone.captureScreen("chat-loading");
 });
 
+test("chat opened for the first time while offline", async ({ createRider, openPhone }) => {
+  const marta = await createRider("Marta");
+  const { id } = await createTour(marta);
+  const phone = await openPhone(marta, `/tours/${id}/chat`, { isOffline: true });
+  await submitMessage(phone, "No signal up here, see you at the bottom.");
+  await phone.captureScreen("chat-without-history");
+});
+
 test("signals and the drawer on Live Ride", async ({ createRider, openPhone }) => {
   const [marta, jordi] = await Promise.all(["Marta", "Jordi"].map(createRider));
   const { id } = await createTour(marta, { members: [jordi] });

@@ -1,5 +1,11 @@
 import type { CoursePoint, CourseSummary } from "../../client/src/api/generated";
-import { buildRideFixes, recordRide, saveRecording } from "../support/courses";
+import {
+  buildRideFixes,
+  createCourse,
+  recordRide,
+  saveRecording,
+  swipeCourseLeft,
+} from "../support/courses";
 import { test } from "../support/fixtures";
 
 const LONG_NAME = "Over the Ordal, round the vineyards and home along the coast";
@@ -60,9 +66,28 @@ test("recording and sharing", async ({ server, createRider, openPhone }) => {
   await phone.getText("The long way home").click();
   await phone.getText("Share with all riders").waitFor();
   await phone.captureScreen("course");
+});
+
+test("renaming and deleting a course", async ({ createRider, openPhone }) => {
+  const marta = await createRider("Marta");
+  await createCourse(marta, LONG_NAME);
+  const phone = await openPhone(marta, "/my-records");
+  await phone.getText(LONG_NAME).click();
+  await phone.getButton("More actions").click();
+  await phone.getButton("Rename").click();
+  await phone.captureScreen("course-rename");
+  await phone.getButton("Close").click();
+
   await phone.getButton("More actions").click();
   await phone.getButton("Delete").click();
   await phone.captureScreen("course-delete");
+  await phone.getButton("Cancel").click();
+
+  await phone.updateDevice({ isOffline: true });
+  await phone.captureScreen("course-offline");
+  await phone.getButton("Back").click();
+  await swipeCourseLeft(phone, LONG_NAME);
+  await phone.captureScreen("my-records-offline-swiped");
 });
 
 test("recording without a ride", async ({ createRider, openPhone }) => {
@@ -81,13 +106,19 @@ test("recording without a ride", async ({ createRider, openPhone }) => {
   await recordRide(phone, buildRideFixes(50));
   await phone.getButton("Stop").click();
   await phone.captureScreen("record-too-short");
+
+  await phone.getButton("Keep recording").click();
+  await phone.emitFixes(buildRideFixes(0).map((fix) => ({ ...fix, accuracyM: 2000 })));
+  await phone.captureScreen("record-approximate");
 });
 
 test("failed upload and import", async ({ createRider, openPhone }) => {
   const phone = await openPhone(await createRider("Marta"), "/record");
+  phone.console.allowMessage(/uploadCourse failed/);
   await phone.page.route(/\/courses\?/, (route) => route.fulfill({ status: 503 }));
   await recordRide(phone, buildRideFixes(18_000));
   await saveRecording(phone, LONG_NAME);
+  await phone.captureScreen("course-uploading");
   await phone.getButton("Retry upload").waitFor({ timeout: 60_000 });
   await phone.captureScreen("course-upload-failed");
 

@@ -48,12 +48,28 @@ test("feed without content", async ({ createRider, openPhone }) => {
   await expect(phone.getText("No posts yet")).toBeVisible();
   await phone.captureScreen("feed-empty");
 
+  await phone.getButton("Write a post").click();
+  await phone.getButton("Post").click();
+  await phone.captureScreen("post-editor-invalid");
+  await phone.getButton("Link a tour or course").click();
+  await phone.captureScreen("post-editor-link-picker-empty");
+
   const uncachedPhone = await openPhone(await createRider("Jordi"), "/friends");
   await uncachedPhone.page.route("**/posts?*", () => {});
   await uncachedPhone.selectTab("Feed");
   await uncachedPhone.captureScreen("feed-loading");
   await expect(uncachedPhone.getButton("Retry")).toBeVisible({ timeout: 15_000 });
   await uncachedPhone.captureScreen("feed-error");
+});
+
+test("photos that do not load", async ({ server, createRider, openPhone }) => {
+  await server.post("/dev/demo-content");
+  const phone = await openPhone(await createRider("Marta"), "/friends");
+  await phone.page.route("**/media/**", (route) => route.abort());
+  await phone.selectTab("Feed");
+  await phone.captureScreen("feed-photos-missing");
+  await phone.getButton("Open photo 1 of 3").click();
+  await phone.captureScreen("photo-viewer-error");
 });
 
 test("long post, offline and without photo access", async ({ createRider, openPhone }) => {

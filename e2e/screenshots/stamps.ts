@@ -1,5 +1,5 @@
 import { offsetCoordinate } from "../../client/src/core/geometry";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { BEGUES_SPOT, createStampTour, GELIDA_SPOT } from "../support/stamps";
 
 const STAMP_ANIMATION_DURATION_MS = 900;
@@ -39,6 +39,20 @@ test("collecting stamps", async ({ server, createRider, openPhone }) => {
   await phone.getButton("Check in").click();
   await phone.page.waitForTimeout(STAMP_ANIMATION_DURATION_MS);
   await phone.captureScreen("stamp-tour-complete");
+});
+
+test("refused check-in", async ({ server, createRider, openPhone }) => {
+  const path = `/stamp-tours/${await createStampTour(server)}`;
+  const phone = await openPhone(await createRider("Marta"), path, { position: BEGUES_SPOT });
+  await phone.page.route("**/check-ins", (route) =>
+    route.fulfill({ status: 422, json: { code: "check_in_out_of_range", message: "" } }),
+  );
+  await phone.getButton("Check in").click();
+  await phone.getButton("Retry").waitFor();
+  const toast = phone.getText("No stamp for Begues");
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+  await phone.captureScreen("stamp-tour-refused");
 });
 
 test("stamp tour without location", async ({ server, createRider, openPhone }) => {

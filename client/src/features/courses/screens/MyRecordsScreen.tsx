@@ -62,7 +62,7 @@ export function MyRecordsScreen(): ReactNode {
           />
         }
       />
-      <OfflineBanner detail="uploads and imports need a connection" />
+      <OfflineBanner detail="connect to upload or import" />
       {errorMessage !== null && (
         <Banner tone="danger" message={errorMessage} className="mx-4 mb-3 rounded-control" />
       )}
