@@ -67,7 +67,7 @@ class Room:
         if abandoned := self._connecting_by_socket_id.get(socket_id):
             await self.remove_participant(abandoned)
 
-        forward_audio = partial(self._forward_audio, user_id)
+        forward_audio = partial(self._forward_audio, user_id, frame.peer_id)
         try:
             peer = Peer(parse_offer(frame.sdp), self._network, forward_audio, self._get_time_s)
             answer_sdp = await peer.create_answer()
@@ -147,10 +147,12 @@ class Room:
         if previous is not None:
             await self.remove_participant(previous, VoiceCloseReason.REPLACED)
 
-    async def _forward_audio(self, speaker_id: UUID, packet: AudioPacket) -> None:
+    async def _forward_audio(self, speaker_id: UUID, peer_id: UUID, packet: AudioPacket) -> None:
         speaker = self._connected_by_user_id.get(speaker_id)
+        if speaker is None or speaker.peer_id != peer_id:
+            return
         # A muted client sends nothing, but a rider's privacy must not rest on that alone.
-        if speaker is None or speaker.is_muted or speaker_id in self.host_muted_user_ids:
+        if speaker.is_muted or speaker_id in self.host_muted_user_ids:
             return
         assignment = self._selector.select_slot(speaker_id, packet.level_db, packet.arrival_time_s)
         if assignment is None:

@@ -104,6 +104,13 @@ async def test_removal_from_the_tour_leaves_voice(host, member, live_tour, rider
     assert host.participant_ids == [rider.id]
 
 
+async def test_sign_out_leaves_voice(host, member, rider, other_rider):
+    await other_rider.delete("/auth/sessions/current")
+    await host.receive_participants()
+
+    assert host.participant_ids == [rider.id]
+
+
 async def test_ending_the_ride_closes_the_connection(member, live_tour, rider):
     await rider.post(f"/tours/{live_tour.id}/finish")
 

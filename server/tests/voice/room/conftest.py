@@ -1,6 +1,5 @@
 """A room against real WebRTC peers, which also covers `aiortc_internals`."""
 
-import asyncio
 from ipaddress import IPv4Address
 from uuid import uuid4
 
@@ -9,7 +8,7 @@ import pytest
 from byway.voice.network import NetworkConfig
 from byway.voice.room import Room
 from byway.voice.schemas import VoiceOfferFrame
-from tests.support.waiting import POLL_INTERVAL_S
+from tests.support.waiting import wait_until
 
 LOOPBACK_ADDRESS = IPv4Address("127.0.0.1")
 
@@ -38,33 +37,33 @@ async def room(latest_frames, advertised_address, clock):
 
 @pytest.fixture
 def send_offer(room):
-    async def send_offer_frame(user_id, sdp, socket_id=None):
-        frame = VoiceOfferFrame(type="voice_offer", peer_id=uuid4(), sdp=sdp, is_muted=False)
+    async def send_offer_frame(user_id, sdp, socket_id=None, *, is_muted=False):
+        frame = VoiceOfferFrame(type="voice_offer", peer_id=uuid4(), sdp=sdp, is_muted=is_muted)
         await room.answer_offer(user_id, socket_id or uuid4(), frame)
 
     return send_offer_frame
 
 
 @pytest.fixture
-def refresh_until(room):
-    async def refresh_until_true(condition):
-        async with asyncio.timeout(10):
-            while not condition():
-                await asyncio.sleep(POLL_INTERVAL_S)
-                await room.refresh_state()
-        await room.refresh_state()
+def connect_client(room, create_voice_client, send_offer, latest_frames):
+    """Open a peer connection, which the room admits at its next refresh."""
 
-    return refresh_until_true
+    async def negotiate_connection(user_id, socket_id=None, *, is_muted=False):
+        client = create_voice_client()
+        await send_offer(user_id, await client.create_offer(), socket_id, is_muted=is_muted)
+        peer = room.get_participants()[-1].peer
+        await client.accept_answer(latest_frames["voice_answer"].sdp)
+        await wait_until(lambda: peer.is_connected)
+        return client
+
+    return negotiate_connection
 
 
 @pytest.fixture
-def join_room(room, create_voice_client, send_offer, latest_frames, refresh_until):
-    async def connect_client(user_id, socket_id=None):
-        client = create_voice_client()
-        await send_offer(user_id, await client.create_offer(), socket_id)
-        peer = room.get_participants()[-1].peer
-        await client.accept_answer(latest_frames["voice_answer"].sdp)
-        await refresh_until(lambda: peer.is_connected)
+def join_room(room, connect_client):
+    async def connect_and_admit(user_id, socket_id=None, *, is_muted=False):
+        client = await connect_client(user_id, socket_id, is_muted=is_muted)
+        await room.refresh_state()
         return client
 
-    return connect_client
+    return connect_and_admit

@@ -86,6 +86,28 @@ async def test_own_mute_stops_a_client_that_keeps_sending(join_room, room):
     assert marta.payloads == [b"speech"]
 
 
+async def test_rider_who_joined_muted_hears_the_others(join_room):
+    marta, jordi = await join_room(MARTA, is_muted=True), await join_room(JORDI)
+
+    await jordi.send_audio(b"speech")
+    await marta.wait_for_payload(b"speech")
+
+    assert marta.payloads == [b"speech"]
+
+
+async def test_muted_connection_is_not_forwarded_as_the_unmuted_one_that_it_replaces(
+    join_room, connect_client
+):
+    marta, _, nuria = [await join_room(user_id) for user_id in (MARTA, JORDI, NURIA)]
+    jordi = await connect_client(JORDI, is_muted=True)
+
+    await jordi.send_audio(b"private")
+    await nuria.send_audio(b"speech")
+    await marta.wait_for_payload(b"speech")
+
+    assert marta.payloads == [b"speech"]
+
+
 async def test_host_mute_stops_a_client_that_keeps_sending(join_room, room):
     marta, jordi, nuria = [await join_room(user_id) for user_id in (MARTA, JORDI, NURIA)]
     room.set_host_mute(JORDI, is_muted=True)

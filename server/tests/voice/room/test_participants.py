@@ -1,3 +1,4 @@
+import asyncio
 import re
 import socket
 from ipaddress import IPv4Address
@@ -5,7 +6,21 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.waiting import POLL_INTERVAL_S
+
 MARTA, JORDI = uuid4(), uuid4()
+
+
+@pytest.fixture
+def refresh_until(room):
+    async def refresh_until_true(condition):
+        async with asyncio.timeout(10):
+            while not condition():
+                await asyncio.sleep(POLL_INTERVAL_S)
+                await room.refresh_state()
+        await room.refresh_state()
+
+    return refresh_until_true
 
 
 def get_candidate_addresses(answer_frame):
