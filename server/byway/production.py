@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from byway.auth.smtp import SmtpEmailSender
 from byway.common.errors import ApiError
 from byway.common.logs import configure_logging
-from byway.common.processes import run_process
+from byway.common.processes import freeze_imported_objects, run_process
 from byway.ports import Adapters
 from byway.push.sender import open_push_sender
 from byway.resources import Resources, open_resources
@@ -25,6 +25,7 @@ def initialize_process() -> Iterator[Settings]:
     try:
         settings = load_settings()
         configure_logging(settings)
+        freeze_imported_objects()
         yield settings
     except (SettingsError, ApiError) as error:
         raise SystemExit(str(error)) from error
