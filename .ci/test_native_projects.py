@@ -2,6 +2,7 @@
 
 import json
 import plistlib
+import re
 from pathlib import Path
 from xml.etree import ElementTree
 
@@ -86,6 +87,21 @@ def test_android_blocks_permission(manifest, permission):
     element = find_element(manifest, "uses-permission", f"android.permission.{permission}")
 
     assert element.get(f"{TOOLS}node") == "remove"
+
+
+@pytest.mark.parametrize(
+    "change", ["uiMode", "orientation", "keyboard", "navigation", "fontScale", "locale"]
+)
+def test_android_activity_survives_configuration_change(manifest, change):
+    activity = find_element(manifest, "activity", ".MainActivity")
+
+    assert change in activity.get(f"{ANDROID}configChanges").split("|")
+
+
+def test_android_back_moves_task_to_background_on_every_version():
+    [activity_path] = CLIENT_DIRECTORY.glob("android/app/src/main/java/**/MainActivity.kt")
+
+    assert re.search(r"if \(true\) \{\s+if \(!moveTaskToBack", activity_path.read_text())
 
 
 def test_android_voice_service_may_use_microphone(manifest):

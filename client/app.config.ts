@@ -81,6 +81,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     "react-native-map-link",
+    "./plugins/withRetainedActivity",
     "./plugins/withVoiceForegroundService",
   ],
 };

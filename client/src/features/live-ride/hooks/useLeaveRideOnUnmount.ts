@@ -6,6 +6,7 @@ import { getRideSession } from "../rideSession";
 /**
  * For the root layout. Swiping the app away on Android unmounts React, but the foreground services
  * keep the process alive, so location and voice would stay shared without any control for them.
+ * plugins/withRetainedActivity keeps Back and configuration changes from unmounting React.
  */
 export function useLeaveRideOnUnmount(): void {
   const { session } = useServices();
