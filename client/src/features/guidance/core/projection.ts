@@ -1,4 +1,9 @@
-import { type Coordinate, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from "../../../core/geometry";
+import {
+  type Coordinate,
+  METERS_PER_DEGREE,
+  offsetCoordinate,
+  RADIANS_PER_DEGREE,
+} from "../../../core/geometry";
 import type { GuidanceRoute, RouteSegment } from "./guidanceRoute";
 
 /** The point of one segment that is nearest to a rider. */
@@ -59,6 +64,17 @@ export function projectOntoNearbySegments(
         origin.lon <= bounds.east + lonRadius,
     )
     .flatMap(({ segments }) => segments.map((each) => projectOntoSegment(origin, each)));
+}
+
+/** Beyond the route's length, the result is its end. */
+export function findCoordinateAtProgress(route: GuidanceRoute, progressM: number): Coordinate {
+  const isReached = (segment?: RouteSegment): boolean =>
+    segment !== undefined && segment.progressM <= progressM;
+  const section = route.sections.findLast(({ segments }) => isReached(segments[0]));
+  const segment = section?.segments.findLast(isReached);
+  if (segment === undefined) return route.start;
+  const distanceM = Math.min(progressM - segment.progressM, segment.lengthM);
+  return offsetCoordinate(segment.start, distanceM, segment.directionDegrees);
 }
 
 export function findNearestCoordinate(route: GuidanceRoute, origin: Coordinate): Coordinate {

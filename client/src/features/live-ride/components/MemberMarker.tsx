@@ -20,7 +20,8 @@ interface MemberMarkerProps extends MemberMarkerState {
 /** Memoized, so that one rider's position does not render the markers of the others. */
 export const MemberMarker = memo(function MemberMarker({
   member: { userId, user, joinOrder },
-  position,
+  lat,
+  lon,
   label,
   isFocused,
   isSpeaking,
@@ -35,7 +36,7 @@ export const MemberMarker = memo(function MemberMarker({
   return (
     <>
       <MapMarker
-        coordinate={position}
+        coordinate={{ lat, lon }}
         appearanceKey={`${initial} ${fill} ${isLarge} ${isSpeaking}`}
         accessibilityLabel={isSpeaking ? `${label} · speaking` : label}
         zIndex={isFocused || isSpeaking ? 5 : 4}
@@ -61,7 +62,12 @@ export const MemberMarker = memo(function MemberMarker({
         </View>
       </MapMarker>
       {labelPlacement && (
-        <MemberLabel coordinate={position} text={label} placement={labelPlacement} color={fill} />
+        <MemberLabel
+          coordinate={{ lat, lon }}
+          text={label}
+          placement={labelPlacement}
+          color={fill}
+        />
       )}
     </>
   );

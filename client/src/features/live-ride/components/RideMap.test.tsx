@@ -102,6 +102,42 @@ it("renders only the marker of the rider who moved", async () => {
   ]);
 });
 
+describe("2 s after the others reported", () => {
+  async function joinMovingGroup() {
+    const app = createTestApp();
+    const renderMarker = jest.spyOn(app.adapters.map, "Marker");
+    const ride = await joinLiveRide({ app });
+    ride.emitFrame(buildPositionFrame({ jordi: 500, pau: 200 }, { ts: Date.now() - 2000 }));
+    ride.emitFix({ ...buildRidingFix(100), ts: Date.now() });
+    renderMarker.mockClear();
+    return { ...ride, renderMarker };
+  }
+
+  it("draws a rider where their speed puts them", async () => {
+    await joinMovingGroup();
+
+    const { coordinate } = screen.getByLabelText("Pau · now").props;
+    expect(coordinate.lat).toBeCloseTo(convertGridPoint([0, 240]).lat, 5);
+  });
+
+  it("centers the camera on a tapped rider's marker", async () => {
+    await joinMovingGroup();
+
+    fireEvent.press(screen.getByLabelText("Pau · now"));
+
+    expect(getCamera().center.lat).toBeCloseTo(convertGridPoint([0, 240]).lat, 5);
+  });
+
+  it("renders no other rider's marker for a position", async () => {
+    const { emitFrame, renderMarker } = await joinMovingGroup();
+
+    emitFrame(buildPositionFrame({ pau: 260 }));
+
+    const labels = renderMarker.mock.calls.flatMap(([props]) => props.accessibilityLabel ?? []);
+    expect(labels).toEqual(["Pau · now"]);
+  });
+});
+
 it("renders no marker for a camera movement that changes no label", async () => {
   const app = createTestApp();
   const renderMarker = jest.spyOn(app.adapters.map, "Marker");

@@ -46,16 +46,16 @@ export function useLabelPlacements(
     radius: RADIUS_BY_MARKER_KIND[kind],
   });
   const obstacles = [
-    ...markers.map(({ position }) => buildCircle("member", position)),
+    ...markers.map((marker) => buildCircle("member", marker)),
     ...tour.waypoints.map((waypoint) => buildCircle("waypoint", waypoint)),
     ...listMapControlCircles(viewport),
   ];
   if (ownPosition) obstacles.push(buildCircle("own", ownPosition));
   if (focus.kind === "signal") obstacles.push(buildCircle("signal", focus.coordinate));
-  const labels = [...markers].sort(compareLabelPriority).map(({ member, position, label }) => ({
-    id: member.userId,
-    anchor: convertToPoint(viewport, position),
-    width: estimateLabelWidth(label),
+  const labels = [...markers].sort(compareLabelPriority).map((marker) => ({
+    id: marker.member.userId,
+    anchor: convertToPoint(viewport, marker),
+    width: estimateLabelWidth(marker.label),
   }));
 
   const placements = layOutLabels({ labels, obstacles, area: viewport }, previousPlacements);

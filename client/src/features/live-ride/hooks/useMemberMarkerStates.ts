@@ -1,16 +1,18 @@
 import { useStore } from "zustand";
 
 import type { TourMemberResponse } from "../../../api/generated";
+import type { Coordinate } from "../../../core/geometry";
 import { useAccount } from "../../../services/useAccount";
 import { useVoiceState } from "../../voice/hooks/useVoice";
+import { estimateCoordinate } from "../core/deadReckoning";
 import type { MapFocus } from "../core/mapFocus";
 import { selectMarkerUserIds } from "../core/markerSelection";
-import { formatPositionAge, isPositionStale, type RiderPosition } from "../core/riders";
+import { formatPositionAge, isPositionStale } from "../core/riders";
 import type { RideTracker } from "../rideTracker";
 
-export interface MemberMarkerState {
+/** `lat` and `lon` are separate fields, so that a memoized marker compares them by value. */
+export interface MemberMarkerState extends Coordinate {
   member: TourMemberResponse;
-  position: RiderPosition;
   /** "Jordi · now". */
   label: string;
   isFocused: boolean;
@@ -29,19 +31,20 @@ export function useMemberMarkerStates(
   const speakerIds = useVoiceState((state) => state.speakerIds);
   const focusedUserId = focus.kind === "rider" ? focus.userId : ownUserId;
   const markerUserIds = new Set(selectMarkerUserIds(riders, focusedUserId));
+  const ownFixTime = riders.get(ownUserId)?.position.ts;
 
   return members
     .filter(({ userId }) => userId !== ownUserId && markerUserIds.has(userId))
     .flatMap((member) => {
-      const position = riders.get(member.userId)?.position;
-      if (position === undefined) return [];
+      const rider = riders.get(member.userId);
+      if (rider === undefined) return [];
       return {
+        ...estimateCoordinate(rider, { route: tracker.route, ownFixTime, now }),
         member,
-        position,
-        label: `${member.user.nickname} · ${formatPositionAge(position, now)}`,
+        label: `${member.user.nickname} · ${formatPositionAge(rider.position, now)}`,
         isFocused: member.userId === focusedUserId,
         isSpeaking: speakerIds.includes(member.userId),
-        isStale: isPositionStale(position, now),
+        isStale: isPositionStale(rider.position, now),
       };
     });
 }
