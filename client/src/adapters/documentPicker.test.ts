@@ -2,7 +2,16 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import { documentPicker } from "./documentPicker";
 
+const mockDeleteDirectory = jest.fn();
+
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+  Paths: {},
+  Directory: jest.fn((_parent, name) => ({
+    exists: true,
+    delete: () => mockDeleteDirectory(name),
+  })),
+}));
 
 it("gives a file without a MIME type one, which Android's upload requires", async () => {
   const asset = { uri: "file:///cache/ride.gpx", name: "ride.gpx", size: 2048, lastModified: 0 };
@@ -12,6 +21,12 @@ it("gives a file without a MIME type one, which Android's upload requires", asyn
     file: { uri: "file:///cache/ride.gpx", name: "ride.gpx", type: "application/octet-stream" },
     sizeBytes: 2048,
   });
+});
+
+it("deletes the cached copies of picked files", () => {
+  documentPicker.deletePickedFiles();
+
+  expect(mockDeleteDirectory).toHaveBeenCalledWith("DocumentPicker");
 });
 
 it("resolves to null when the rider cancels", async () => {

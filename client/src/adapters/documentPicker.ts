@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
 import type { DocumentPicker } from "../ports/DocumentPicker";
+import { deleteCacheDirectory } from "./cacheDirectory";
 
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
@@ -14,4 +15,6 @@ export const documentPicker: DocumentPicker = {
       sizeBytes: asset.size ?? new File(asset.uri).size,
     };
   },
+
+  deletePickedFiles: () => deleteCacheDirectory("DocumentPicker"),
 };

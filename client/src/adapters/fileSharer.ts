@@ -2,20 +2,16 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { FileSharer } from "../ports/FileSharer";
+import { deleteCacheDirectory } from "./cacheDirectory";
 
 const DIRECTORY_NAME = "exports";
 
-function deleteSharedFiles(): void {
-  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
-}
-
 export const fileSharer: FileSharer = {
-  deleteSharedFiles,
+  deleteSharedFiles: () => deleteCacheDirectory(DIRECTORY_NAME),
 
   async shareFile({ name, mimeType, content }) {
     // The receiving app may read the file after the sheet has closed, so the next export deletes it.
-    deleteSharedFiles();
+    deleteCacheDirectory(DIRECTORY_NAME);
     const directory = new Directory(Paths.cache, DIRECTORY_NAME);
     directory.create();
     const file = new File(directory, name);

@@ -1,4 +1,3 @@
-import { Directory, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
@@ -8,11 +7,11 @@ import {
 } from "expo-image-picker";
 
 import type { LocalPhoto, PhotoPicker } from "../ports/PhotoPicker";
+import { deleteCacheDirectory } from "./cacheDirectory";
 
 /** The server's display size. More pixels would only cost the rider data. */
 const MAX_EDGE_PX = 2048;
 const JPEG_QUALITY = 0.85;
-const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
 
 /** Encoding anew converts the HEIC of iOS, and drops the GPS tags that Android keeps. */
 async function convertToJpeg(asset: ImagePickerAsset): Promise<LocalPhoto> {
@@ -40,19 +39,15 @@ export const photoPicker: PhotoPicker = {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
-    // Android's picker before version 13 ignores selectionLimit.
-    const selectedAssets = assets?.slice(0, maxCount) ?? [];
     const photos: LocalPhoto[] = [];
     // One at a time, because a decoded 48-megapixel photo takes 190 MB.
-    for (const asset of selectedAssets) photos.push(await convertToJpeg(asset));
+    for (const asset of assets ?? []) photos.push(await convertToJpeg(asset));
     return photos;
   },
 
   async deleteCachedPhotos() {
-    for (const name of CACHE_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    deleteCacheDirectory("ImagePicker");
+    deleteCacheDirectory("ImageManipulator");
     await Image.clearDiskCache();
   },
 };

@@ -8,4 +8,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null when the rider cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Deletes the copies that `pickDocument` has left in the cache. */
+  deletePickedFiles(): void;
 }

@@ -39,7 +39,7 @@ export function createFakeAdapters(httpAdapter: AxiosAdapter) {
     audioSession: new FakeAudioSession(),
     createTrackStorage: createFakeTrackStorageFactory(),
     fileSharer: { shareFile: jest.fn(), deleteSharedFiles: jest.fn() },
-    documentPicker: { pickDocument: jest.fn() },
+    documentPicker: { pickDocument: jest.fn(), deletePickedFiles: jest.fn() },
     pushNotifications: new FakePushNotifications(),
     map: {
       Surface: createFakeComponent("map-surface"),

@@ -7,6 +7,7 @@ export const documentPicker: DocumentPicker = {
     const [file] = await openFileDialog({ accept: "*/*", multiple: false });
     return file ? { file, sizeBytes: file.size } : null;
   },
+  deletePickedFiles() {},
 };
 
 /** A download stands in for the share sheet. */
