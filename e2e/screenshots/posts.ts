@@ -69,6 +69,7 @@ test("photos that do not load", async ({ server, createRider, openPhone }) => {
   await phone.selectTab("Feed");
   await phone.captureScreen("feed-photos-missing");
   await phone.getButton("Open photo 1 of 3").click();
+  await expect(phone.getText("This photo didn’t load").first()).toBeVisible();
   await phone.captureScreen("photo-viewer-error");
 });
 

@@ -40,9 +40,10 @@ export function FittedPhoto({ url }: { url: string }): ReactNode {
   return (
     <View className="items-center justify-center" style={fitContainer(aspectRatio, frame)}>
       <Image
+        key={uri}
         testID="fitted-photo"
         source={{ uri }}
-        placeholder={{ uri: thumbnailUri }}
+        placeholder={uri === displayUri ? { uri: thumbnailUri } : null}
         contentFit="contain"
         placeholderContentFit="contain"
         // By default the photo is decoded at the size of its view, which blurs it when zoomed.
