@@ -30,3 +30,9 @@ it("erases the exported GPX files of a deleted account", async () => {
 
   expect(adapters.fileSharer.deleteSharedFiles).toHaveBeenCalled();
 });
+
+it("erases the copies of a deleted account's imported GPX files", async () => {
+  const adapters = await closeAccountWithTrack("deleted");
+
+  expect(adapters.documentPicker.deletePickedFiles).toHaveBeenCalled();
+});
