@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Switch } from "react-native";
+import { Switch, View } from "react-native";
 
 import { useThemeColors } from "../../theme/useThemeColors";
 import { ListRow } from "../ListRow";
+import { Touchable } from "../Touchable";
 
 interface SwitchRowProps {
   title: string;
@@ -14,6 +15,7 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row toggles, because the switch alone is too small for a gloved thumb. */
 export function SwitchRow({
   value,
   onValueChange,
@@ -22,18 +24,27 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const colors = useThemeColors();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          thumbColor={colors["on-dark"]}
-          trackColor={{ false: colors["route-dimmed"], true: colors.accent }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden className="pointer-events-none">
+            <Switch
+              value={value}
+              disabled={isDisabled}
+              thumbColor={colors["on-dark"]}
+              trackColor={{ false: colors["route-dimmed"], true: colors.accent }}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }

@@ -49,7 +49,7 @@ it("offers no owner controls on another rider's course", async () => {
 it.each([true, false])("sets isPublic to %s with the Share switch", async (isPublic) => {
   const app = await renderCourse(buildCourse({ isPublic: !isPublic }));
 
-  fireEvent(screen.getByLabelText("Share with all riders"), "valueChange", isPublic);
+  fireEvent.press(screen.getByRole("switch", { name: "Share with all riders" }));
   await advanceTime(100);
 
   expect(listRequestBodies(app.api, "patch", "/courses/ordal")).toEqual([{ isPublic }]);
@@ -70,7 +70,7 @@ it("turns the Share switch back when the server refuses", async () => {
   const app = await renderCourse();
   app.api.onPatch().reply(503, buildErrorBody("service_unavailable"));
 
-  fireEvent(screen.getByLabelText("Share with all riders"), "valueChange", true);
+  fireEvent.press(screen.getByRole("switch", { name: "Share with all riders" }));
   await screen.findByText(/server isn’t available/);
   await advanceTime(100);
 

@@ -48,7 +48,7 @@ it("silences speech with its switch", async () => {
   const { adapters, emitFix } = await joinLiveRide();
   await pressButton("Show the riders");
 
-  fireEvent(screen.getByLabelText("Spoken guidance"), "valueChange", false);
+  fireEvent.press(screen.getByRole("switch", { name: "Spoken guidance" }));
   emitFix(buildRidingFix(4600));
 
   expect(adapters.speech.speakText).not.toHaveBeenCalled();

@@ -131,7 +131,7 @@ describe("VoiceSection", () => {
   it("turns voice off without closing the ride's socket", async () => {
     const { getState, socketTransport } = await renderInVoice(<VoiceSection />);
 
-    fireEvent(screen.getByLabelText("Voice chat"), "valueChange", false);
+    fireEvent.press(screen.getByRole("switch", { name: "Voice chat" }));
 
     expect(getState().status).toBe("off");
     expect(socketTransport.isConnected).toBe(true);
