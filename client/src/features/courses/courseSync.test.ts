@@ -177,10 +177,42 @@ it("uploads a course whose list could not be read at launch", async () => {
 it("deletes the server's copy of a course that was deleted during its upload", async () => {
   answerUploadAfterOneSecond();
   device.api.onDelete().reply(204);
-  const { localCourses } = await startSyncWithCourse();
+  const { sync } = await startSyncWithCourse();
 
-  await localCourses.removeCourse("ordal");
+  await sync.deleteLocalCourse("ordal");
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(device.api.history.delete).toMatchObject([{ url: "/courses/ordal" }]);
+});
+
+describe("a course that is deleted offline after its upload lost the response", () => {
+  async function deleteCourseOffline() {
+    device.api.onPost("/courses").timeout();
+    device.api.onGet("/health").reply(200);
+    device.api.onDelete().reply(204);
+    const { account, sync } = await startSyncWithCourse();
+    device.adapters.network.setAvailable(false);
+    await sync.deleteLocalCourse("ordal");
+    await jest.advanceTimersByTimeAsync(0);
+    return account;
+  }
+
+  it("is deleted from the server once, when the connection returns", async () => {
+    await deleteCourseOffline();
+
+    device.adapters.network.setAvailable(true);
+    await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
+
+    expect(device.api.history.delete).toMatchObject([{ url: "/courses/ordal" }]);
+  });
+
+  it("is deleted from the server in the account's next session", async () => {
+    await (await deleteCourseOffline()).close("signedOut");
+    device.adapters.network.setAvailable(true);
+
+    getCourseSync(await device.openAccount()).start();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.api.history.delete).toMatchObject([{ url: "/courses/ordal" }]);
+  });
 });

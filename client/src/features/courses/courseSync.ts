@@ -12,20 +12,23 @@ import {
   type LocalCourses,
   type SyncProgress,
 } from "./localCourses";
+import { PendingDeletions } from "./pendingDeletions";
 import { cacheCourse, deleteServerCourse, refreshOwnCourses, WITHOUT_POINTS } from "./queries";
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 15_000;
 
-/** Uploads the local courses, one at a time, whenever the phone is online. */
+/** Sends the local courses and their deletions, one at a time, whenever the phone is online. */
 class CourseSync {
   private readonly localCourses: LocalCourses;
+  private readonly pendingDeletions: PendingDeletions;
   private readonly retryTimer = new DeadlineTimer();
   private readonly syncQueue = new TaskQueue();
   private isStopped = false;
 
   constructor(private readonly account: Account) {
     this.localCourses = getLocalCourses(account);
+    this.pendingDeletions = new PendingDeletions(account.storage);
   }
 
   start(): void {
@@ -40,6 +43,8 @@ class CourseSync {
   }
 
   requestSync(): void {
+    const deletions = this.syncQueue.enqueueTask(() => this.sendDeletions());
+    runDetached("sendDeletions", deletions);
     const sync = this.syncQueue.enqueueTask(() => this.syncCourses());
     runDetached("syncCourses", sync);
   }
@@ -49,10 +54,30 @@ class CourseSync {
     this.requestSync();
   }
 
+  /** Works offline. */
+  async deleteLocalCourse(courseId: string): Promise<void> {
+    await this.localCourses.removeCourse(courseId);
+    // The server has the course too if its upload is in flight, or succeeded and lost its response.
+    await this.pendingDeletions.addId(courseId);
+    this.requestSync();
+  }
+
+  private get canSend(): boolean {
+    return !this.isStopped && this.account.device.connectivity.isOnline;
+  }
+
+  private async sendDeletions(): Promise<void> {
+    for (const courseId of await this.pendingDeletions.readIds()) {
+      if (!this.canSend) return;
+      await deleteServerCourse(this.account.queryClient, courseId);
+      await this.pendingDeletions.removeId(courseId);
+    }
+  }
+
   private async syncCourses(): Promise<void> {
     await this.localCourses.restoreCourses();
     for (const course of this.localCourses.courses) {
-      if (this.isStopped || !this.account.device.connectivity.isOnline) return;
+      if (!this.canSend) return;
       if (course.syncState === "local") await this.attemptUpload(course);
       if (course.syncState === "synced") this.releaseLocalCopy(course.id);
     }
@@ -79,12 +104,8 @@ class CourseSync {
   }
 
   private handleSuccess(course: CourseResponse): void {
-    if (this.isStopped) return;
-    if (!this.localCourses.hasCourse(course.id)) {
-      // The rider deleted the course during its upload.
-      runDetached("deleteServerCourse", deleteServerCourse(this.account.queryClient, course.id));
-      return;
-    }
+    // The rider can delete a course during its upload.
+    if (this.isStopped || !this.localCourses.hasCourse(course.id)) return;
     cacheCourse(this.account.queryClient, course);
     this.recordProgress(course.id, { syncState: "synced" });
     this.releaseLocalCopy(course.id);

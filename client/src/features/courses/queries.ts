@@ -26,9 +26,7 @@ import {
 import { CURSOR_PAGINATION, flattenPages, updatePageItems } from "../../api/pagination";
 import { invalidateTags } from "../../api/queryClient";
 import { buildUploadOptions } from "../../api/uploads";
-import { showErrorToast } from "../../components/overlays/toasts";
 import { encodePolyline } from "../../core/geometry";
-import { runDetached } from "../../core/logging";
 import type { PickedDocument } from "../../ports/DocumentPicker";
 import { useAccount } from "../../services/useAccount";
 import { buildTrackLines } from "./core/trackLines";
@@ -160,23 +158,5 @@ export function useDeleteSyncedCourseMutation(
       await getLocalCourses(account).removeCourse(courseId);
     },
     onSuccess: onDeleted,
-  });
-}
-
-/** Works offline. `onDeleted` runs even if the deletion has already unmounted the caller. */
-export function useDeleteLocalCourseMutation(
-  onDeleted: () => void,
-): UseMutationResult<void, Error, string> {
-  const account = useAccount();
-  return useMutation({
-    mutationFn: async (courseId) => {
-      await getLocalCourses(account).removeCourse(courseId);
-      // An upload can finish while the rider confirms, or succeed and lose its response.
-      if (account.device.connectivity.isOnline) {
-        runDetached("deleteServerCourse", deleteServerCourse(account.queryClient, courseId));
-      }
-    },
-    onSuccess: onDeleted,
-    onError: (error) => showErrorToast(error),
   });
 }

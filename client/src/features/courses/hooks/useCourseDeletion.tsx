@@ -1,10 +1,12 @@
+import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
-import { showToast } from "../../../components/overlays/toasts";
+import { showErrorToast, showToast } from "../../../components/overlays/toasts";
+import { useAccount } from "../../../services/useAccount";
 import { DeleteCourseSheet } from "../components/DeleteCourseSheet";
 import type { OwnCourse } from "../core/course";
-import { useDeleteLocalCourseMutation } from "../queries";
+import { getCourseSync } from "../courseSync";
 
 interface CourseDeletion {
   /** Asks for confirmation, and then deletes the course. */
@@ -13,6 +15,7 @@ interface CourseDeletion {
 }
 
 export function useCourseDeletion(onDeleted?: () => void): CourseDeletion {
+  const courseSync = getCourseSync(useAccount());
   const requestConfirmation = useConfirmation();
   const [syncedCourse, setSyncedCourse] = useState<OwnCourse | null>(null);
   const closeDialog = (): void => setSyncedCourse(null);
@@ -23,7 +26,11 @@ export function useCourseDeletion(onDeleted?: () => void): CourseDeletion {
     onDeleted?.();
   }
 
-  const deleteLocalMutation = useDeleteLocalCourseMutation(handleDeleted);
+  const deleteLocalMutation = useMutation({
+    mutationFn: (courseId: string) => courseSync.deleteLocalCourse(courseId),
+    onSuccess: handleDeleted,
+    onError: (error) => showErrorToast(error),
+  });
 
   function requestDeletion(course: OwnCourse): void {
     if (course.syncState === "synced") {
