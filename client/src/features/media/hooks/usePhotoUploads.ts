@@ -10,6 +10,7 @@ import { type DraftPhoto, getPhotoKey, type UploadState } from "../core/draftPho
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 export interface PhotoUploads {
+  isUploading: boolean;
   getUploadState: (photo: DraftPhoto) => UploadState | undefined;
   /** Resolves to the photo's URL on the server, uploading it unless an earlier call did. */
   resolvePhotoUrl: (photo: DraftPhoto) => Promise<string>;
@@ -64,5 +65,6 @@ export function usePhotoUploads(): PhotoUploads {
     if (getErrorCode(saveError) === "photo_unavailable") setStateByKey({});
   }
 
-  return { getUploadState, resolvePhotoUrl, discardExpiredUploads };
+  const isUploading = Object.values(stateByKey).some(({ status }) => status === "uploading");
+  return { isUploading, getUploadState, resolvePhotoUrl, discardExpiredUploads };
 }

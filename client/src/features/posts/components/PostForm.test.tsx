@@ -153,6 +153,23 @@ describe("a new post", () => {
     expect(listPublishedBodies(app)).toEqual([]);
   });
 
+  it("cannot be discarded once its photos are uploaded and it is being published", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/media").withDelayInMs(5000).reply(201, { url: "/media/1.jpg" });
+    app.api.onPost("/posts").withDelayInMs(5000).reply(201, buildPost());
+    await app.renderRoute("/feed");
+    await pressButton("New post");
+    await pressButton("Choose photo");
+    await pressButton("Post");
+    await pressButton("Back");
+    await advanceTime(5000);
+
+    await pressButton("Discard");
+
+    expect(screen.getByText(/Too late to discard/)).toBeOnTheScreen();
+    expect(app.getPathname()).toBe("/posts/new");
+  });
+
   it("is not discarded without a question", async () => {
     await createEditorApp().renderRoute("/feed");
     await pressButton("New post");

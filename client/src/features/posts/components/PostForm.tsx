@@ -30,6 +30,7 @@ export function PostForm({ post }: { post: PostResponse | null }): ReactNode {
   const saveMutation = useSavePostMutation(post, uploads);
   const markSaved = useUnsavedChangesGuard({
     hasUnsavedChanges: form.formState.isDirty,
+    isSaving: saveMutation.isPending && !uploads.isUploading,
     title: post ? "Discard your changes?" : "Discard this post?",
     message: post
       ? "The post stays as it was."

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { encodePolyline } from "../../../core/geometry";
 import { buildErrorBody, buildRider } from "../../../testing/factories";
@@ -153,6 +154,16 @@ describe("a new tour", () => {
     await pressButton("Back to the route");
 
     expect(screen.getByRole("button", { name: "Save tour" })).toBeBusy();
+  });
+
+  it("cannot be discarded while it is being saved", async () => {
+    app.api.onPost("/tours").reply(() => new Promise(() => {}));
+    await pressButton("Save tour");
+    act(() => router.back());
+
+    await pressButton("Discard");
+
+    expect(app.getPathname()).toBe("/tours/new");
   });
 
   it("cannot be saved offline", () => {

@@ -50,6 +50,7 @@ export function TourEditor({
   const hasChangedDetails = Object.keys(form.formState.dirtyFields).length > 0;
   const markSaved = useUnsavedChangesGuard({
     hasUnsavedChanges: itinerary.isChanged || hasChangedDetails,
+    isSaving: saveMutation.isPending,
     title: "Discard your changes?",
     message: "Your unsaved route and details will be lost.",
   });
