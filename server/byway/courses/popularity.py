@@ -1,5 +1,7 @@
 """The counts that make up a course's score are stored, so that an index can order the top 50."""
 
+from collections import Counter
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import update
@@ -26,12 +28,22 @@ async def record_course_use(session: AsyncSession, course_id: UUID, user_id: UUI
     return counted_id is not None
 
 
-async def adjust_post_reference_count(session: AsyncSession, course_id: UUID, delta: int) -> None:
-    await session.execute(
-        update(Course)
-        .where(Course.id == course_id)
-        .values(post_reference_count=Course.post_reference_count + delta)
-    )
+async def adjust_post_reference_counts(
+    session: AsyncSession,
+    *,
+    linked_ids: Iterable[UUID | None] = (),
+    unlinked_ids: Iterable[UUID | None],
+) -> None:
+    """Each id is the `course_id` of one post, which is None for a post without a course."""
+    delta_by_course_id = Counter(filter(None, linked_ids))
+    delta_by_course_id.subtract(filter(None, unlinked_ids))
+    # In id order, which prevents deadlocks.
+    for course_id, delta in sorted(delta_by_course_id.items()):
+        await session.execute(
+            update(Course)
+            .where(Course.id == course_id)
+            .values(post_reference_count=Course.post_reference_count + delta)
+        )
 
 
 async def list_popular_courses(session: AsyncSession, viewer_id: UUID) -> list[CourseSummary]:

@@ -15,7 +15,7 @@ from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import CurrentTime, ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.common.uploads import describe_file_body
-from byway.courses import popularity, service, uploads
+from byway.courses import deletion, popularity, service, uploads
 from byway.courses.drafts import build_draft_from_json
 from byway.courses.exports import write_course_gpx
 from byway.courses.gpx_import import build_draft_from_gpx
@@ -106,7 +106,7 @@ async def update_course(
     session: SessionDependency,
     include_points: IncludePoints = True,
 ) -> Response:
-    course = await service.lock_own_course(session, course_id, user.id)
+    course = await service.get_own_course(session, course_id, user.id, for_update=True)
     service.apply_update(course, body)
     view = await load_course_view(session, course, user.id, include_points=include_points)
     return await render_course_view(view)
@@ -114,7 +114,7 @@ async def update_course(
 
 @router.delete("/courses/{course_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_course(course_id: UUID, user: CurrentUser, session: SessionDependency) -> None:
-    await session.delete(await service.lock_own_course(session, course_id, user.id))
+    await deletion.delete_course(session, course_id, user.id)
 
 
 @router.get(

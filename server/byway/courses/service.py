@@ -51,8 +51,10 @@ def select_own_courses(owner_id: UUID) -> Select[Course]:
     return select_visible_courses(owner_id).where(Course.owner_id == owner_id)
 
 
-async def lock_own_course(session: AsyncSession, course_id: UUID, user_id: UUID) -> Course:
-    course = await get_visible_course(session, course_id, user_id, for_update=True)
+async def get_own_course(
+    session: AsyncSession, course_id: UUID, user_id: UUID, *, for_update: bool = False
+) -> Course:
+    course = await get_visible_course(session, course_id, user_id, for_update=for_update)
     if course.owner_id != user_id:
         raise ForbiddenError(f"user_id={user_id} does not own course_id={course_id}")
     return course

@@ -1,4 +1,3 @@
-from collections import Counter
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -7,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from byway.common.errors import ForbiddenError, InvalidInputError
 from byway.common.pagination import PageRequest, fetch_page
-from byway.courses.popularity import adjust_post_reference_count
+from byway.courses.popularity import adjust_post_reference_counts
 from byway.courses.queries import get_visible_course
 from byway.media.service import release_photos, retain_photos
 from byway.posts.models import Post
@@ -55,9 +54,9 @@ async def set_linked_tour(session: AsyncSession, post: Post, tour_id: UUID | Non
 async def set_linked_course(session: AsyncSession, post: Post, course_id: UUID | None) -> None:
     if course_id is not None:
         await get_visible_course(session, course_id, post.author_id)
-        await adjust_post_reference_count(session, course_id, 1)
-    if post.course_id is not None:
-        await adjust_post_reference_count(session, post.course_id, -1)
+    await adjust_post_reference_counts(
+        session, linked_ids=[course_id], unlinked_ids=[post.course_id]
+    )
     post.course_id = course_id
 
 
@@ -105,8 +104,7 @@ async def remove_post(session: AsyncSession, resources: Resources, post: Post) -
     )
     for photo_urls, course_id in deleted_rows:
         await release_photos(session, resources, photo_urls)
-        if course_id is not None:
-            await adjust_post_reference_count(session, course_id, -1)
+        await adjust_post_reference_counts(session, unlinked_ids=[course_id])
 
 
 async def delete_user_posts(session: AsyncSession, author_id: UUID) -> None:
@@ -114,6 +112,4 @@ async def delete_user_posts(session: AsyncSession, author_id: UUID) -> None:
     course_ids = await session.scalars(
         delete(Post).where(Post.author_id == author_id).returning(Post.course_id)
     )
-    for course_id, post_count in Counter(course_ids).items():
-        if course_id is not None:
-            await adjust_post_reference_count(session, course_id, -post_count)
+    await adjust_post_reference_counts(session, unlinked_ids=course_ids)

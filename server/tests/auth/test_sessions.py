@@ -2,10 +2,11 @@ import asyncio
 
 import jwt
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from byway.auth.models import AuthSession
 from dev.server.riders import create_signed_in_rider
+from tests.support.waiting import wait_for_blocked_statements
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer malformed"}])
@@ -54,14 +55,10 @@ async def test_request_extends_session(rider, clock):
 
 async def test_request_that_extends_session_survives_concurrent_sign_out(rider, clock, database):
     clock.advance_time(hours=1)
-    is_request_waiting = text(
-        "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))"
-    )
 
     async with database.open_transaction() as session:
         await session.execute(delete(AuthSession))
         request = asyncio.create_task(rider.get("/users/me"))
-        while not request.done() and not await session.scalar(is_request_waiting):
-            pass
+        await wait_for_blocked_statements(database, 1)
 
     assert (await request).status_code == 200

@@ -8,6 +8,7 @@ from sqlalchemy import make_url, text
 from byway.common.database import CONNECT_TIMEOUT_S, POOL_TIMEOUT_S
 from dev.server.riders import Rider
 from tests.support.tcp_proxy import TcpProxy
+from tests.support.waiting import wait_for_blocked_statements
 
 # The factor is a margin for a busy machine.
 RESPONSE_TIMEOUT_S = 3 * (POOL_TIMEOUT_S + CONNECT_TIMEOUT_S)
@@ -46,14 +47,10 @@ async def request_profile(proxied_app, rider):
 @pytest.fixture
 async def blocked_request(request_profile, resources):
     """A request whose query PostgreSQL has received, and which waits for a lock."""
-    waiting_query = text(
-        "SELECT 1 FROM pg_locks WHERE relation = 'users'::regclass AND NOT granted"
-    )
     async with resources.database.open_transaction() as session:
         await session.execute(text("LOCK TABLE users"))
         request = asyncio.create_task(request_profile())
-        while not request.done() and not await session.scalar(waiting_query):
-            pass
+        await wait_for_blocked_statements(resources.database, 1)
         yield request
 
 
