@@ -9,7 +9,7 @@ from byway.resources import Resources
 from byway.routing.dependencies import RoutingEngineDependency
 from byway.routing.engine import RoutingEngine
 from byway.routing.schemas import CoveredRegionResponse, RouteRequest, RouteResponse
-from byway.routing.service import check_route_limits, find_route, get_road_data
+from byway.routing.service import get_road_data, plan_route
 
 
 @asynccontextmanager
@@ -30,11 +30,7 @@ async def compute_route(
     resources: ResourcesDependency,
     engine: RoutingEngineDependency,
 ) -> RouteResponse:
-    await check_route_limits(resources, body.points, user_id=user.id)
-    # Ends before routing, so that a queue of slow routes cannot exhaust the connection pool.
-    async with resources.database.open_transaction() as session:
-        road_data = await get_road_data(session)
-    return await find_route(resources, engine, road_data, body.points)
+    return await plan_route(resources, engine, body.points, user_id=user.id)
 
 
 @router.get("/route/region")

@@ -34,30 +34,24 @@ async def get_road_data(session: AsyncSession) -> RoadData:
 
 
 async def plan_route(
-    session: AsyncSession,
-    resources: Resources,
-    engine: RoutingEngine,
-    points: Sequence[Coordinate],
-    *,
-    user_id: UUID,
+    resources: Resources, engine: RoutingEngine, points: Sequence[Coordinate], *, user_id: UUID
 ) -> RouteResponse:
-    """Check the limits and find the route, for a caller that is already in a transaction."""
-    await check_route_limits(resources, points, user_id=user_id)
-    return await find_route(resources, engine, await get_road_data(session), points)
+    """Return the highway-free route through two or more `points`, within the rider's rate limit.
 
-
-async def find_route(
-    resources: Resources, engine: RoutingEngine, road_data: RoadData, points: Sequence[Coordinate]
-) -> RouteResponse:
-    """Return the highway-free route through two or more `points`."""
+    Call it without a database connection, or a queue of slow routes would exhaust the pool.
+    """
+    check_route_limits(points)
+    await resources.rate_limiter.record_request(
+        resources.settings.rate_limit_routes, action="routes", subject=user_id
+    )
+    async with resources.database.open_transaction() as session:
+        road_data = await get_road_data(session)
     tile_directory = get_tile_directory(resources.settings, road_data.id)
     road_points = await snap_to_roads(engine, tile_directory, points)
     return join_legs(await compute_legs(engine, tile_directory, road_points))
 
 
-async def check_route_limits(
-    resources: Resources, points: Sequence[Coordinate], *, user_id: UUID
-) -> None:
+def check_route_limits(points: Sequence[Coordinate]) -> None:
     via_count = len(points) - 2
     if via_count > MAX_VIA_COUNT:
         raise WaypointLimitExceededError(f"{via_count=} exceeds {MAX_VIA_COUNT=}")
@@ -68,9 +62,6 @@ async def check_route_limits(
                 f"straight-line {distance_m=:.0f} exceeds {MAX_LEG_DISTANCE_M=}",
                 leg_index=leg_index,
             )
-    await resources.rate_limiter.record_request(
-        resources.settings.rate_limit_routes, action="routes", subject=user_id
-    )
 
 
 async def snap_to_roads(

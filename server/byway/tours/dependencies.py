@@ -25,7 +25,8 @@ async def lock_previewable_tour(
 LockedTour = Annotated[Tour, Depends(lock_previewable_tour)]
 
 
-async def lock_hosted_tour(tour: LockedTour, user: CurrentUser) -> Tour:
+async def lock_hosted_tour(tour_id: UUID, user: CurrentUser, session: SessionDependency) -> Tour:
+    tour = await lock_previewable_tour(tour_id, user, session)
     require_host(tour, user.id)
     return tour
 

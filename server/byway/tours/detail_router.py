@@ -10,9 +10,10 @@ from byway.gpx.responses import GPX_RESPONSE_SCHEMA, build_gpx_response
 from byway.routing.dependencies import RoutingEngineDependency
 from byway.tours import editing, lifecycle
 from byway.tours.access import get_previewable_tour, get_visible_tour, load_route
-from byway.tours.dependencies import LockedHostedTour
+from byway.tours.dependencies import LockedHostedTour, lock_hosted_tour
 from byway.tours.exports import write_tour_gpx
 from byway.tours.responses import build_tour_or_preview, build_tour_response
+from byway.tours.routing import compute_tour_route
 from byway.tours.schemas import TourOrPreviewResponse, TourResponse, TourUpdateRequest
 
 router = APIRouter(prefix="/{tour_id}")
@@ -40,14 +41,19 @@ async def export_tour_gpx(
 
 @router.patch("")
 async def update_tour(
+    tour_id: UUID,
     body: TourUpdateRequest,
-    tour: LockedHostedTour,
-    user: CurrentUser,
+    user: DetachedCurrentUser,
     session: SessionDependency,
     resources: ResourcesDependency,
     engine: RoutingEngineDependency,
 ) -> TourResponse:
-    await editing.update_tour(session, resources, engine, tour, user.id, body)
+    route = None
+    if body.waypoints is not None:
+        route = await compute_tour_route(resources, engine, body.waypoints, user_id=user.id)
+    # Locked after routing, because the tour's joins and messages wait for this lock.
+    tour = await lock_hosted_tour(tour_id, user, session)
+    await editing.update_tour(session, tour, body, route)
     return await build_tour_response(session, tour, user.id)
 
 

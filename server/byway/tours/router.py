@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from byway.auth.dependencies import CurrentUser
+from byway.auth.dependencies import CurrentUser, DetachedCurrentUser
 from byway.common.dependencies import CurrentTime, ResourcesDependency, SessionDependency
 from byway.common.pagination import PageRequestDependency
 from byway.routing.dependencies import RoutingEngineDependency
@@ -10,12 +10,8 @@ from byway.tours import editing, lists
 from byway.tours.detail_router import router as detail_router
 from byway.tours.member_router import router as member_router
 from byway.tours.responses import build_tour_response
-from byway.tours.schemas import (
-    TourCreateRequest,
-    TourPage,
-    TourResponse,
-    TourSummary,
-)
+from byway.tours.routing import compute_tour_route
+from byway.tours.schemas import TourCreateRequest, TourPage, TourResponse, TourSummary
 
 router = APIRouter(prefix="/tours", tags=["tours"])
 
@@ -30,37 +26,47 @@ async def list_popular_tours(
 
 @router.get("/friends")
 async def list_friends_tours(
-    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
+    user: CurrentUser,
+    session: SessionDependency,
+    page_request: PageRequestDependency,
+    now: CurrentTime,
 ) -> TourPage:
     """The upcoming tours that the rider's friends host, soonest first."""
-    return await lists.list_friends_tours(session, user.id, page, now)
+    return await lists.list_friends_tours(session, user.id, page_request, now)
 
 
 @router.get("/upcoming")
 async def list_upcoming_tours(
-    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
+    user: CurrentUser,
+    session: SessionDependency,
+    page_request: PageRequestDependency,
+    now: CurrentTime,
 ) -> TourPage:
     """The upcoming tours that the rider has joined or is invited to, soonest first."""
-    return await lists.list_upcoming_tours(session, user.id, page, now)
+    return await lists.list_upcoming_tours(session, user.id, page_request, now)
 
 
 @router.get("/past")
 async def list_past_tours(
-    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: CurrentTime
+    user: CurrentUser,
+    session: SessionDependency,
+    page_request: PageRequestDependency,
+    now: CurrentTime,
 ) -> TourPage:
     """The rider's finished, cancelled and never started tours, latest first."""
-    return await lists.list_past_tours(session, user.id, page, now)
+    return await lists.list_past_tours(session, user.id, page_request, now)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_tour(
     body: TourCreateRequest,
-    user: CurrentUser,
+    user: DetachedCurrentUser,
     session: SessionDependency,
     resources: ResourcesDependency,
     engine: RoutingEngineDependency,
 ) -> TourResponse:
-    tour = await editing.create_tour(session, resources, engine, user, body)
+    route = await compute_tour_route(resources, engine, body.waypoints, user_id=user.id)
+    tour = await editing.create_tour(session, resources, user.id, body, route)
     return await build_tour_response(session, tour, user.id)
 
 

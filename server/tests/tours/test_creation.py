@@ -68,6 +68,12 @@ async def test_thumbnail_covers_extent_of_route(rider, waypoints):
     assert thumbnail_extent == pytest.approx(route_extent, rel=0.02)
 
 
+async def test_create_accepts_route_without_length(rider):
+    tour = (await rider.post("/tours", json=build_tour_body(waypoints=[GAVA, GAVA]))).json()
+
+    assert tour["distanceM"] == 0
+
+
 @pytest.mark.parametrize(("field", "length"), [("title", 60), ("description", 1000)])
 async def test_create_accepts_text_of_maximum_length(rider, field, length):
     tour = (await rider.post("/tours", json=build_tour_body(**{field: "à" * length}))).json()
