@@ -31,6 +31,37 @@ def test_every_field_name_is_camel_case(document):
     assert {name for name in field_names if "_" in name} == set()
 
 
+@pytest.mark.parametrize(
+    ("schema_name", "field_names"),
+    [
+        ("CurrentUserResponse", "id nickname bikeModel photoUrl createdAt deletionRequestedAt"),
+        (
+            "TourResponse",
+            "id hostId title description startAt visibility status routePolyline distanceM "
+            "durationS memberCount createdAt",
+        ),
+        ("WaypointResponse", "id order kind name lat lon"),
+        ("TourMemberResponse", "userId role status joinedAt"),
+        ("InvitationResponse", "id tourId fromId toId status createdAt"),
+        ("LivePosition", "userId tourId lat lon heading speedMps ts"),
+        ("ChatMessageResponse", "id tourId senderId text createdAt clientId"),
+        (
+            "CourseResponse",
+            "id ownerId name points distanceM durationS startedAt isPublic useCount",
+        ),
+        ("PostResponse", "id authorId text photoUrls tourId courseId createdAt"),
+        ("StampTourResponse", "id title description spots"),
+        ("StampSpotResponse", "id stampTourId name lat lon radiusM"),
+        ("CheckInResponse", "id spotId createdAt"),
+        ("NotificationResponse", "id type targetId read createdAt"),
+    ],
+)
+def test_resource_has_fields_of_data_model(document, schema_name, field_names):
+    schema = document["components"]["schemas"][schema_name]
+
+    assert set(field_names.split()) <= set(schema["properties"])
+
+
 async def test_only_sign_in_health_and_photo_files_need_no_token(document, guest):
     public_routes = set()
     for path, operation_by_method in document["paths"].items():

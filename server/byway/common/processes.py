@@ -7,7 +7,7 @@ import uvloop
 
 
 def freeze_imported_objects() -> None:
-    """Exempt them from garbage collection, whose full pass otherwise pauses for about 250 ms."""
+    """Exempt all current objects from garbage collection. Scanning them takes about 250 ms."""
     gc.freeze()
 
 

@@ -27,6 +27,17 @@ async def test_linked_tour_is_hidden_from_rider_who_may_not_see_it(
     assert (visible_post["tourId"], visible_post["tour"]) == (None, None)
 
 
+async def test_linked_tour_is_hidden_from_rider_whom_its_host_blocked(
+    rider, other_rider, create_rider, publish_post, insert_tour, create_block
+):
+    host = await create_rider("Neus")
+    post = await publish_post(rider, tourId=str((await insert_tour(host)).id))
+
+    await create_block(host, other_rider)
+
+    assert (await fetch_post(other_rider, post))["tour"] is None
+
+
 async def test_linked_public_course_is_shown_to_other_riders(
     rider, other_rider, publish_post, create_course
 ):

@@ -42,6 +42,16 @@ async def test_deletion_erases_host_and_description(rider, other_rider, insert_t
     assert (body["hostId"], body["host"], body["description"]) == (None, None, "")
 
 
+async def test_tour_of_deleted_host_is_listed_without_them(rider, other_rider, insert_tour):
+    await insert_tour(rider, members=[other_rider])
+
+    await rider.delete("/users/me")
+
+    [summary] = (await other_rider.get("/tours/past")).json()["items"]
+    member_ids = [member["user"]["id"] for member in summary["firstMembers"]]
+    assert (summary["host"], member_ids) == (None, [other_rider.id])
+
+
 async def test_tour_of_deleted_host_is_hidden_from_non_members(
     rider, other_rider, create_rider, insert_tour
 ):

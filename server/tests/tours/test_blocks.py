@@ -20,6 +20,17 @@ async def test_block_hides_listed_tours_in_both_directions(
     assert [tour["hostId"] for tour in tours_of_blocked] == [other_rider.id]
 
 
+async def test_joined_tour_stays_listed_despite_block_of_host(
+    rider, other_rider, insert_tour, create_block
+):
+    tour = await insert_tour(other_rider, members=[rider])
+
+    await create_block(rider, other_rider)
+
+    page = (await rider.get("/tours/upcoming")).json()
+    assert [summary["id"] for summary in page["items"]] == [str(tour.id)]
+
+
 @pytest.mark.parametrize("visibility", ["public", "invite_only"])
 async def test_blocked_rider_cannot_join(rider, other_rider, insert_tour, create_block, visibility):
     tour = await insert_tour(rider, visibility=visibility)
