@@ -5,7 +5,7 @@ import sys
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, desc, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from byway.common.errors import NotFoundError
@@ -18,7 +18,7 @@ from byway.friends.queries import (
 )
 from byway.friends.schemas import FriendshipState, RiderProfileResponse, RiderResponse
 from byway.users.models import User
-from byway.users.nicknames import build_nickname_key
+from byway.users.nicknames import build_nickname_key, remove_accents
 from byway.users.schemas import UserSummary
 from byway.users.totals import select_finished_tour_count
 
@@ -62,20 +62,26 @@ async def get_friendship_state(
 
 async def find_users_by_nickname(session: AsyncSession, viewer_id: UUID, query: str) -> list[User]:
     """Return the nicknames that start with `query`, and then those that contain it."""
-    key = build_nickname_key(query)
-    if not key:
+    nickname_key = build_nickname_key(query)
+    search_key = remove_accents(nickname_key)
+    if not search_key:
         return []
     # Unlike LIKE, a range uses the index in a prepared statement's generic plan too.
-    has_prefix = and_(User.nickname_key >= key, User.nickname_key < key + chr(sys.maxunicode))
+    has_prefix = and_(
+        User.nickname_search_key >= search_key,
+        User.nickname_search_key < search_key + chr(sys.maxunicode),
+    )
     riders = select_visible_riders(viewer_id)
     users = list(
         await session.scalars(
-            riders.where(has_prefix).order_by(User.nickname_key).limit(MAX_SEARCH_RESULT_COUNT)
+            riders.where(has_prefix)
+            .order_by(User.nickname_search_key, desc(User.nickname_key == nickname_key))
+            .limit(MAX_SEARCH_RESULT_COUNT)
         )
     )
     remaining_count = MAX_SEARCH_RESULT_COUNT - len(users)
-    if remaining_count > 0 and TRIGRAM_PATTERN.search(key):
-        has_substring = User.nickname_key.contains(key, autoescape=True)
+    if remaining_count > 0 and TRIGRAM_PATTERN.search(search_key):
+        has_substring = User.nickname_search_key.contains(search_key, autoescape=True)
         users += await session.scalars(
             riders.where(has_substring, ~has_prefix).limit(remaining_count)
         )

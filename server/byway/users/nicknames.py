@@ -17,6 +17,11 @@ BLANK_CHARACTER_PATTERN = re.compile(
 SHAPING_CHARACTER_PATTERN = re.compile(
     r"[\u180b-\u180f\u200c\u200d\ufe00-\ufe0f\U000e0000-\U000e0fff]"
 )
+ACCENT_PATTERN = re.compile(r"[\u0300-\u036f]")
+# The SQL form of `remove_accents(nickname_key)`.
+SEARCH_KEY_SQL = (
+    r"normalize(regexp_replace(normalize(nickname_key, NFD), '[\u0300-\u036f]', '', 'g'), NFC)"
+)
 
 
 def remove_blank_characters(value: object) -> object:
@@ -38,3 +43,7 @@ def validate_visible_length(nickname: str) -> str:
 def build_nickname_key(nickname: str) -> str:
     # PostgreSQL's lower() depends on the database's locale, so folding is done here.
     return unicodedata.normalize("NFKC", extract_visible_text(nickname)).casefold()
+
+
+def remove_accents(text: str) -> str:
+    return unicodedata.normalize("NFC", ACCENT_PATTERN.sub("", unicodedata.normalize("NFD", text)))

@@ -15,6 +15,9 @@ async def search_nicknames(viewer, query):
         ("Jordi", " JORD "),
         ("Jordi", "Ｊｏｒｄｉ"),
         ("Big Jordi", "jordi"),
+        ("Núria", "nu"),
+        ("Nuria", "nú"),
+        ("La Núria", "nuria"),
         ("峠ライダー", "ライダー"),
         ("🏍️ Neus", "🏍"),
     ],
@@ -31,6 +34,14 @@ async def test_search_ranks_exact_then_prefix_then_substring(rider, create_rider
     await create_rider("Pau")
 
     assert await search_nicknames(rider, "pau") == ["Pau", "Paula", "Anapau"]
+
+
+@pytest.mark.parametrize("nicknames", [["Núria", "Nuria"], ["Nuria", "Núria"]])
+async def test_search_ranks_typed_accents_first(rider, create_rider, nicknames):
+    await create_rider("Nuria")
+    await create_rider("Núria")
+
+    assert await search_nicknames(rider, nicknames[0]) == nicknames
 
 
 @pytest.mark.parametrize("query", ["art%", "art_", "\u200b", "rider1@example.com"])

@@ -67,6 +67,7 @@ async def test_upgrade_keeps_every_released_value(released_rows_by_table, connec
     [
         ("/users/me", "marta@example.com"),
         ("/friends", "Jordi"),
+        ("/riders?q=jor", "Jordi"),
         ("/blocks", "Núria"),
         (f"/tours/{ROW_ID}", "Drive north"),
         (f"/tours/{ROW_ID}/members?status=invited", "Jordi"),
