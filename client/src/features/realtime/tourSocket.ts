@@ -7,6 +7,7 @@ import type { SocketConnection, SocketTransport } from "../../ports/SocketTransp
 
 const REPLY_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
+const MIN_ATTEMPT_DURATION_MS = 100;
 const CLOSE_CODE_UNAUTHENTICATED = 4401;
 const CLOSE_CODE_NOT_A_MEMBER = 4404;
 
@@ -25,6 +26,7 @@ export class TourSocket {
   /** Holds the next heartbeat, the timeout of a reply or the next retry, which never overlap. */
   private readonly timer = new DeadlineTimer();
   private connection: SocketConnection | null = null;
+  private attemptStartTime = 0;
   private retryCount = 0;
   private serverClockOffsetMs = 0;
 
@@ -77,7 +79,10 @@ export class TourSocket {
     this.retryCount = 0;
     // A connection does not survive a change of network, but only a ping reveals that.
     if (this.status === "open") this.sendHeartbeat();
-    if (this.status === "reconnecting") this.startConnection();
+    // NetworkMonitor and Connectivity report the same change, which must not restart the attempt.
+    const hasNewAttempt =
+      this.connection !== null && Date.now() - this.attemptStartTime < MIN_ATTEMPT_DURATION_MS;
+    if (this.status === "reconnecting" && !hasNewAttempt) this.startConnection();
   }
 
   handleNetworkLost(): void {
@@ -91,6 +96,7 @@ export class TourSocket {
   private startConnection(): void {
     this.stopConnection();
     this.timer.scheduleAction(REPLY_TIMEOUT_MS, () => this.scheduleRetry());
+    this.attemptStartTime = Date.now();
     this.connection = this.transport.connect(this.url, {
       onOpen: () => this.writeFrame({ type: "auth", token: this.token }),
       // The server's frames are trusted to match the types generated from its schema.

@@ -126,6 +126,16 @@ describe("reconnecting", () => {
     expect(transport.isConnected).toBe(true);
   });
 
+  it("makes one attempt when the network returns", async () => {
+    const { adapters, transport } = await openSocket();
+    adapters.network.setAvailable(false);
+    const attemptCount = transport.requestedUrls.length;
+
+    adapters.network.setAvailable(true);
+
+    expect(transport.requestedUrls).toHaveLength(attemptCount + 1);
+  });
+
   it("replaces an attempt that began before the network returned", async () => {
     const { adapters, transport } = await openSocket();
     adapters.network.setAvailable(false);
