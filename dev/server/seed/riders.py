@@ -1,7 +1,12 @@
 """The demo riders, who are fictional."""
 
-from fastapi import FastAPI
+from datetime import timedelta
 
+from fastapi import FastAPI
+from sqlalchemy import update
+
+from byway.resources import Resources
+from byway.users.models import User
 from dev.server.riders import Rider, create_signed_in_rider
 
 BIKE_MODEL_BY_NICKNAME = {
@@ -12,6 +17,8 @@ BIKE_MODEL_BY_NICKNAME = {
     "Laia": "Triumph Tiger 900",
     "Oriol": "KTM 890 Duke",
 }
+# Older than all of the demo content.
+ACCOUNT_AGE = timedelta(days=240)
 
 type RidersByNickname = dict[str, Rider]
 
@@ -26,4 +33,11 @@ async def seed_riders(app: FastAPI) -> RidersByNickname:
         rider = await create_signed_in_rider(app, nickname, build_demo_email(nickname))
         (await rider.patch("/users/me", json={"bikeModel": bike_model})).raise_for_status()
         riders[nickname] = rider
+    resources: Resources = app.state.resources
+    async with resources.database.open_transaction() as session:
+        await session.execute(
+            update(User)
+            .where(User.nickname.in_(riders))
+            .values(created_at=User.created_at - ACCOUNT_AGE)
+        )
     return riders
