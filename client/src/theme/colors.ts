@@ -8,6 +8,7 @@ const DARK_COLORS = {
   foreground: "#ffffff",
   muted: "#94a3b8",
   disabled: "#a8b5c7",
+  inactive: "#64748b",
   "on-dark": "#ffffff",
 
   accent: "#22c55e",
@@ -26,7 +27,8 @@ const DARK_COLORS = {
 
   route: "#4285f4",
   "route-casing": "#14346e",
-  "route-dimmed": "#64748b",
+  "route-dimmed": "#5672a0",
+  "route-dimmed-casing": "#1c2b47",
   "waypoint-start": "#22c55e",
   "waypoint-via": "#f59e0b",
   "waypoint-end": "#f87171",
@@ -46,6 +48,7 @@ const LIGHT_COLORS: ThemeColors = {
   foreground: "#0f172a",
   muted: "#5b6b82",
   disabled: "#55647a",
+  inactive: "#94a3b8",
 
   "accent-text": "#15803d",
   "accent-soft": "#e3fcec",
@@ -58,7 +61,8 @@ const LIGHT_COLORS: ThemeColors = {
 
   route: "#1a73e8",
   "route-casing": "#0d47a1",
-  "route-dimmed": "#94a3b8",
+  "route-dimmed": "#b4cbef",
+  "route-dimmed-casing": "#5f7fb3",
 };
 
 export const COLORS_BY_THEME: Record<ThemeName, ThemeColors> = {

@@ -42,7 +42,7 @@ export function MapPanel({ handle, header, children }: MapPanelProps): ReactNode
             className="absolute top-0 h-11 w-24 items-center self-center pt-2"
             onPress={handle.onActivate}
           >
-            <View className="h-[5px] w-10 rounded-full bg-route-dimmed" />
+            <View className="h-[5px] w-10 rounded-full bg-inactive" />
           </Touchable>
         </View>
       </GestureDetector>

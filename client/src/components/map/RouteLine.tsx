@@ -1,8 +1,13 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 
 import type { Coordinate } from "../../core/geometry";
 import { useAdapters } from "../../services/useServices";
 import { useThemeColors } from "../../theme/useThemeColors";
+
+const CASED_VARIANTS = {
+  dimmed: { color: "route-dimmed", casingColor: "route-dimmed-casing", zIndex: 0 },
+  route: { color: "route", casingColor: "route-casing", zIndex: 2 },
+} as const;
 
 interface RouteLineProps {
   path: readonly Coordinate[];
@@ -15,21 +20,16 @@ export function RouteLine({ path, variant = "route" }: RouteLineProps): ReactNod
   const colors = useThemeColors();
 
   // Apple's map stacks lines in the order of mounting, so the keys remount a changed variant.
-  switch (variant) {
-    case "dimmed":
-      return (
-        <Polyline key="dimmed" path={path} color={colors["route-dimmed"]} width={5} zIndex={1} />
-      );
-    case "failed":
-      return (
-        <Polyline key="failed" path={path} color={colors.danger} width={4} zIndex={4} isDashed />
-      );
-    case "route":
-      return (
-        <>
-          <Polyline key="casing" path={path} color={colors["route-casing"]} width={8} zIndex={2} />
-          <Polyline key="line" path={path} color={colors.route} width={5} zIndex={3} />
-        </>
-      );
+  if (variant === "failed") {
+    return (
+      <Polyline key={variant} path={path} color={colors.danger} width={4} zIndex={4} isDashed />
+    );
   }
+  const { color, casingColor, zIndex } = CASED_VARIANTS[variant];
+  return (
+    <Fragment key={variant}>
+      <Polyline path={path} color={colors[casingColor]} width={8} zIndex={zIndex} />
+      <Polyline path={path} color={colors[color]} width={5} zIndex={zIndex + 1} />
+    </Fragment>
+  );
 }

@@ -30,7 +30,7 @@ export const MemberMarker = memo(function MemberMarker({
   onFocusChange,
 }: MemberMarkerProps): ReactNode {
   const colors = useThemeColors();
-  const fill = isStale ? colors["route-dimmed"] : getRiderColor(joinOrder ?? 0).fill;
+  const fill = isStale ? colors["inactive"] : getRiderColor(joinOrder ?? 0).fill;
   const initial = getInitial(user.nickname);
   const isLarge = labelPlacement !== undefined || isFocused || isSpeaking;
   return (

@@ -47,7 +47,7 @@ function SourceButton({
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-20 flex-1 items-center justify-center gap-1 rounded-control border border-dashed border-route-dimmed bg-surface ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-h-20 flex-1 items-center justify-center gap-1 rounded-control border border-dashed border-inactive bg-surface ${isDisabled ? "opacity-40" : "opacity-100"}`}
     >
       <Icon icon={icon} color="accent-text" size={24} />
       <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>

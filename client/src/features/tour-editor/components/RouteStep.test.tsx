@@ -174,7 +174,7 @@ describe("routing", () => {
 
     await longPressMap(GELIDA);
 
-    expect(listMapLines()).toMatchObject([{ color: COLORS_BY_THEME.light["route-dimmed"] }]);
+    expect(listMapLines()).toMatchObject([{ color: COLORS_BY_THEME.light["inactive"] }]);
   });
 
   it("ignores a response that arrives after a newer one", async () => {
