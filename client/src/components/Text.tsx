@@ -9,7 +9,7 @@ import { useThemeColors } from "../theme/useThemeColors";
 export const MAX_FONT_SCALE = 1.5;
 /** The limit for text that is already large, or that shares one line with controls. */
 export const REDUCED_MAX_FONT_SCALE = 1.15;
-const MIN_LARGE_FONT_SIZE = 24;
+const MIN_LARGE_FONT_SIZE = 20;
 
 const VARIANTS = {
   hero: { fontSize: 72, lineHeight: 80, weight: "bold" },
