@@ -74,9 +74,10 @@ export class Phone {
 
   /**
    * Writes the current screen to screenshots/, in both themes and sizes and with large text.
-   * Fails the test if a visible control has no accessible name.
+   * Fails the test if a visible control has no accessible name. `prepareVariant` restores what
+   * does not last from one variant to the next, such as a scroll position or a toast.
    */
-  async captureScreen(name: string) {
+  async captureScreen(name: string, prepareVariant?: () => Promise<void>) {
     test.setTimeout(test.info().timeout + TIMEOUT_PER_CAPTURE_MS);
     const devTools = await this.page.context().newCDPSession(this.page);
     for (const { suffix, screen, colorScheme, fontScale } of CAPTURE_VARIANTS) {
@@ -85,18 +86,26 @@ export class Phone {
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await this.page.emulateMedia({ colorScheme });
       const restoreText = fontScale === 1 ? null : await scaleText(this.page, fontScale);
-      await this.page.waitForTimeout(LAYOUT_DURATION_MS);
-      // On a busy machine, rendering the variant can take longer than LAYOUT_DURATION_MS.
-      await this.page.evaluate(async () => {
-        await new Promise(requestAnimationFrame);
-        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
-      });
+      await this.waitForLayout();
+      if (prepareVariant) {
+        await prepareVariant();
+        await this.waitForLayout();
+      }
       await this.page.screenshot({
         path: path.join(REPOSITORY_DIRECTORY, "screenshots", `${name}.${suffix}.png`),
       });
       await restoreText?.();
     }
     expect.soft(await this.findUnnamedControls(), `Unnamed controls on ${name}`).toEqual([]);
+  }
+
+  private async waitForLayout() {
+    await this.page.waitForTimeout(LAYOUT_DURATION_MS);
+    // On a busy machine, rendering can take longer than LAYOUT_DURATION_MS.
+    await this.page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+    });
   }
 
   /** Returns the HTML of each visible control whose accessible name is empty. */
