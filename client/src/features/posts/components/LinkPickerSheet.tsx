@@ -16,6 +16,7 @@ import { PostLinkSummary } from "./PostLinkSummary";
 interface LinkListProps<Item> {
   query: QueryListProps<Item>["query"];
   buildLink: (item: Item) => PostLink;
+  emptyTitle: string;
   emptyMessage: string;
   onSelect: (link: PostLink) => void;
 }
@@ -23,6 +24,7 @@ interface LinkListProps<Item> {
 function LinkList<Item extends { id: string }>({
   query,
   buildLink,
+  emptyTitle,
   emptyMessage,
   onSelect,
 }: LinkListProps<Item>): ReactNode {
@@ -30,7 +32,7 @@ function LinkList<Item extends { id: string }>({
     <QueryList
       query={query}
       skeleton={<RowListSkeleton />}
-      emptyState={<StateMessage icon={Route} title="Nothing to link yet" message={emptyMessage} />}
+      emptyState={<StateMessage icon={Route} title={emptyTitle} message={emptyMessage} />}
       getItemKey={(item) => item.id}
       renderItem={(item) => (
         <Touchable onPress={() => onSelect(buildLink(item))} className="flex-row px-4 py-1.5">
@@ -49,10 +51,12 @@ interface LinkPickerSheetProps {
 }
 
 export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): ReactNode {
-  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>("Upcoming");
+  const [pressedTab, setPressedTab] = useState<(typeof TABS)[number] | null>(null);
   const upcomingToursQuery = useUpcomingToursQuery();
   const pastToursQuery = usePastToursQuery();
   const coursesQuery = useOwnCoursesQuery();
+  const defaultTab = upcomingToursQuery.data?.length === 0 ? "Past tours" : "Upcoming";
+  const selectedTab = pressedTab ?? defaultTab;
 
   function selectLink(link: PostLink): void {
     onClose();
@@ -67,7 +71,7 @@ export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): Re
             key={tab}
             label={tab}
             isSelected={tab === selectedTab}
-            onPress={() => setSelectedTab(tab)}
+            onPress={() => setPressedTab(tab)}
           />
         ))}
       </View>
@@ -75,6 +79,7 @@ export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): Re
         <LinkList
           query={upcomingToursQuery}
           buildLink={buildTourLink}
+          emptyTitle="No upcoming tours"
           emptyMessage="Tours you plan or join show up here."
           onSelect={selectLink}
         />
@@ -83,6 +88,7 @@ export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): Re
         <LinkList
           query={pastToursQuery}
           buildLink={buildTourLink}
+          emptyTitle="No past tours"
           emptyMessage="Tours you’ve ridden show up here."
           onSelect={selectLink}
         />
@@ -91,6 +97,7 @@ export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): Re
         <LinkList
           query={coursesQuery}
           buildLink={buildCourseLink}
+          emptyTitle="No courses"
           emptyMessage="Rides you record show up here once they’re synced."
           onSelect={selectLink}
         />

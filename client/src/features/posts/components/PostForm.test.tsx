@@ -84,6 +84,17 @@ describe("a new post", () => {
     expect(listPublishedBodies(app)).toMatchObject([{ tourId: "garraf", courseId: null }]);
   });
 
+  it("offers past tours first when none is upcoming", async () => {
+    const app = createEditorApp();
+    app.api.onGet("/tours/upcoming").reply(200, buildPage([]));
+    app.api.onGet("/tours/past").reply(200, buildPage([buildTour({ title: "Cava run" })]));
+    await app.renderRoute("/posts/new");
+
+    await pressButton("Link a tour or course");
+
+    expect(await screen.findByText("Cava run")).toBeOnTheScreen();
+  });
+
   it("sends the linked course", async () => {
     const app = createEditorApp();
     await writePostWithCourseLink(app);
