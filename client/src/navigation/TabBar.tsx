@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={routeName}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
               className="min-h-14 flex-1 items-center justify-center gap-0.5 pb-1 pt-1.5"
             >
               <Icon icon={icon} color={color} size={24} />

@@ -3,11 +3,14 @@ import { formatCount } from "../../../core/quantities";
 
 type PopularityCounts = Pick<CourseSummary, "useCount" | "postReferenceCount">;
 
-/** "3 tours planned · 1 post". */
-export function describePopularity({ useCount, postReferenceCount }: PopularityCounts): string {
+/** "Used in 3 tours · 1 post", or null while both counts are 0. */
+export function describePopularity({
+  useCount,
+  postReferenceCount,
+}: PopularityCounts): string | null {
   const parts = [
-    useCount > 0 && `${formatCount(useCount, "tour")} planned`,
+    useCount > 0 && formatCount(useCount, "tour"),
     postReferenceCount > 0 && formatCount(postReferenceCount, "post"),
-  ];
-  return parts.filter(Boolean).join(" · ") || "No tours planned yet";
+  ].filter(Boolean);
+  return parts.length > 0 ? `Used in ${parts.join(" · ")}` : null;
 }

@@ -17,6 +17,8 @@ interface ListProps {
 }
 
 export interface HomeTab {
+  /** The value of Home's `tabId` route parameter. */
+  id: string;
   label: string;
   List: ComponentType<ListProps>;
   emptyIcon: LucideIcon;
@@ -33,24 +35,28 @@ function FriendsTourList(listProps: ListProps): ReactNode {
 
 export const HOME_TABS = [
   {
+    id: "popular-tours",
     label: "Popular Tours",
     List: PopularTourList,
     emptyIcon: Route,
     emptyMessage: "Public tours appear here, with the ones most riders joined this week first.",
   },
   {
+    id: "popular-courses",
     label: "Popular Courses",
     List: PopularCourseList,
     emptyIcon: MapIcon,
     emptyMessage: "Rides that other people record and share appear here, ready to plan from.",
   },
   {
+    id: "friends-tours",
     label: "Friends’ Tours",
     List: FriendsTourList,
     emptyIcon: Users,
     emptyMessage: "Add your friends, and the tours they are planning appear here.",
   },
   {
+    id: "stamp-tours",
     label: "Stamp Tours",
     List: StampTourList,
     emptyIcon: Stamp,

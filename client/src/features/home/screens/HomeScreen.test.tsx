@@ -33,6 +33,26 @@ it("shows a tour’s date, title, distance, member count and host on its card", 
   );
 });
 
+it("keeps the selected list while the rider visits another tab", async () => {
+  await createApp().renderRoute("/");
+  await selectTab("Friends’ Tours");
+  await selectTab("Feed");
+
+  await selectTab("Home");
+
+  expect(screen.getByRole("tab", { name: "Friends’ Tours" })).toBeSelected();
+});
+
+it("opens on Stamp Tours from an empty stamp collection", async () => {
+  const app = createApp();
+  app.api.onGet("/users/me/stamps").reply(200, buildPage([]));
+  await app.renderRoute("/profile");
+
+  await pressButton(/No stamps yet/);
+
+  expect(screen.getByRole("tab", { name: "Stamp Tours" })).toBeSelected();
+});
+
 it("has no map view in its list", async () => {
   await createApp({ popular: [buildTour()] }).renderRoute("/");
   await screen.findByText("Garraf bends");
@@ -103,7 +123,7 @@ describe("a popular course’s card", () => {
     await renderCard();
 
     expect(screen.getByRole("button", { name: /Ordal pass/ })).toHaveTextContent(
-      /2 Jan.*Ordal pass.*36\.0km.*Pau.*3 tours planned/,
+      /2 Jan.*Ordal pass.*36\.0km.*Pau.*Used in 3 tours/,
     );
   });
 

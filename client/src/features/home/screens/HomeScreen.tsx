@@ -1,6 +1,6 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../../components/FloatingButton";
 import { Screen } from "../../../components/Screen";
@@ -12,13 +12,14 @@ import { BellButton } from "../../notifications/components/BellButton";
 import { usePrefetchUpcomingTours } from "../../tours/hooks/usePrefetchUpcomingTours";
 import { useUpcomingToursQuery } from "../../tours/queries";
 import { HomeTabRow } from "../components/HomeTabRow";
-import { HOME_TABS, type HomeTab } from "../components/homeTabs";
+import { HOME_TABS } from "../components/homeTabs";
 import { NextRideBanner } from "../components/NextRideBanner";
 import { findNextRide } from "../core/nextRide";
 import { useRefreshHome } from "../queries";
 
 export function HomeScreen(): ReactNode {
-  const [tab, setTab] = useState<HomeTab>(HOME_TABS[0]);
+  const { tabId } = useLocalSearchParams<{ tabId?: string }>();
+  const tab = HOME_TABS.find(({ id }) => id === tabId) ?? HOME_TABS[0];
   const isOnline = useIsOnline();
   const refreshHome = useRefreshHome();
   const nextRide = findNextRide(useUpcomingToursQuery().data ?? []);
@@ -30,7 +31,7 @@ export function HomeScreen(): ReactNode {
       <TabHeader title="Tours" trailing={<BellButton />} />
       <OfflineBanner detail="connect to create or join tours" />
       {nextRide && <NextRideBanner tour={nextRide} />}
-      <HomeTabRow selectedTab={tab} onSelect={setTab} />
+      <HomeTabRow selectedTab={tab} onSelect={({ id }) => router.setParams({ tabId: id })} />
       <tab.List
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         onRefresh={refreshHome}
