@@ -13,15 +13,23 @@ interface ActivityBarProps {
   title: string;
   detail: string;
   tone: keyof typeof CLASS_NAME_BY_TONE;
+  className?: string;
   onPress: () => void;
 }
 
 /** Returns to a ride or a recording in progress. */
-export function ActivityBar({ icon, title, detail, tone, onPress }: ActivityBarProps): ReactNode {
+export function ActivityBar({
+  icon,
+  title,
+  detail,
+  tone,
+  className = "",
+  onPress,
+}: ActivityBarProps): ReactNode {
   return (
     <Touchable
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center gap-2 px-4 ${CLASS_NAME_BY_TONE[tone]}`}
+      className={`min-h-12 flex-row items-center gap-2 px-4 ${CLASS_NAME_BY_TONE[tone]} ${className}`}
     >
       <Icon icon={icon} color="on-dark" />
       <Text weight="bold" color="on-dark">

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { Switch, View } from "react-native";
 
@@ -9,7 +8,6 @@ import { Touchable } from "../Touchable";
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
-  icon?: LucideIcon;
   value: boolean;
   onValueChange: (value: boolean) => void;
   isDisabled?: boolean;

@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
   icon?: LucideIcon;
   hint?: string;
   error?: string;
+  /** For a caller that shows the error itself. */
+  isInvalid?: boolean;
   /** Shows a counter. Longer text is kept, so that pasting never drops the end of it. */
   maxCharacterCount?: number;
   /** Rounds the ends, for search and message fields. */
@@ -21,8 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
   trailing?: ReactNode;
 }
 
-function getBorderClassName(hasError: boolean, isFocused: boolean): string {
-  if (hasError) return "border-danger-text";
+function getBorderClassName(isInvalid: boolean, isFocused: boolean): string {
+  if (isInvalid) return "border-danger-text";
   return isFocused ? "border-accent-text" : "border-border";
 }
 
@@ -31,6 +33,7 @@ export function TextField({
   icon,
   hint,
   error,
+  isInvalid = error !== undefined,
   maxCharacterCount,
   isPill = false,
   trailing,
@@ -43,6 +46,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value ?? "");
   const note = error ?? hint;
+  // Padding scrolls with the text, so only a margin keeps scrolled lines off the border.
+  const pillHeightClassName =
+    inputProps.multiline && inputProps.value ? "my-2 max-h-24 min-h-7 py-1" : "min-h-11 py-3";
   const boxHeightClassName = inputProps.multiline ? "min-h-28 py-3.5" : "min-h-[50px] py-2";
 
   return (
@@ -63,7 +69,7 @@ export function TextField({
         </View>
       )}
       <View
-        className={`flex-row items-center gap-2 border bg-surface pl-3.5 ${trailing ? "" : "pr-3.5"} ${isPill ? "rounded-sheet" : "rounded-control"} ${getBorderClassName(error !== undefined, isFocused)}`}
+        className={`flex-row items-center gap-2 border bg-surface pl-3.5 ${trailing ? "" : "pr-3.5"} ${isPill ? "rounded-sheet" : "rounded-control"} ${getBorderClassName(isInvalid, isFocused)}`}
       >
         {icon && <Icon icon={icon} color="muted" size={18} />}
         <TextInput
@@ -81,7 +87,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 font-regular text-[16px] text-foreground ${isPill ? "max-h-28 min-h-11 py-3" : boxHeightClassName}`}
+          className={`min-w-0 flex-1 font-regular text-[16px] text-foreground ${isPill ? pillHeightClassName : boxHeightClassName}`}
         />
         {trailing}
       </View>

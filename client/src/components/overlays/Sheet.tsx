@@ -16,12 +16,22 @@ interface SheetProps {
   onClose: () => void;
   /** Takes most of the screen's height, for content that scrolls. */
   isTall?: boolean;
+  /** Keeps this much of the screen's top uncovered, and leaves out the scrim so that it can be read. */
+  topOffset?: number;
+  closeButtonSize?: "medium" | "glove";
   /** Rendered above the navigator, so it cannot use the hooks of a route. */
   children: ReactNode;
 }
 
 /** A modal bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isTall = false,
+  topOffset,
+  closeButtonSize = "medium",
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const [openingPathname] = useState(pathname);
@@ -38,14 +48,14 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
         role="dialog"
         aria-modal
         accessibilityLabel={title}
-        className="absolute inset-0 bg-scrim"
+        className={`absolute inset-0 ${topOffset === undefined ? "bg-scrim" : "bg-transparent"}`}
       >
         <KeyboardAvoidingArea>
           <Pressable
             aria-hidden
             focusable={false}
             onPress={onClose}
-            style={{ flexGrow: isTall ? 0 : 1, minHeight: insets.top + 32 }}
+            style={{ flexGrow: isTall ? 0 : 1, minHeight: topOffset ?? insets.top + 32 }}
           />
           <Animated.View
             entering={FadeInDown.duration(180)}
@@ -55,16 +65,19 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
               className="shrink grow rounded-t-sheet border border-b-0 border-border bg-background"
               style={{ paddingBottom: Math.max(insets.bottom, 12) }}
             >
-              <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-                <Text
-                  role="heading"
-                  variant="subheading"
-                  className="flex-1 py-1.5"
-                  numberOfLines={3}
-                >
+              <View className="flex-row items-center pl-4">
+                <Text role="heading" variant="subheading" className="flex-1 py-4" numberOfLines={3}>
                   {title}
                 </Text>
-                <IconButton icon={X} variant="plain" accessibilityLabel="Close" onPress={onClose} />
+                <View className="h-16 w-16 items-center justify-center self-start">
+                  <IconButton
+                    icon={X}
+                    variant="plain"
+                    size={closeButtonSize}
+                    accessibilityLabel="Close"
+                    onPress={onClose}
+                  />
+                </View>
               </View>
               {children}
             </View>

@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 import type { TourResponse } from "../../api/generated";
-import { showToast } from "../../components/overlays/toasts";
+import { showToast, type ToastTopic } from "../../components/overlays/toasts";
 import { type Account, defineAccountService } from "../../services/account";
 import { getTourSocketPool, type TourSocketHandle } from "../realtime/tourSocketPool";
 import { getVoiceChat } from "../voice/voiceChat";
@@ -48,12 +48,12 @@ export class RideSession {
   }
 
   /** For a departure that the rider has not confirmed. It speaks and shows `reason`. */
-  leaveRideWithNotice(reason: string): void {
+  leaveRideWithNotice(reason: string, topic?: ToastTopic): void {
     const { ride } = this.store.getState();
     if (ride === null) return;
     this.leaveRide();
     ride.speaker.speakText(reason);
-    showToast("info", `${reason} The group can’t see or hear you.`);
+    showToast("info", `${reason} The group can’t see or hear you.`, topic);
   }
 
   private startRide(tour: TourResponse): void {
@@ -66,7 +66,9 @@ export class RideSession {
 
     const unsubscribeFromFrames = socket.subscribe((frame) => {
       const hasStatus = frame.type === "ready" || frame.type === "tour_status";
-      if (hasStatus && frame.status !== "live") this.leaveRideWithNotice("The ride has ended.");
+      if (hasStatus && frame.status !== "live") {
+        this.leaveRideWithNotice("The ride has ended.", "rideEnd");
+      }
     });
     const unsubscribeFromStatus = socket.store.subscribe(({ status }) => {
       if (status === "refused") this.leaveRideWithNotice("You’re no longer on this ride.");

@@ -8,8 +8,11 @@ import { Outbox } from "./outbox";
 
 /** The screen that shows `item` may be closed by the time the server answers. */
 function reportRejection(item: OutboxItem, reason: string): void {
-  const summary = item.type === "message" ? "Message not sent." : `No stamp for ${item.spot.name}.`;
-  showToast("error", `${summary} ${reason}`);
+  if (item.type === "message") {
+    showToast("error", `Message not sent. ${reason}`, `chat/${item.tourId}`);
+  } else {
+    showToast("error", `No stamp for ${item.spot.name}. ${reason}`);
+  }
 }
 
 function reportStorageError(error: unknown): void {

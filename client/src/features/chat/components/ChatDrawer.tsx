@@ -1,25 +1,43 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Sheet } from "../../../components/overlays/Sheet";
-import type { Coordinate } from "../../../core/geometry";
+import { suppressToasts } from "../../../components/overlays/toasts";
+import type { LocatedSignal } from "../core/signals";
 import { Conversation } from "./Conversation";
 
 interface ChatDrawerProps {
   tourId: string;
+  topOffset: number;
   onClose: () => void;
-  onShowPosition: (position: Coordinate) => void;
+  onShowSignal: (signal: LocatedSignal) => void;
 }
 
-export function ChatDrawer({ tourId, onClose, onShowPosition }: ChatDrawerProps): ReactNode {
+export function ChatDrawer({
+  tourId,
+  topOffset,
+  onClose,
+  onShowSignal,
+}: ChatDrawerProps): ReactNode {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  useEffect(() => suppressToasts(`chat/${tourId}`), [tourId]);
+
   return (
-    <Sheet title="Chat" isTall onClose={onClose}>
+    <Sheet
+      title="Chat"
+      isTall
+      // On a small phone, `topOffset` and the keyboard together leave no room for messages.
+      topOffset={isKeyboardVisible ? undefined : topOffset}
+      closeButtonSize="glove"
+      onClose={onClose}
+    >
       <Conversation
         tourId={tourId}
         isLive
-        onShowPosition={(position) => {
+        onShowSignal={(signal) => {
           onClose();
-          onShowPosition(position);
+          onShowSignal(signal);
         }}
         onShowRider={(riderId) => {
           onClose();

@@ -24,15 +24,11 @@ export function MessageComposer({ tourId }: { tourId: string }): ReactNode {
 
   return (
     <View className="gap-1.5 px-4 py-2">
-      {isTooLong && (
-        <Text role="alert" variant="secondary" color="danger-text">
-          Use up to {MAX_MESSAGE_LENGTH} characters. This message has {characterCount}.
-        </Text>
-      )}
       <View className="flex-row items-end gap-2">
         <TextField
           isPill
           multiline
+          isInvalid={isTooLong}
           className="flex-1"
           accessibilityLabel="Message"
           placeholder="Message"
@@ -47,6 +43,11 @@ export function MessageComposer({ tourId }: { tourId: string }): ReactNode {
           onPress={submitDraft}
         />
       </View>
+      {isTooLong && (
+        <Text role="alert" variant="secondary" color="danger-text">
+          Use up to {MAX_MESSAGE_LENGTH} characters. This message has {characterCount}.
+        </Text>
+      )}
     </View>
   );
 }

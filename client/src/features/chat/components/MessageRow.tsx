@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Text } from "../../../components/Text";
 import { formatRelativeDay } from "../../../core/dates";
-import type { Coordinate } from "../../../core/geometry";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
+import type { LocatedSignal } from "../core/signals";
 import type { TimelineEntry } from "../core/timeline";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { MemberMessageBubble } from "./MemberMessageBubble";
@@ -14,7 +14,7 @@ import { SignalCard } from "./SignalCard";
 const DAY_LABEL_REFRESH_INTERVAL_MS = 60_000;
 
 export interface MessageActions {
-  onShowPosition: (position: Coordinate) => void;
+  onShowSignal: (signal: LocatedSignal) => void;
   onShowRider: (riderId: string) => void;
 }
 
@@ -32,14 +32,9 @@ function DaySeparator({ date }: { date: string }): ReactNode {
   );
 }
 
-function MessageBody({
-  entry,
-  joinOrder,
-  onShowPosition,
-  onShowRider,
-}: MessageRowProps): ReactNode {
+function MessageBody({ entry, joinOrder, onShowSignal, onShowRider }: MessageRowProps): ReactNode {
   if (entry.kind !== "text")
-    return <SignalCard kind={entry.kind} message={entry} onShowPosition={onShowPosition} />;
+    return <SignalCard kind={entry.kind} message={entry} onShowSignal={onShowSignal} />;
   if (entry.isOwn) return <OwnMessageBubble entry={entry} />;
   return <MemberMessageBubble entry={entry} joinOrder={joinOrder} onShowRider={onShowRider} />;
 }

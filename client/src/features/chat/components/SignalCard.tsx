@@ -6,22 +6,35 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { TONES } from "../../../components/tones";
 import { formatTimeOfDay } from "../../../core/dates";
-import type { Coordinate } from "../../../core/geometry";
-import { describeSignal, EMERGENCY_NOTE, type SignalKind, SIGNALS } from "../core/signals";
+import {
+  describeSignal,
+  EMERGENCY_NOTE,
+  type LocatedSignal,
+  type SignalKind,
+  SIGNALS,
+  UNSENT_EMERGENCY_NOTE,
+} from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
+
+const SENT_CLASS_NAMES = {
+  warning: "border-warning bg-surface",
+  danger: "border-danger bg-surface",
+};
 
 interface SignalCardProps {
   kind: SignalKind;
   message: TimelineMessage;
-  onShowPosition: (position: Coordinate) => void;
+  onShowSignal: (signal: LocatedSignal) => void;
 }
 
-export function SignalCard({ kind, message, onShowPosition }: SignalCardProps): ReactNode {
+export function SignalCard({ kind, message, onShowSignal }: SignalCardProps): ReactNode {
   const { label, icon, tone } = SIGNALS[kind];
   const { isOwn, sender, position, createdAt } = message;
+  const isSent = message.deliveryStatus === "sent";
   return (
     <View
-      className={`rounded-[18px] border bg-surface py-2 pl-3.5 ${tone === "danger" ? "border-danger" : "border-warning"}`}
+      testID="signal-card"
+      className={`rounded-[18px] border py-2 pl-3.5 ${isSent ? SENT_CLASS_NAMES[tone] : "border-danger bg-danger-soft"}`}
     >
       <View className="min-h-11 flex-row items-center">
         <Icon icon={icon} color={TONES[tone].color} size={24} />
@@ -29,22 +42,28 @@ export function SignalCard({ kind, message, onShowPosition }: SignalCardProps): 
           <Text weight="bold">
             {isOwn ? `You: ${label}` : describeSignal(kind, sender.nickname)}
           </Text>
-          <Text variant="caption" color="muted">
-            {formatTimeOfDay(createdAt)}
-          </Text>
+          {isSent ? (
+            <Text variant="caption" color="muted">
+              {formatTimeOfDay(createdAt)}
+            </Text>
+          ) : (
+            <Text weight="bold" color="danger-text">
+              Not sent yet
+            </Text>
+          )}
         </View>
         {position && (
           <Button
             label="Show on map"
             variant="plain"
             size="small"
-            onPress={() => onShowPosition(position)}
+            onPress={() => onShowSignal({ kind, coordinate: position })}
           />
         )}
       </View>
       {kind === "need_help" && (
-        <Text variant="caption" color="muted" className="py-1 pr-3.5">
-          {EMERGENCY_NOTE}
+        <Text variant="caption" color={isSent ? "muted" : "foreground"} className="py-1 pr-3.5">
+          {isSent ? EMERGENCY_NOTE : UNSENT_EMERGENCY_NOTE}
         </Text>
       )}
     </View>

@@ -7,7 +7,7 @@ import { type Tone, TONES } from "../../../components/tones";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
 import { compareNewestFirst, getMessageTime } from "../core/history";
-import { isSignal, SIGNALS } from "../core/signals";
+import { isSignal, SIGNALS, UNSENT_EMERGENCY_NOTE } from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
 import { useTimeline } from "../hooks/useTimeline";
 import { useMessageHistoryQuery } from "../queries";
@@ -18,17 +18,16 @@ const REFRESH_INTERVAL_MS = 2000;
 function describeDelivery(
   signal: TimelineMessage,
   isOnline: boolean,
-): { text: string; tone: Tone } {
+): { status: string; detail?: string; tone: Tone } {
   switch (signal.deliveryStatus) {
     case "sent":
-      return { text: "Sent to the group", tone: "accent" };
+      return { status: "Sent to the group", tone: "accent" };
     case "queued":
-      return {
-        text: isOnline ? "Sending…" : "Not sent yet. Waiting for connection",
-        tone: "warning",
-      };
+      return isOnline
+        ? { status: "Sending…", tone: "warning" }
+        : { status: "Not sent yet", detail: "waiting for connection", tone: "danger" };
     case "rejected":
-      return { text: "Not sent. Open Chat to retry", tone: "danger" };
+      return { status: "Not sent", detail: "open Chat to retry", tone: "danger" };
   }
 }
 
@@ -47,7 +46,8 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
   const isExpired = now - getMessageTime(signal) > CONFIRMATION_DURATION_MS;
   if (signal.deliveryStatus === "sent" && isExpired) return null;
 
-  const { text, tone } = describeDelivery(signal, isOnline);
+  const { label, icon } = SIGNALS[signal.kind];
+  const { status, detail, tone } = describeDelivery(signal, isOnline);
   const { className, color } = TONES[tone];
   return (
     <View
@@ -56,15 +56,17 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
       aria-live="polite"
       className={`flex-row items-center gap-3 rounded-control px-4 py-2.5 ${className}`}
     >
-      <Icon icon={SIGNALS[signal.kind].icon} color={color} size={28} />
+      <Icon icon={icon} color={color} size={28} />
       <View className="flex-1">
-        <Text variant="cardTitle">{SIGNALS[signal.kind].label}</Text>
-        <Text weight="semibold" color={color} numberOfLines={1} adjustsFontSizeToFit>
-          {text}
+        <Text variant="subheading" color={color}>
+          {status}
+        </Text>
+        <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+          {detail ? `${label} · ${detail}` : label}
         </Text>
         {signal.kind === "need_help" && (
-          <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
-            Byway doesn’t call emergency services.
+          <Text variant="secondary" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+            {UNSENT_EMERGENCY_NOTE}
           </Text>
         )}
       </View>

@@ -37,7 +37,7 @@ export function SignalSheet({ tourId, onClose }: SignalSheetProps): ReactNode {
   const sendSignal = useSendSignal(tourId);
   const isLocationGranted = useIsLocationGranted();
   return (
-    <Sheet title="Signal the group" onClose={onClose}>
+    <Sheet title="Signal the group" closeButtonSize="glove" onClose={onClose}>
       <ScrollView contentContainerClassName="gap-3 px-4">
         <SignalDeliveryBanner tourId={tourId} />
         <View className="flex-row flex-wrap gap-3">

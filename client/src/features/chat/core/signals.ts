@@ -5,6 +5,7 @@ import Hand from "lucide-react-native/icons/hand";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import type { MessageKind } from "../../../api/generated";
+import type { Coordinate } from "../../../core/geometry";
 
 export type SignalKind = Exclude<MessageKind, "text">;
 
@@ -14,6 +15,12 @@ export interface Signal {
   description: string;
   icon: LucideIcon;
   tone: "warning" | "danger";
+}
+
+/** A signal and the coordinate that it was sent from. */
+export interface LocatedSignal {
+  kind: SignalKind;
+  coordinate: Coordinate;
 }
 
 export const SIGNAL_KINDS: readonly SignalKind[] = [
@@ -37,6 +44,9 @@ export const SIGNALS: Record<SignalKind, Signal> = {
 
 /** Accompanies "Need help". */
 export const EMERGENCY_NOTE = "Byway alerts only this group. It doesn’t call emergency services.";
+
+/** Replaces `EMERGENCY_NOTE` until the server has the signal. */
+export const UNSENT_EMERGENCY_NOTE = "In an emergency, call for help yourself.";
 
 /** "Jordi needs fuel". */
 export function describeSignal(kind: SignalKind, nickname: string): string {

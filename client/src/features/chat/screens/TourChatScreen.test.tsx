@@ -136,6 +136,21 @@ it("shows why a message was refused", async () => {
   expect(screen.getByText("Not sent. You’re no longer a member of this tour.")).toBeVisible();
 });
 
+it("does not repeat a refusal in a toast", async () => {
+  await renderWithRefusedMessage();
+
+  expect(screen.queryByText(/^Message not sent/)).toBeNull();
+});
+
+it("opens a signal's position on the ride's map", async () => {
+  const position = { lat: 41.33, lon: 1.92 };
+  await renderChat(createApp([buildMessage("Need help", { kind: "need_help", position })]));
+
+  await pressButton("Show on map");
+
+  expect(screen.getByLabelText("Where “Need help” was sent")).toHaveProp("coordinate", position);
+});
+
 it("sends a refused message again on Retry", async () => {
   const app = await renderWithRefusedMessage();
   app.api.onPost(MESSAGES_PATH).reply(acceptMessage);

@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 
 import { Badge } from "../../../components/Badge";
 import { KeyboardAvoidingArea } from "../../../components/form/KeyboardAvoidingArea";
+import { suppressToasts } from "../../../components/overlays/toasts";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { formatCount } from "../../../core/quantities";
@@ -13,6 +14,7 @@ export function TourChatScreen(): ReactNode {
   const { tourId } = useLocalSearchParams<{ tourId: string }>();
   const tour = useTourQuery(tourId).data;
   const isLive = tour?.status === "live";
+  useFocusEffect(useCallback(() => suppressToasts(`chat/${tourId}`), [tourId]));
 
   return (
     <Screen>
@@ -25,8 +27,8 @@ export function TourChatScreen(): ReactNode {
         <Conversation
           tourId={tourId}
           isLive={isLive}
-          onShowPosition={({ lat, lon }) =>
-            router.navigate(`/tours/${tourId}/ride?lat=${lat}&lon=${lon}`)
+          onShowSignal={({ kind, coordinate: { lat, lon } }) =>
+            router.navigate(`/tours/${tourId}/ride?signal=${kind}&lat=${lat}&lon=${lon}`)
           }
           onShowRider={(riderId) => router.navigate(`/riders/${riderId}`)}
         />

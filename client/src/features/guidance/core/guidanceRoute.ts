@@ -7,6 +7,7 @@ import {
   calculateRotationDegrees,
   type Coordinate,
   decodePolyline,
+  offsetCoordinate,
 } from "../../../core/geometry";
 
 const SEGMENTS_PER_SECTION = 64;
@@ -99,4 +100,15 @@ export function buildGuidanceRoute({ routePolyline, legs, waypoints }: StoredRou
     .flatMap((leg, legIndex) => leg.maneuvers.map((maneuver) => buildTurn(maneuver, legIndex)))
     .filter(({ kind }) => kind !== "depart");
   return { path, start, lengthM, sections: groupIntoSections(segments), turns, legs };
+}
+
+/** The route's path from `progressM` to its end. */
+export function buildRemainingPath(route: GuidanceRoute, progressM: number): Coordinate[] {
+  const segments = route.sections
+    .flatMap((section) => section.segments)
+    .filter((segment) => segment.progressM + segment.lengthM >= progressM);
+  const [first] = segments;
+  if (first === undefined) return [];
+  const start = offsetCoordinate(first.start, progressM - first.progressM, first.directionDegrees);
+  return [start, ...segments.map(({ end }) => end)];
 }

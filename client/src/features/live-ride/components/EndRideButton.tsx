@@ -1,14 +1,18 @@
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
 
-import { Button } from "../../../components/Button";
+import { Button, type ButtonProps } from "../../../components/Button";
 import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
 import { useIsOnline } from "../../../services/useServices";
 import { CONFIRMATION_BY_ACTION } from "../../tours/core/confirmations";
 import { useTourMutation } from "../../tours/queries";
 import { useRideSession } from "../hooks/useRide";
 
-export function EndRideButton({ tourId }: { tourId: string }): ReactNode {
+interface EndRideButtonProps extends Pick<ButtonProps, "size"> {
+  tourId: string;
+}
+
+export function EndRideButton({ tourId, size }: EndRideButtonProps): ReactNode {
   const session = useRideSession();
   const requestConfirmation = useConfirmation();
   const isOnline = useIsOnline();
@@ -26,6 +30,7 @@ export function EndRideButton({ tourId }: { tourId: string }): ReactNode {
       label={isOnline ? "End ride" : "Reconnect to end the ride"}
       icon={Flag}
       variant="dangerOutline"
+      size={size}
       isBusy={mutation.isPending}
       isDisabled={!isOnline}
       onPress={confirmEnding}

@@ -1,5 +1,5 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Minimize2 from "lucide-react-native/icons/minimize-2";
 import Scan from "lucide-react-native/icons/scan";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -58,9 +58,10 @@ export function MapControls({ focus, panelHeight, onFocusChange }: MapControlsPr
           />
         )}
       </View>
-      <View className="absolute h-16 justify-center" style={{ right: SIDE_MARGIN, bottom }}>
+      <View className="absolute" style={{ right: SIDE_MARGIN, bottom }}>
         <IconButton
-          icon={ChevronDown}
+          icon={Minimize2}
+          size="glove"
           accessibilityLabel="Minimise the ride"
           onPress={() => navigateBack()}
         />

@@ -25,19 +25,21 @@ export const MemberMarker = memo(function MemberMarker({
   label,
   isFocused,
   isSpeaking,
-  isStale,
+  staleAge,
   labelPlacement,
   onFocusChange,
 }: MemberMarkerProps): ReactNode {
   const colors = useThemeColors();
+  const isStale = staleAge !== null;
   const fill = isStale ? colors["inactive"] : getRiderColor(joinOrder ?? 0).fill;
   const initial = getInitial(user.nickname);
   const isLarge = labelPlacement !== undefined || isFocused || isSpeaking;
+  const ageBadgeText = labelPlacement === undefined ? staleAge : null;
   return (
     <>
       <MapMarker
         coordinate={{ lat, lon }}
-        appearanceKey={`${initial} ${fill} ${isLarge} ${isSpeaking}`}
+        appearanceKey={`${initial} ${fill} ${isLarge} ${isSpeaking} ${ageBadgeText}`}
         accessibilityLabel={isSpeaking ? `${label} · speaking` : label}
         zIndex={isFocused || isSpeaking ? 5 : 4}
         onPress={() => onFocusChange({ kind: "rider", userId })}
@@ -59,6 +61,18 @@ export const MemberMarker = memo(function MemberMarker({
               {initial}
             </Text>
           </View>
+          {ageBadgeText !== null && (
+            <View className="absolute bottom-0 rounded-full border border-inactive bg-surface px-1">
+              <Text
+                weight="semibold"
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={{ fontSize: 12, lineHeight: 14 }}
+              >
+                {ageBadgeText}
+              </Text>
+            </View>
+          )}
         </View>
       </MapMarker>
       {labelPlacement && (

@@ -24,14 +24,26 @@ export function RideFigures({ tracker: { store, route } }: { tracker: RideTracke
   const progressM = rider?.match.progressM ?? 0;
   const arrivalTime = now + calculateRemainingDurationS(route, progressM) * 1000;
   return (
-    <View className="flex-row justify-between px-1">
-      <Figure size="large" label="Speed" value={hasSpeed ? speed.value : "–"} unit={speed.unit} />
+    <View className="flex-row px-1">
       <Figure
         size="large"
+        className="flex-1"
+        label="Speed"
+        value={hasSpeed ? speed.value : "–"}
+        unit={speed.unit}
+      />
+      <Figure
+        size="large"
+        className="flex-1"
         label="To go"
         {...formatDistance(route.lengthM - progressM, unitSystem)}
       />
-      <Figure size="large" label="Arrival" value={rider ? formatTimeOfDay(arrivalTime) : "–:–"} />
+      <Figure
+        size="large"
+        className="flex-1 items-end"
+        label="Arrival"
+        value={rider ? formatTimeOfDay(arrivalTime) : "–:–"}
+      />
     </View>
   );
 }

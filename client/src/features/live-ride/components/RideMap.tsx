@@ -3,7 +3,6 @@ import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { TourMemberResponse } from "../../../api/generated";
 import { MapView } from "../../../components/map/MapView";
-import { RouteLine } from "../../../components/map/RouteLine";
 import { WaypointPins } from "../../../components/map/WaypointPins";
 import type { MapPadding, MapViewport } from "../../../ports/Map";
 import type { ActiveRide } from "../activeRide";
@@ -13,6 +12,7 @@ import { useMemberMarkerStates } from "../hooks/useMemberMarkerStates";
 import { useRideCamera } from "../hooks/useRideCamera";
 import { MemberMarker } from "./MemberMarker";
 import { OwnMarker } from "./OwnMarker";
+import { RideRouteLine } from "./RideRouteLine";
 import { SignalPin } from "./SignalPin";
 
 // One object, since a drag reports many times and each new one would render the screen.
@@ -78,11 +78,11 @@ export function RideMap(props: RideMapProps): ReactNode {
   const [viewportStore] = useState(() => createStore<MapViewport | null>(() => null));
   return (
     <FocusedMapView {...props} viewportStore={viewportStore}>
-      <RouteLine path={ride.tracker.route.path} />
+      <RideRouteLine tracker={ride.tracker} />
       <WaypointPins waypoints={ride.tour.waypoints} />
       <MemberMarkers {...props} viewportStore={viewportStore} />
       <OwnMarker tracker={ride.tracker} />
-      {focus.kind === "signal" && <SignalPin coordinate={focus.coordinate} />}
+      {focus.kind === "signal" && <SignalPin {...focus.signal} />}
     </FocusedMapView>
   );
 }

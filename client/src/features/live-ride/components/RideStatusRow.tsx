@@ -5,16 +5,14 @@ import { View } from "react-native";
 
 import type { TourMemberResponse } from "../../../api/generated";
 import { Icon } from "../../../components/Icon";
-import { useConfirmation } from "../../../components/overlays/ConfirmationProvider";
 import { Text, type TextProps } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
-import { navigateBack } from "../../../navigation/navigateBack";
 import { useUnitSystem } from "../../../services/useServices";
 import { useRecorderState } from "../../recording/hooks/useRecorder";
 import type { ActiveRide } from "../activeRide";
+import { useLeaveConfirmation } from "../hooks/useLeaveConfirmation";
 import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
-import { useRideSession } from "../hooks/useRide";
 
 const PILL_CLASS_NAME =
   "min-h-11 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3";
@@ -52,22 +50,7 @@ function RecordedDistance(): ReactNode {
 }
 
 function LeaveRideButton(): ReactNode {
-  const session = useRideSession();
-  const requestConfirmation = useConfirmation();
-
-  function confirmLeaving(): void {
-    requestConfirmation({
-      title: "Leave the ride?",
-      message: "The group stops seeing and hearing you. You can join again while the ride is live.",
-      confirmLabel: "Leave ride",
-      cancelLabel: "Keep riding",
-      onConfirm: () => {
-        navigateBack();
-        session.leaveRide();
-      },
-    });
-  }
-
+  const confirmLeaving = useLeaveConfirmation();
   return (
     <Touchable onPress={confirmLeaving} className={`ml-auto ${PILL_CLASS_NAME}`}>
       <Icon icon={LogOut} color="danger-text" size={16} />

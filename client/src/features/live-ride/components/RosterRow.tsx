@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { TourMemberResponse } from "../../../api/generated";
 import { Avatar } from "../../../components/Avatar";
-import { Text } from "../../../components/Text";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useAccount } from "../../../services/useAccount";
 import { useUnitSystem } from "../../../services/useServices";
@@ -82,7 +82,7 @@ export const RosterRow = memo(function RosterRow({
               numberOfLines={1}
               className="shrink"
             >
-              {userId === ownUserId ? `${user.nickname} (you)` : user.nickname}
+              {user.nickname}
             </Text>
             {role === "host" && (
               <Text variant="caption" weight="semibold" color="muted">
@@ -90,15 +90,19 @@ export const RosterRow = memo(function RosterRow({
               </Text>
             )}
           </View>
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="secondary" weight="medium" color={color} className="shrink">
-              {label}
-            </Text>
-            {userId !== ownUserId && <Text weight="semibold">{gap}</Text>}
-          </View>
+          <Text variant="secondary" weight="medium" color={color}>
+            {label}
+          </Text>
         </View>
       </Touchable>
       <RiderVoiceState rider={user} isViewerHost={ride.tour.hostId === ownUserId} />
+      <Text
+        weight="semibold"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        className="w-[68px] text-right"
+      >
+        {userId === ownUserId ? "You" : gap}
+      </Text>
     </View>
   );
 });

@@ -14,8 +14,8 @@ it("lists the riders in route order, with their gaps", async () => {
 
   await pressButton("3 of 3 live");
 
-  const gaps = screen.getAllByText(/ahead|\(you\)|behind/).map((text) => text.props.children);
-  expect(gaps).toEqual(["400 m ahead", "Marta (you)", "1.2 km behind"]);
+  const gaps = screen.getAllByText(/ahead|^You$|behind/).map((text) => text.props.children);
+  expect(gaps).toEqual(["400 m ahead", "You", "1.2 km behind"]);
 });
 
 it.each([
@@ -29,6 +29,14 @@ it.each([
   await pressButton("Show the riders");
 
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it("counts no rider as live while this phone is offline", async () => {
+  const { adapters } = await joinLiveRide();
+
+  act(() => adapters.network.setAvailable(false));
+
+  expect(screen.getByRole("button", { name: "3 riders" })).toBeVisible();
 });
 
 it("does not render a row when another rider moves", async () => {

@@ -12,7 +12,8 @@ import { QueryState } from "../../../components/states/QueryState";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { useAccount } from "../../../services/useAccount";
 import { useMembersQuery } from "../../tours/queries";
-import { VoiceSection } from "../../voice/components/VoiceSection";
+import { MicrophoneNotices } from "../../voice/components/MicrophoneNotices";
+import { VoiceSwitch } from "../../voice/components/VoiceSwitch";
 import type { ActiveRide } from "../activeRide";
 import { sortInRouteOrder } from "../core/riders";
 import { useLiveCountLabel } from "../hooks/useLiveCountLabel";
@@ -27,15 +28,6 @@ interface RosterListProps {
   onShowRider: (userId: string) => void;
 }
 
-function AudioSettings(): ReactNode {
-  return (
-    <View className="mb-1 border-b border-border pb-1">
-      <SpeechSwitch />
-      <VoiceSection />
-    </View>
-  );
-}
-
 function RosterList({ ride, members, onShowRider }: RosterListProps): ReactNode {
   const orderedMembers = useStore(
     ride.tracker.store,
@@ -47,23 +39,35 @@ function RosterList({ ride, members, onShowRider }: RosterListProps): ReactNode 
       keyExtractor={({ userId }) => userId}
       // The list would otherwise scroll along with a rider who overtakes.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={AudioSettings}
+      ListHeaderComponent={MicrophoneNotices}
       renderItem={({ item }) => <RosterRow ride={ride} member={item} onShowRider={onShowRider} />}
     />
   );
 }
 
 interface RosterSheetProps extends Omit<RosterListProps, "members"> {
+  topOffset: number;
   onClose: () => void;
 }
 
-export function RosterSheet({ ride, onShowRider, onClose }: RosterSheetProps): ReactNode {
+export function RosterSheet({
+  ride,
+  topOffset,
+  onShowRider,
+  onClose,
+}: RosterSheetProps): ReactNode {
   const { userId } = useAccount();
   const membersQuery = useMembersQuery(ride.tour.id);
   const liveCountLabel = useLiveCountLabel(ride, membersQuery.data ?? []);
   const isOffline = useIsRideOffline(ride);
   return (
-    <Sheet title={liveCountLabel} isTall onClose={onClose}>
+    <Sheet
+      title={liveCountLabel}
+      isTall
+      topOffset={topOffset}
+      closeButtonSize="glove"
+      onClose={onClose}
+    >
       {isOffline && (
         <Banner
           tone="warning"
@@ -77,11 +81,13 @@ export function RosterSheet({ ride, onShowRider, onClose }: RosterSheetProps): R
           {(members) => <RosterList ride={ride} members={members} onShowRider={onShowRider} />}
         </QueryState>
       </View>
-      {ride.tour.hostId === userId && (
-        <View className="border-t border-border px-4 pt-3">
-          <EndRideButton tourId={ride.tour.id} />
+      <View className="gap-2 border-t border-border px-4 pt-3">
+        <View className="flex-row gap-2">
+          <SpeechSwitch />
+          <VoiceSwitch />
         </View>
-      )}
+        {ride.tour.hostId === userId && <EndRideButton tourId={ride.tour.id} />}
+      </View>
     </Sheet>
   );
 }

@@ -1,21 +1,29 @@
-import Hand from "lucide-react-native/icons/hand";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { MapMarker } from "../../../components/map/MapMarker";
-import type { Coordinate } from "../../../core/geometry";
+import { type LocatedSignal, SIGNALS } from "../../chat/core/signals";
 
-export function SignalPin({ coordinate }: { coordinate: Coordinate }): ReactNode {
+const APPEARANCES = {
+  warning: { className: "bg-warning", color: "on-accent" },
+  danger: { className: "bg-danger", color: "on-dark" },
+} as const;
+
+export function SignalPin({ kind, coordinate }: LocatedSignal): ReactNode {
+  const { label, icon, tone } = SIGNALS[kind];
+  const { className, color } = APPEARANCES[tone];
   return (
     <MapMarker
       coordinate={coordinate}
-      appearanceKey="signal"
-      accessibilityLabel="Where the signal was sent"
+      appearanceKey={kind}
+      accessibilityLabel={`Where “${label}” was sent`}
       zIndex={6}
     >
-      <View className="h-9 w-9 items-center justify-center rounded-xl border-[3px] border-on-dark bg-warning">
-        <Icon icon={Hand} color="on-accent" size={18} strokeWidth={2.5} />
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-xl border-[3px] border-on-dark ${className}`}
+      >
+        <Icon icon={icon} color={color} size={18} strokeWidth={2.5} />
       </View>
     </MapMarker>
   );

@@ -1,8 +1,9 @@
 import Volume2 from "lucide-react-native/icons/volume-2";
+import VolumeOff from "lucide-react-native/icons/volume-off";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
-import { SwitchRow } from "../../../components/form/SwitchRow";
+import { SwitchTile } from "../../../components/form/SwitchTile";
 import { useServices } from "../../../services/useServices";
 
 export function SpeechSwitch(): ReactNode {
@@ -15,10 +16,9 @@ export function SpeechSwitch(): ReactNode {
   }
 
   return (
-    <SwitchRow
-      icon={Volume2}
+    <SwitchTile
+      icon={isSpeechEnabled ? Volume2 : VolumeOff}
       title="Spoken guidance"
-      subtitle="Turns, signals and notices"
       value={isSpeechEnabled}
       onValueChange={setSpeechEnabled}
     />

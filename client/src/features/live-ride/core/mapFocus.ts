@@ -1,8 +1,8 @@
-import type { Coordinate } from "../../../core/geometry";
+import type { LocatedSignal } from "../../chat/core/signals";
 
 /** What the camera shows. After the rider drags or zooms the map, it is "free". */
 export type MapFocus =
   | { kind: "rider"; userId: string }
-  | { kind: "signal"; coordinate: Coordinate }
+  | { kind: "signal"; signal: LocatedSignal }
   | { kind: "group" }
   | { kind: "free" };

@@ -6,12 +6,12 @@ const MAX_MARKER_COUNT = 2 * NEIGHBOR_COUNT_PER_SIDE + SAMPLE_COUNT + 2;
 
 /**
  * Chooses which riders of a large group get a marker: `focusedUserId` and their neighbors on the
- * route, and an even sample from the first rider to the last.
+ * route, and an even sample from the first rider to the last. The result is in route order.
  */
 export function selectMarkerUserIds(riders: RidersById, focusedUserId: string): string[] {
-  if (riders.size <= MAX_MARKER_COUNT) return [...riders.keys()];
-
   const orderedIds = sortInRouteOrder(riders.values(), riders).map(({ userId }) => userId);
+  if (orderedIds.length <= MAX_MARKER_COUNT) return orderedIds;
+
   const focusedIndex = orderedIds.indexOf(focusedUserId);
   const sampleInterval = Math.ceil(orderedIds.length / SAMPLE_COUNT);
   return orderedIds.filter(

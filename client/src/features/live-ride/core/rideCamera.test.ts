@@ -1,3 +1,4 @@
+import { calculateDistanceMeters } from "../../../core/geometry";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
 import { buildTrackedRider } from "../../../testing/rideFactories";
 import { calculateFollowingZoom, calculateOverviewBounds } from "./rideCamera";
@@ -19,4 +20,14 @@ it("keeps the overview still when a rider moves 20 m", () => {
   expect(calculateOverviewBounds([leader, convertGridPoint([20, 0])])).toEqual(
     calculateOverviewBounds([leader, convertGridPoint([0, 0])]),
   );
+});
+
+it.each([0, 350])("shows between 300 and 500 m around a group that is %i m wide", (groupWidthM) => {
+  const group = [convertGridPoint([0, 0]), convertGridPoint([groupWidthM, 0])];
+
+  const { west = 0, east = 0 } = calculateOverviewBounds(group) ?? {};
+
+  const widthM = calculateDistanceMeters({ lat: 41.3, lon: west }, { lat: 41.3, lon: east });
+  expect(widthM).toBeGreaterThan(300);
+  expect(widthM).toBeLessThan(500);
 });

@@ -28,10 +28,15 @@ export function isPositionStale(position: RiderPosition, now: number): boolean {
   return now - position.ts > STALE_POSITION_THRESHOLD_MS;
 }
 
+/** "2 min". */
+export function formatAgeInMinutes(position: RiderPosition, now: number): string {
+  return `${Math.floor((now - position.ts) / 60_000)} min`;
+}
+
 /** "now", "15 s" or "last seen 2 min ago". */
 export function formatPositionAge(position: RiderPosition, now: number): string {
+  if (isPositionStale(position, now)) return `last seen ${formatAgeInMinutes(position, now)} ago`;
   const ageS = (now - position.ts) / 1000;
-  if (isPositionStale(position, now)) return `last seen ${Math.floor(ageS / 60)} min ago`;
   return ageS < AGE_STEP_S ? "now" : `${Math.floor(ageS / AGE_STEP_S) * AGE_STEP_S} s`;
 }
 
@@ -39,6 +44,11 @@ export function getRiderActivity({ position, match }: TrackedRider, now: number)
   if (isPositionStale(position, now)) return "noSignal";
   if (!match.isOnRoute) return "offRoute";
   return (position.speedMps ?? 0) < MIN_MOVING_SPEED_MPS ? "stopped" : "riding";
+}
+
+/** True away from the route until the rider has set off, even if they have touched it before. */
+export function isBeforeStart({ match }: TrackedRider): boolean {
+  return !match.isOnRoute && !match.hasDeparted;
 }
 
 export function listLiveRiders(riders: RidersById, now: number): TrackedRider[] {
@@ -59,8 +69,8 @@ export function sortInRouteOrder<Item extends { userId: string }>(
 
 /** The distance along the route from `ownRider` to `rider`, if both have been on it. */
 export function formatGap(
-  rider: TrackedRider | undefined,
-  ownRider: TrackedRider | undefined,
+  rider: Pick<TrackedRider, "match"> | undefined,
+  ownRider: Pick<TrackedRider, "match"> | undefined,
   unitSystem: UnitSystem,
 ): string | null {
   const progressM = rider?.match.progressM ?? null;

@@ -20,7 +20,8 @@ function compareLabelPriority(first: MemberMarkerState, second: MemberMarkerStat
   return (
     Number(second.isFocused) - Number(first.isFocused) ||
     Number(second.isSpeaking) - Number(first.isSpeaking) ||
-    Number(second.isStale) - Number(first.isStale)
+    Number(second.staleAge !== null) - Number(first.staleAge !== null) ||
+    Number(second.isFirstOrLast) - Number(first.isFirstOrLast)
   );
 }
 
@@ -51,7 +52,7 @@ export function useLabelPlacements(
     ...listMapControlCircles(viewport),
   ];
   if (ownPosition) obstacles.push(buildCircle("own", ownPosition));
-  if (focus.kind === "signal") obstacles.push(buildCircle("signal", focus.coordinate));
+  if (focus.kind === "signal") obstacles.push(buildCircle("signal", focus.signal.coordinate));
   const labels = [...markers].sort(compareLabelPriority).map((marker) => ({
     id: marker.member.userId,
     anchor: convertToPoint(viewport, marker),

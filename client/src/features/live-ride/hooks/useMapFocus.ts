@@ -3,17 +3,17 @@ import { useMemo, useState } from "react";
 import { useAccount } from "../../../services/useAccount";
 import { useIsLocationGranted } from "../../../services/useServices";
 import type { MapFocus } from "../core/mapFocus";
-import { useLinkedCoordinate } from "./useLinkedCoordinate";
+import { useLinkedSignal } from "./useLinkedSignal";
 
 function useDefaultFocus(): MapFocus {
-  const coordinate = useLinkedCoordinate();
+  const signal = useLinkedSignal();
   const { userId } = useAccount();
   const isLocationGranted = useIsLocationGranted();
 
   return useMemo(() => {
-    if (coordinate) return { kind: "signal", coordinate };
+    if (signal) return { kind: "signal", signal };
     return isLocationGranted ? { kind: "rider", userId } : { kind: "group" };
-  }, [coordinate, userId, isLocationGranted]);
+  }, [signal, userId, isLocationGranted]);
 }
 
 /** The rider's choice lasts until a new link, or a change of permission, changes the default. */

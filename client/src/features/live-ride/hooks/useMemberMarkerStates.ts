@@ -7,7 +7,7 @@ import { useVoiceState } from "../../voice/hooks/useVoice";
 import { estimateCoordinate } from "../core/deadReckoning";
 import type { MapFocus } from "../core/mapFocus";
 import { selectMarkerUserIds } from "../core/markerSelection";
-import { formatPositionAge, isPositionStale } from "../core/riders";
+import { formatAgeInMinutes, formatPositionAge, isPositionStale } from "../core/riders";
 import type { RideTracker } from "../rideTracker";
 
 /** `lat` and `lon` are separate fields, so that a memoized marker compares them by value. */
@@ -17,7 +17,9 @@ export interface MemberMarkerState extends Coordinate {
   label: string;
   isFocused: boolean;
   isSpeaking: boolean;
-  isStale: boolean;
+  isFirstOrLast: boolean;
+  /** "2 min", or null while the position is current. */
+  staleAge: string | null;
 }
 
 /** What the map shows of the other members. */
@@ -30,11 +32,12 @@ export function useMemberMarkerStates(
   const { riders, now } = useStore(tracker.store);
   const speakerIds = useVoiceState((state) => state.speakerIds);
   const focusedUserId = focus.kind === "rider" ? focus.userId : ownUserId;
-  const markerUserIds = new Set(selectMarkerUserIds(riders, focusedUserId));
+  const markerUserIds = selectMarkerUserIds(riders, focusedUserId);
+  const firstAndLastUserIds = [markerUserIds.at(0), markerUserIds.at(-1)];
   const ownFixTime = riders.get(ownUserId)?.position.ts;
 
   return members
-    .filter(({ userId }) => userId !== ownUserId && markerUserIds.has(userId))
+    .filter(({ userId }) => userId !== ownUserId && markerUserIds.includes(userId))
     .flatMap((member) => {
       const rider = riders.get(member.userId);
       if (rider === undefined) return [];
@@ -44,7 +47,10 @@ export function useMemberMarkerStates(
         label: `${member.user.nickname} · ${formatPositionAge(rider.position, now)}`,
         isFocused: member.userId === focusedUserId,
         isSpeaking: speakerIds.includes(member.userId),
-        isStale: isPositionStale(rider.position, now),
+        isFirstOrLast: firstAndLastUserIds.includes(member.userId),
+        staleAge: isPositionStale(rider.position, now)
+          ? formatAgeInMinutes(rider.position, now)
+          : null,
       };
     });
 }

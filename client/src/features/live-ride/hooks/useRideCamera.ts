@@ -33,7 +33,7 @@ export function useRideCamera({ store, route }: RideTracker, focus: MapFocus): M
 
   return useMemo(() => {
     if (focus.kind === "free") return null;
-    if (focus.kind === "signal") return { center: focus.coordinate, zoom: FOCUS_ZOOM };
+    if (focus.kind === "signal") return { center: focus.signal.coordinate, zoom: FOCUS_ZOOM };
     if (riderTarget) {
       const { zoom, ...center } = riderTarget;
       return { center, zoom };

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildRideFixes } from "../../../testing/courseFactories";
-import { buildFix } from "../../../testing/factories";
+import { buildFix, buildRider } from "../../../testing/factories";
 import { listRequestBodies } from "../../../testing/fakeApi";
 import { convertGridPoint } from "../../../testing/guidanceRoutes";
 import { getCamera, joinLiveRide, openLiveRide } from "../../../testing/liveRide";
@@ -19,9 +19,9 @@ describe("before joining", () => {
   });
 
   it("shows where a linked signal was sent", async () => {
-    await openLiveRide({ query: "?lat=41.31&lon=2.01" });
+    await openLiveRide({ query: "?signal=need_fuel&lat=41.31&lon=2.01" });
 
-    const pin = screen.getByLabelText("Where the signal was sent");
+    const pin = screen.getByLabelText("Where “Need fuel” was sent");
     expect(pin).toHaveProp("coordinate", { lat: 41.31, lon: 2.01 });
   });
 
@@ -79,6 +79,48 @@ describe("guidance", () => {
   });
 });
 
+describe("at the destination", () => {
+  const destinationFix = { ...convertGridPoint([1000, 5000]), courseDegrees: 90 };
+
+  it("offers the host End ride", async () => {
+    const { emitFix } = await joinLiveRide();
+
+    emitFix(buildFix(destinationFix));
+
+    expect(screen.getByRole("button", { name: "End ride" })).toBeVisible();
+  });
+
+  it("offers a member Leave ride", async () => {
+    const { emitFix } = await joinLiveRide({ tour: buildLiveTour({ host: buildRider("Jordi") }) });
+    emitFix(buildFix(destinationFix));
+
+    fireEvent.press(screen.getByLabelText("Leave ride"));
+
+    expect(screen.getByText("Leave the ride?")).toBeOnTheScreen();
+  });
+});
+
+describe("when the host ends the ride", () => {
+  it("shows no toast on Live Ride", async () => {
+    const { emitFrame } = await joinLiveRide();
+
+    emitFrame({ type: "tour_status", status: "finished" });
+    await advanceTime(100);
+
+    expect(screen.queryByText(/^The ride has ended/)).toBeNull();
+  });
+
+  it("shows a toast on another screen", async () => {
+    const { emitFrame } = await joinLiveRide();
+    await pressButton("Minimise the ride");
+
+    emitFrame({ type: "tour_status", status: "finished" });
+    await advanceTime(100);
+
+    expect(screen.getByText(/^The ride has ended/)).toBeOnTheScreen();
+  });
+});
+
 describe("signals", () => {
   it("keeps a call for help on screen", async () => {
     const { emitFrame } = await joinLiveRide();
@@ -94,9 +136,29 @@ describe("signals", () => {
 
     emitFrame({ type: "chat", message: buildSignal("Pau", "need_help") });
 
-    expect(screen.getByRole("button", { name: /Pau needs help/ })).toHaveTextContent(
-      /doesn’t call emergency services/,
-    );
+    expect(screen.getByText("Byway doesn’t call emergency services.")).toBeVisible();
+  });
+
+  it.each([
+    [0, "1.2 km behind · Show on map"],
+    [500, "Off route · Show on map"],
+  ])("describes a signal from %i m beside the route as %s", async (offsetM, expectedText) => {
+    const { emitFix, emitFrame } = await joinLiveRide();
+    emitFix(buildRidingFix(2000));
+    const position = convertGridPoint([offsetM, 800]);
+
+    emitFrame({ type: "chat", message: { ...buildSignal("Pau", "need_help"), position } });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it("names a tapped signal on its pin", async () => {
+    const { emitFrame } = await joinLiveRide();
+    emitFrame({ type: "chat", message: buildSignal("Pau", "need_help") });
+
+    await pressButton(/Pau needs help/);
+
+    expect(screen.getByLabelText("Where “Need help” was sent")).toBeVisible();
   });
 
   it("shows where a tapped signal was sent", async () => {

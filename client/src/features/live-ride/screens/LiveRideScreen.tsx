@@ -10,18 +10,17 @@ import { useTourSocket } from "../../realtime/hooks/useTourSocket";
 import { RecordingBar } from "../../recording/components/RecordingBar";
 import { useTourQuery } from "../../tours/queries";
 import { ActiveRideView } from "../components/ActiveRideView";
-import { InactiveRideMap } from "../components/InactiveRideMap";
-import { InactiveRideMessage } from "../components/InactiveRideMessage";
+import { InactiveRideContent } from "../components/InactiveRideContent";
 import { useActiveRide } from "../hooks/useRide";
 
 function InactiveRideSkeleton(): ReactNode {
   return (
-    <View className="grow items-center gap-3 px-4 pb-10">
-      <Skeleton className="mb-6 grow self-stretch rounded-card" />
-      <Skeleton className="h-[72px] w-[72px] rounded-sheet" />
-      <Skeleton className="h-5 w-40 rounded-full" />
-      <Skeleton className="h-4 w-64 rounded-full" />
-      <Skeleton className="mx-4 mt-6 h-[72px] self-stretch rounded-control" />
+    <View className="grow gap-3 px-4 pb-3">
+      <Skeleton className="grow rounded-card" />
+      <Skeleton className="h-[68px] rounded-card" />
+      <Skeleton className="mt-2 h-6 w-40 rounded-full" />
+      <Skeleton className="mb-5 h-4 w-64 rounded-full" />
+      <Skeleton className="h-[72px] rounded-control" />
     </View>
   );
 }
@@ -32,15 +31,13 @@ function InactiveRideView({ tourId }: { tourId: string }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Live ride" subtitle={tourQuery.data?.title} />
+      <RecordingBar
+        className="mx-4 mb-3 rounded-control"
+        onPress={() => router.dismissTo("/record")}
+      />
       <QueryState query={tourQuery} skeleton={<InactiveRideSkeleton />} subject="tour">
-        {(tour) => (
-          <>
-            {tour.access === "full" && <InactiveRideMap tour={tour} />}
-            <InactiveRideMessage tour={tour} />
-          </>
-        )}
+        {(tour) => <InactiveRideContent tour={tour} />}
       </QueryState>
-      <RecordingBar onPress={() => router.dismissTo("/record")} />
     </Screen>
   );
 }

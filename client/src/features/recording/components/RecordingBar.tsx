@@ -21,7 +21,12 @@ function useRecordingStatus(): { icon: LucideIcon; title: string } {
   return { icon: CircleDot, title: "Recording" };
 }
 
-export function RecordingBar({ onPress }: { onPress: () => void }): ReactNode {
+interface RecordingBarProps {
+  className?: string;
+  onPress: () => void;
+}
+
+export function RecordingBar({ className, onPress }: RecordingBarProps): ReactNode {
   const recording = useRecorderState((state) => state.recording);
   const status = useRecordingStatus();
   const unitSystem = useUnitSystem();
@@ -33,6 +38,7 @@ export function RecordingBar({ onPress }: { onPress: () => void }): ReactNode {
       {...status}
       tone="danger"
       detail={joinQuantity(formatDistance(recording.totals.distanceM, unitSystem))}
+      className={className}
       onPress={onPress}
     />
   );

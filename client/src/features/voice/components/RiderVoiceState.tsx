@@ -7,6 +7,7 @@ import { View } from "react-native";
 import type { UserSummary, VoiceParticipant } from "../../../api/generated";
 import { Icon } from "../../../components/Icon";
 import { showToast } from "../../../components/overlays/toasts";
+import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { useAccount } from "../../../services/useAccount";
 import { useIsSpeaking, useVoiceChat, useVoiceState } from "../hooks/useVoice";
@@ -43,7 +44,6 @@ export function RiderVoiceState({ rider, isViewerHost }: RiderVoiceStateProps): 
   const { isMutedByHost } = participant;
   const { icon, color, description } = APPEARANCES[getMicrophoneState(participant, isSpeaking)];
   const stateLabel = `${rider.nickname} ${description}`;
-  const className = "h-12 w-12 items-center justify-center rounded-full";
 
   function toggleHostMute(): void {
     if (!voiceChat.setHostMute(rider.id, !isMutedByHost)) {
@@ -60,12 +60,20 @@ export function RiderVoiceState({ rider, isViewerHost }: RiderVoiceStateProps): 
       accessibilityLabel={isMutedByHost ? `Let ${rider.nickname} speak` : `Mute ${rider.nickname}`}
       accessibilityHint={stateLabel}
       onPress={toggleHostMute}
-      className={`${className} ${isMutedByHost ? "bg-warning-soft" : "border border-border"}`}
+      className={`h-14 min-w-16 items-center justify-center gap-0.5 rounded-control px-1.5 ${isMutedByHost ? "bg-warning-soft" : "border border-border bg-surface"}`}
     >
       <Icon icon={icon} color={color} />
+      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
+        {isMutedByHost ? "Let speak" : "Mute"}
+      </Text>
     </Touchable>
   ) : (
-    <View accessible role="img" accessibilityLabel={stateLabel} className={className}>
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={stateLabel}
+      className={`items-center ${isViewerHost ? "w-16" : "w-6"}`}
+    >
       <Icon icon={icon} color={color} />
     </View>
   );

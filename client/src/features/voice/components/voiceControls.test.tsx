@@ -8,10 +8,11 @@ import { ServicesContext } from "../../../services/useServices";
 import { buildCurrentUser, buildRider } from "../../../testing/factories";
 import { pressButton } from "../../../testing/userActions";
 import { buildParticipant, connectVoiceRide } from "../../../testing/voiceRide";
+import { MicrophoneNotices } from "./MicrophoneNotices";
 import { MuteButton } from "./MuteButton";
 import { RiderVoiceState } from "./RiderVoiceState";
-import { VoiceSection } from "./VoiceSection";
 import { VoiceStatusRow } from "./VoiceStatusRow";
+import { VoiceSwitch } from "./VoiceSwitch";
 
 const JORDI = buildRider("Jordi");
 
@@ -127,18 +128,20 @@ describe("VoiceStatusRow", () => {
   });
 });
 
-describe("VoiceSection", () => {
+describe("VoiceSwitch", () => {
   it("turns voice off without closing the ride's socket", async () => {
-    const { getState, socketTransport } = await renderInVoice(<VoiceSection />);
+    const { getState, socketTransport } = await renderInVoice(<VoiceSwitch />);
 
     fireEvent.press(screen.getByRole("switch", { name: "Voice chat" }));
 
     expect(getState().status).toBe("off");
     expect(socketTransport.isConnected).toBe(true);
   });
+});
 
+describe("MicrophoneNotices", () => {
   it("explains that speaking needs the microphone", async () => {
-    const { denyMicrophone } = await renderInVoice(<VoiceSection />);
+    const { denyMicrophone } = await renderInVoice(<MicrophoneNotices />);
 
     act(denyMicrophone);
 

@@ -1,35 +1,25 @@
-import Headphones from "lucide-react-native/icons/headphones";
 import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "../../../components/Banner";
-import { SwitchRow } from "../../../components/form/SwitchRow";
 import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { isVoiceActive } from "../core/voiceState";
-import { useVoiceChat, useVoiceState } from "../hooks/useVoice";
+import { useVoiceState } from "../hooks/useVoice";
 
-/** Turns voice on and off, and explains why the rider cannot speak. */
-export function VoiceSection(): ReactNode {
-  const voiceChat = useVoiceChat();
+/** Explains why the rider cannot speak. */
+export function MicrophoneNotices(): ReactNode {
   const isActive = useVoiceState((state) => isVoiceActive(state.status));
   const isMutedByHost = useVoiceState((state) => state.isMutedByHost);
 
   return (
     <View>
-      <SwitchRow
-        icon={Headphones}
-        title="Voice chat"
-        subtitle={isActive ? "Stays on with the screen off" : "Off. You’re still on the map"}
-        value={isActive}
-        onValueChange={(isOn) => (isOn ? voiceChat.turnOn() : voiceChat.turnOff())}
-      />
       {isMutedByHost && (
         <Banner
           tone="warning"
           icon={MicOff}
           message="The host muted you. You can still listen, chat and send signals."
-          className="mx-4 my-2 rounded-control"
+          className="mx-4 mb-2 rounded-control"
         />
       )}
       {isActive && (
@@ -37,7 +27,7 @@ export function VoiceSection(): ReactNode {
           permission="microphone"
           icon={MicOff}
           message="You can hear the group. To speak, give Byway access to your microphone."
-          className="mx-4 my-2"
+          className="mx-4 mb-2"
         />
       )}
     </View>
