@@ -18,8 +18,8 @@ interface PermissionPromptProps {
   className?: string;
 }
 
-/** Offers the system dialog, or system settings after a denial. Renders nothing once granted. */
-export function PermissionPrompt({
+/** Offers the system dialog, or system settings once the rider has answered it. */
+export function PermissionCard({
   permission,
   icon,
   message,
@@ -27,7 +27,6 @@ export function PermissionPrompt({
 }: PermissionPromptProps): ReactNode {
   const { permissions } = useServices();
   const status = usePermissionStatus(permission);
-  if (status === "granted") return null;
 
   return (
     <Card className={`gap-3 p-3 ${className}`}>
@@ -40,7 +39,7 @@ export function PermissionPrompt({
         </Text>
       </View>
       <Button
-        label={status === "denied" ? "Open settings" : `Allow ${permission}`}
+        label={status === "undetermined" ? `Allow ${permission}` : "Open settings"}
         size="small"
         onPress={() =>
           runDetached("requestOrOpenSettings", permissions.requestOrOpenSettings(permission))
@@ -48,4 +47,10 @@ export function PermissionPrompt({
       />
     </Card>
   );
+}
+
+/** Renders nothing once `permission` is granted. */
+export function PermissionPrompt(props: PermissionPromptProps): ReactNode {
+  const status = usePermissionStatus(props.permission);
+  return status === "granted" ? null : <PermissionCard {...props} />;
 }

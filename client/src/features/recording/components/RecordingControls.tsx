@@ -8,7 +8,8 @@ import { View } from "react-native";
 
 import { Button, type ButtonProps } from "../../../components/Button";
 import { useAdapters, usePermissionStatus } from "../../../services/useServices";
-import { useRecorder } from "../hooks/useRecorder";
+import { MAX_POINT_COUNT } from "../core/recording";
+import { useRecorder, useRecorderState } from "../hooks/useRecorder";
 import { useRecordToggle } from "../hooks/useRecordToggle";
 
 function ControlButton(buttonProps: ButtonProps): ReactNode {
@@ -20,6 +21,9 @@ export function RecordingControls(): ReactNode {
   const recorder = useRecorder();
   const { haptics } = useAdapters();
   const isLocationDenied = usePermissionStatus("location") === "denied";
+  const isFull = useRecorderState(
+    (state) => state.recording?.totals.pointCount === MAX_POINT_COUNT,
+  );
   const { isRecording, isPaused, toggleRecording, dialog } = useRecordToggle((courseId) =>
     router.navigate(`/courses/${courseId}`),
   );
@@ -44,7 +48,7 @@ export function RecordingControls(): ReactNode {
         <ControlButton
           label="Resume"
           icon={Play}
-          isDisabled={isLocationDenied}
+          isDisabled={isLocationDenied || isFull}
           onPress={togglePause}
         />
       )}

@@ -37,9 +37,10 @@ export function RecordingFigures({ recording, fix }: RecordingFiguresProps): Rea
   const isLocationGranted = useIsLocationGranted();
   const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HERO;
   const status = getStatusAppearance(recording);
-  const signalLabel = isLocationGranted
-    ? LABEL_BY_SIGNAL_QUALITY[getSignalQuality(fix, now)]
-    : "Location off";
+  const signalQuality = getSignalQuality(fix, now);
+  const signalLabel = isLocationGranted ? LABEL_BY_SIGNAL_QUALITY[signalQuality] : "Location off";
+  const isSignalUsable =
+    isLocationGranted && (signalQuality === "good" || signalQuality === "fair");
   const { distanceM, movingTimeS } = recording?.totals ?? EMPTY_TOTALS;
   const elapsedTimeS = recording ? calculateElapsedTimeS(recording, now) : 0;
 
@@ -50,7 +51,12 @@ export function RecordingFigures({ recording, fix }: RecordingFiguresProps): Rea
         <Text weight="bold" aria-live="polite">
           {status.label}
         </Text>
-        <Text color="muted">· {signalLabel}</Text>
+        <Text
+          color={isSignalUsable ? "muted" : "warning-text"}
+          weight={isSignalUsable ? "regular" : "bold"}
+        >
+          · {signalLabel}
+        </Text>
       </View>
       <Figure
         {...formatDistance(distanceM, unitSystem)}

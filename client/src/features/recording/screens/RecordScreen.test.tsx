@@ -90,12 +90,47 @@ describe("before location permission is decided", () => {
   });
 });
 
-it("explains approximate location", async () => {
-  const app = await renderRecordingOf(0);
+describe("with approximate location", () => {
+  async function renderWithApproximateFix() {
+    const app = await renderRecordingOf(0);
+    await act(async () => app.adapters.location.emitFixes([buildFix({ accuracyM: 2000 })]));
+    return app;
+  }
 
-  await act(async () => app.adapters.location.emitFixes([buildFix({ accuracyM: 2000 })]));
+  it("says that no distance is counted", async () => {
+    await renderWithApproximateFix();
 
-  expect(screen.getByText(/precise location/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No distance is counted/)).toBeOnTheScreen();
+  });
+
+  it("opens system settings", async () => {
+    const { adapters } = await renderWithApproximateFix();
+
+    await pressButton("Open settings");
+
+    expect(adapters.permissions.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+it("replaces the offline banner when points cannot be stored", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const { adapters } = await renderRecordingOf(1500);
+  adapters.createTrackStorage("marta").isFull = true;
+
+  await act(async () => adapters.location.emitFixes(buildRideFixes(100, { fromM: 1500 })));
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/^Can’t save to this phone/);
+});
+
+it("disables Resume at 200,000 points", async () => {
+  const { adapters } = await renderRecordingOf(0);
+  const parkedFixes = Array.from({ length: 200_000 }, (_, index) =>
+    buildFix({ ts: Date.now() + (index + 1) * 5000 }),
+  );
+
+  await act(async () => adapters.location.emitFixes(parkedFixes));
+
+  expect(screen.getByRole("button", { name: "Resume" })).toBeDisabled();
 });
 
 it.each([

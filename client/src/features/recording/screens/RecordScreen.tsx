@@ -1,4 +1,5 @@
 import { router, useFocusEffect } from "expo-router";
+import LocateOff from "lucide-react-native/icons/locate-off";
 import Route from "lucide-react-native/icons/route";
 import { type ReactNode, useCallback } from "react";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "../../../components/Banner";
 import { Chip } from "../../../components/Chip";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
+import { PermissionCard } from "../../../components/states/PermissionPrompt";
 import { useCurrentFix } from "../../../hooks/useCurrentFix";
 import { useAdapters } from "../../../services/useServices";
 import { LocationPrompt } from "../components/LocationPrompt";
@@ -42,14 +44,15 @@ export function RecordScreen(): ReactNode {
           padding={{ top: insets.top + BANNER_HEIGHT, bottom: PANEL_OVERLAP }}
         />
         <View className="gap-2 px-4" style={{ marginTop: insets.top + 8 }}>
-          <OfflineBanner
-            detail={recording ? "your ride is saved on this phone" : "recording still works"}
-            className="rounded-control"
-          />
-          {recording && hasStorageError && (
+          {recording && hasStorageError ? (
             <Banner
               tone="danger"
               message="Can’t save to this phone. Keep Byway open and free up some space."
+            />
+          ) : (
+            <OfflineBanner
+              detail={recording ? "your ride is saved on this phone" : "recording still works"}
+              className="rounded-control"
             />
           )}
           {recording?.totals.pointCount === MAX_POINT_COUNT && (
@@ -59,9 +62,10 @@ export function RecordScreen(): ReactNode {
             />
           )}
           {fix && isApproximateFix(fix) && (
-            <Banner
-              tone="warning"
-              message="Your position is only approximate. Go outside, and check that precise location is on."
+            <PermissionCard
+              permission="location"
+              icon={LocateOff}
+              message="No distance is counted without an exact position. Turn on precise location, or go outside."
             />
           )}
           {recording === null && (
