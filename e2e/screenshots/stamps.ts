@@ -48,11 +48,19 @@ test("refused check-in", async ({ server, createRider, openPhone }) => {
     route.fulfill({ status: 422, json: { code: "check_in_out_of_range", message: "" } }),
   );
   await phone.getButton("Check in").click();
-  await phone.getButton("Retry").waitFor();
+  await phone.getButton("Check in again").waitFor();
   const toast = phone.getText("No stamp for Begues");
   await expect(toast).toBeInViewport();
   await expect(toast).not.toBeInViewport();
   await phone.captureScreen("stamp-tour-refused");
+
+  await phone.page.route("**/check-ins", (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error", message: "" } }),
+  );
+  await phone.getButton("Check in again").click();
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+  await phone.captureScreen("stamp-tour-check-in-failed");
 });
 
 test("stamp tour without location", async ({ server, createRider, openPhone }) => {
@@ -69,7 +77,7 @@ test("stamp tour list and collection", async ({ server, createRider, openPhone }
   const phone = await openPhone(await createRider("Marta"));
   await phone.selectTab("Stamp Tours");
   await phone.getText("Hill towns").waitFor();
-  await phone.captureScreen("stamp-tours");
+  await phone.captureScreen("stamp-tours", () => phone.selectTab("Stamp Tours"));
 
   await phone.selectTab("Profile");
   await phone.page.getByRole("heading", { name: "Stamps" }).waitFor();

@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 
-import { getErrorCode, getErrorMessage, isTransientError } from "../../api/errors";
+import { type ErrorCode, getErrorCode, getErrorMessage, isTransientError } from "../../api/errors";
 import { calculateBackoffDelayMs } from "../../core/backoff";
 import { DeadlineTimer } from "../../core/deadlineTimer";
 import { logError } from "../../core/logging";
@@ -58,7 +58,7 @@ export class Outbox {
   }
 
   retryItem(itemId: string): void {
-    this.setRejectionReason(itemId, undefined);
+    this.setRejection(itemId, undefined, null);
     void this.flushItems();
   }
 
@@ -103,7 +103,7 @@ export class Outbox {
     } catch (error) {
       if (isRetryable(error)) throw error;
       const reason = getErrorMessage(error, { not_found: NOT_FOUND_REASON_BY_TYPE[item.type] });
-      this.setRejectionReason(item.id, reason);
+      this.setRejection(item.id, reason, getErrorCode(error));
       this.options.onRejection(item, reason);
     }
   }
@@ -114,9 +114,15 @@ export class Outbox {
     this.retryCount += 1;
   }
 
-  private setRejectionReason(itemId: string, rejectionReason: string | undefined): void {
+  private setRejection(
+    itemId: string,
+    rejectionReason: string | undefined,
+    rejectionCode: ErrorCode | null,
+  ): void {
     this.saveItems(
-      this.items.map((item) => (item.id === itemId ? { ...item, rejectionReason } : item)),
+      this.items.map((item) =>
+        item.id === itemId ? { ...item, rejectionReason, rejectionCode } : item,
+      ),
     );
   }
 

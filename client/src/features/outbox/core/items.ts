@@ -1,3 +1,4 @@
+import type { ErrorCode } from "../../../api/errors";
 import type { ChatMessageRequest, CheckInRequest, StampSpotResponse } from "../../../api/generated";
 
 interface ItemBase {
@@ -5,6 +6,8 @@ interface ItemBase {
   createdAt: string;
   /** Why the server refused the item, in the rider's words. Such an item is not sent again. */
   rejectionReason?: string;
+  /** The API's code for `rejectionReason`. Absent from items that an earlier version stored. */
+  rejectionCode?: ErrorCode | null;
 }
 
 export interface MessageItem extends ItemBase {

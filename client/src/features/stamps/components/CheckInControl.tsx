@@ -13,6 +13,7 @@ import type { LocationFix } from "../../../ports/LocationProvider";
 import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
 import { RejectedItemActions } from "../../outbox/components/RejectedItemActions";
 import type { CheckInItem } from "../../outbox/core/items";
+import { useOutbox } from "../../outbox/hooks/useOutbox";
 import { getCheckInEligibility, MAX_ACCURACY_M } from "../core/checkInRules";
 import { describeStamp } from "../core/labels";
 import type { SpotProgress } from "../core/spotProgress";
@@ -26,6 +27,7 @@ interface CheckInControlProps {
 }
 
 export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): ReactNode {
+  const outbox = useOutbox();
   const unitSystem = useUnitSystem();
   const isLocationGranted = useIsLocationGranted();
   const eligibility = getCheckInEligibility(spot, fix, useCurrentTime(FIX_AGE_CHECK_INTERVAL_MS));
@@ -42,6 +44,17 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   if (spot.stampedAt !== null)
     return <Banner tone="accent" icon={Check} message={describeStamp(spot.stampedAt)} />;
 
+  const rejectionMessage = spot.rejectionReason && `No stamp yet. ${spot.rejectionReason}`;
+  // The rider may have left the spot by now, and then only the stored check-in earns the stamp.
+  if (rejectionMessage !== undefined && !spot.isRejectionFinal) {
+    return (
+      <View>
+        <Banner tone="danger" message={rejectionMessage} />
+        <RejectedItemActions itemId={spot.id} subject="check-in" />
+      </View>
+    );
+  }
+
   const radius = joinQuantity(formatDistance(spot.radiusM, unitSystem));
   const maxAccuracy = joinQuantity(formatDistance(MAX_ACCURACY_M, unitSystem));
   const hintByStatus = {
@@ -52,8 +65,15 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
   };
   return (
     <>
+      {rejectionMessage !== undefined && (
+        <Banner
+          tone="danger"
+          message={rejectionMessage}
+          onDismiss={() => outbox.removeItem(spot.id)}
+        />
+      )}
       <Button
-        label="Check in"
+        label={spot.isRejectionFinal ? "Check in again" : "Check in"}
         icon={Stamp}
         isDisabled={eligibility.status !== "eligible"}
         onPress={() => {
@@ -64,12 +84,6 @@ export function CheckInControl({ spot, fix, onCheckIn }: CheckInControlProps): R
         <Text variant="secondary" color="muted" className="text-center" aria-live="polite">
           {hintByStatus[eligibility.status]}
         </Text>
-      )}
-      {spot.rejectionReason !== undefined && (
-        <View>
-          <Banner tone="danger" message={`Check-in not accepted. ${spot.rejectionReason}`} />
-          <RejectedItemActions itemId={spot.id} subject="check-in" />
-        </View>
       )}
     </>
   );

@@ -1,12 +1,21 @@
+import type { ErrorCode } from "../../../api/errors";
 import type { StampSpotResponse, StampTourResponse } from "../../../api/generated";
 import { calculateDistanceMeters, type Coordinate } from "../../../core/geometry";
 import type { CheckInItem } from "../../outbox/core/items";
+
+const FINAL_REJECTION_CODES: ErrorCode[] = [
+  "check_in_out_of_range",
+  "check_in_inaccurate",
+  "not_found",
+];
 
 export interface SpotProgress extends StampSpotResponse {
   /** Null until the rider checks in. A check-in that is still queued counts. */
   stampedAt: string | null;
   isQueued: boolean;
   rejectionReason?: string;
+  /** Sending the same check-in again cannot succeed. */
+  isRejectionFinal?: boolean;
 }
 
 export function buildSpotProgress(
@@ -20,7 +29,13 @@ export function buildSpotProgress(
     if (item !== undefined && item.rejectionReason === undefined) {
       return { ...spot, stampedAt: item.createdAt, isQueued: true };
     }
-    return { ...spot, stampedAt: null, isQueued: false, rejectionReason: item?.rejectionReason };
+    return {
+      ...spot,
+      stampedAt: null,
+      isQueued: false,
+      rejectionReason: item?.rejectionReason,
+      isRejectionFinal: FINAL_REJECTION_CODES.some((code) => code === item?.rejectionCode),
+    };
   });
 }
 
