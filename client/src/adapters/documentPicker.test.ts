@@ -19,6 +19,7 @@ it("gives a file without a MIME type one, which Android's upload requires", asyn
 
   expect(await documentPicker.pickDocument()).toEqual({
     file: { uri: "file:///cache/ride.gpx", name: "ride.gpx", type: "application/octet-stream" },
+    name: "ride.gpx",
     sizeBytes: 2048,
   });
 });

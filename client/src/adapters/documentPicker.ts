@@ -12,6 +12,7 @@ export const documentPicker: DocumentPicker = {
     if (asset === undefined) return null;
     return {
       file: { uri: asset.uri, name: asset.name, type: "application/octet-stream" },
+      name: asset.name,
       sizeBytes: asset.size ?? new File(asset.uri).size,
     };
   },

@@ -2,6 +2,7 @@ import type { UploadFile } from "../api/uploads";
 
 export interface PickedDocument {
   file: UploadFile;
+  name: string;
   sizeBytes: number;
 }
 

@@ -5,7 +5,7 @@ import { openFileDialog } from "./fileDialog";
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
     const [file] = await openFileDialog({ accept: "*/*", multiple: false });
-    return file ? { file, sizeBytes: file.size } : null;
+    return file ? { file, name: file.name, sizeBytes: file.size } : null;
   },
   deletePickedFiles() {},
 };

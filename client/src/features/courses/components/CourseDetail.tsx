@@ -81,7 +81,7 @@ export function CourseDetail({ course, onRefresh }: CourseDetailProps): ReactNod
       <View className="gap-2.5 px-4">
         <View className="gap-1">
           <View className="flex-row flex-wrap items-center gap-1.5">
-            <Text variant="secondary" weight="semibold" color="accent-text" className="grow">
+            <Text variant="secondary" weight="semibold" color="muted" className="grow">
               {formatCourseDate(course)}
             </Text>
             {isOwn && <SyncBadge syncState={syncState} />}

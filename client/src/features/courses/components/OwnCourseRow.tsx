@@ -51,7 +51,7 @@ export function OwnCourseRow({ course, onDelete }: OwnCourseRowProps): ReactNode
   );
 
   return (
-    <View className="mb-3 gap-2">
+    <View className="mb-3">
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
@@ -60,14 +60,18 @@ export function OwnCourseRow({ course, onDelete }: OwnCourseRowProps): ReactNode
         onSwipeableClose={() => (isSwipedRef.current = false)}
       >
         <View className="px-4">
-          <CourseCard course={course} footer={badges} onPress={handleCardPress} />
+          <CourseCard
+            course={course}
+            footer={badges}
+            action={
+              course.syncState === "failed" && (
+                <RetryUploadButton courseId={course.id} size="small" />
+              )
+            }
+            onPress={handleCardPress}
+          />
         </View>
       </Swipeable>
-      {course.syncState === "failed" && (
-        <View className="px-4">
-          <RetryUploadButton courseId={course.id} size="small" variant="secondary" />
-        </View>
-      )}
     </View>
   );
 }

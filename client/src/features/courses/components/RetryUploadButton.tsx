@@ -5,15 +5,15 @@ import { Button, type ButtonProps } from "../../../components/Button";
 import { useAccount } from "../../../services/useAccount";
 import { getCourseSync } from "../courseSync";
 
-interface RetryUploadButtonProps extends Pick<ButtonProps, "size" | "variant"> {
+interface RetryUploadButtonProps extends Pick<ButtonProps, "size"> {
   courseId: string;
 }
 
-export function RetryUploadButton({ courseId, ...buttonProps }: RetryUploadButtonProps): ReactNode {
+export function RetryUploadButton({ courseId, size }: RetryUploadButtonProps): ReactNode {
   const courseSync = getCourseSync(useAccount());
   return (
     <Button
-      {...buttonProps}
+      size={size}
       label="Retry upload"
       icon={RotateCw}
       onPress={() => courseSync.retryUpload(courseId)}

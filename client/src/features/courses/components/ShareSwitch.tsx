@@ -25,7 +25,7 @@ export function ShareSwitch({ course }: { course: OwnCourse }): ReactNode {
         title="Share with all riders"
         subtitle={
           isSynced
-            ? `They get the blue track: no timestamps, and ${trimDistance} hidden at each end.`
+            ? `They see the route, but not its first and last ${trimDistance} or when you rode it.`
             : "You can share it once it’s uploaded."
         }
         value={

@@ -12,6 +12,7 @@ interface GpxImport {
   importGpx: () => void;
   isImporting: boolean;
   errorMessage: string | null;
+  dismissError: () => void;
 }
 
 /** Lets the rider pick a file, imports it, and opens the new course. */
@@ -19,17 +20,18 @@ export function useGpxImport(): GpxImport {
   const { documentPicker } = useAdapters();
   const importMutation = useImportCourseMutation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const showError = (error: unknown): void => setErrorMessage(getErrorMessage(error));
 
   function importDocument(document: PickedDocument | null): void {
     if (document === null) return;
+    const showError = (reason: string): void =>
+      setErrorMessage(`Couldn’t import “${document.name}”. ${reason}`);
     if (document.sizeBytes > MAX_UPLOAD_BYTES) {
-      setErrorMessage("That file is too large. GPX files can be up to 25 MB.");
+      showError("That file is too large. GPX files can be up to 25 MB.");
       return;
     }
     importMutation.mutate(document, {
       onSuccess: (course) => router.navigate(`/courses/${course.id}`),
-      onError: showError,
+      onError: (error) => showError(getErrorMessage(error)),
     });
   }
 
@@ -38,12 +40,13 @@ export function useGpxImport(): GpxImport {
     mutationFn: () => documentPicker.pickDocument(),
     onMutate: () => setErrorMessage(null),
     onSuccess: importDocument,
-    onError: showError,
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
   });
 
   return {
     importGpx: () => pickMutation.mutate(),
     isImporting: pickMutation.isPending || importMutation.isPending,
     errorMessage,
+    dismissError: () => setErrorMessage(null),
   };
 }

@@ -80,7 +80,7 @@ it("turns the Share switch back when the server refuses", async () => {
 it("says that sharing hides a quarter of a short course", async () => {
   await renderCourse(buildCourse({ distanceM: 800 }));
 
-  expect(screen.getByText(/200 m hidden at each end/)).toBeOnTheScreen();
+  expect(screen.getByText(/first and last 200 m/)).toBeOnTheScreen();
 });
 
 it("opens the Tour Editor with waypoints from the track", async () => {

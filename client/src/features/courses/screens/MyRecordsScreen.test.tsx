@@ -114,7 +114,11 @@ describe("GPX import", () => {
   async function renderWithPickedFile(sizeBytes = 1000) {
     const app = createApp();
     const file = { uri: "file:///ride.gpx", name: "ride.gpx", type: "application/octet-stream" };
-    app.adapters.documentPicker.pickDocument.mockResolvedValue({ file, sizeBytes });
+    app.adapters.documentPicker.pickDocument.mockResolvedValue({
+      file,
+      name: "ride.gpx",
+      sizeBytes,
+    });
     await app.renderRoute("/my-records");
     return app;
   }
@@ -137,13 +141,27 @@ describe("GPX import", () => {
     expect(screen.getByRole("button", { name: "Import GPX" })).toBeBusy();
   });
 
-  it("names the cause of a refusal", async () => {
+  it("names the file and the cause of a refusal", async () => {
     const app = await renderWithPickedFile();
     app.api.onPost("/courses/import").reply(422, buildErrorBody("gpx_empty"));
 
     await pressButton("Import GPX");
 
-    expect(screen.getByText("That GPX file has no track, route or waypoints.")).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        "Couldn’t import “ride.gpx”. That GPX file has no track, route or waypoints.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("clears its error on Dismiss", async () => {
+    const app = await renderWithPickedFile();
+    app.api.onPost("/courses/import").reply(422, buildErrorBody("gpx_empty"));
+    await pressButton("Import GPX");
+
+    await pressButton("Dismiss");
+
+    expect(screen.queryByText(/Couldn’t import/)).toBeNull();
   });
 
   it("refuses a file over 25 MB without uploading it", async () => {

@@ -42,7 +42,7 @@ export function MyRecordsScreen(): ReactNode {
   const query = useOwnCoursesQuery();
   const localCourses = useLocalCourses();
   const { requestDeletion, dialog } = useCourseDeletion();
-  const { importGpx, isImporting, errorMessage } = useGpxImport();
+  const { importGpx, isImporting, errorMessage, dismissError } = useGpxImport();
   const hasData = query.data !== undefined || localCourses.length > 0;
   const courses = hasData ? mergeOwnCourses(localCourses, query.data ?? []) : undefined;
   const isServerListMissing = hasData && query.data === undefined && !query.isFetching;
@@ -64,7 +64,12 @@ export function MyRecordsScreen(): ReactNode {
       />
       <OfflineBanner detail="connect to upload or import" />
       {errorMessage !== null && (
-        <Banner tone="danger" message={errorMessage} className="mx-4 mb-3 rounded-control" />
+        <Banner
+          tone="danger"
+          message={errorMessage}
+          className="mx-4 mb-3 rounded-control"
+          onDismiss={dismissError}
+        />
       )}
       {isServerListMissing && (
         <SectionErrorCard

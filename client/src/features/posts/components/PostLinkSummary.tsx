@@ -18,7 +18,12 @@ export function PostLinkSummary({ link }: { link: PostLink }): ReactNode {
     <View className="flex-1 flex-row items-center gap-3">
       <RouteThumbnail polylines={link.polylines} size={68} />
       <View className="flex-1">
-        <Text variant="caption" weight="semibold" color="accent-text" numberOfLines={1}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={link.type === "tour" ? "accent-text" : "muted"}
+          numberOfLines={1}
+        >
           {LABEL_BY_TYPE[link.type]} · {formatDay(link.date)}
         </Text>
         <Text weight="bold" numberOfLines={1}>
