@@ -41,6 +41,18 @@ test("a pinch enlarges the photo", async ({ createRider, openPhone }) => {
     .toBeGreaterThan(2 * SCREEN_WIDTH);
 });
 
+test("Retry loads a photo that failed", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), "/posts/new");
+  await phone.page.route("**/media/*.jpg", (route) => route.abort());
+  const viewer = await postTwoPhotosAndOpenFirst(phone);
+  await phone.getButton("Retry").waitFor();
+  await phone.page.unroute("**/media/*.jpg");
+
+  await phone.getButton("Retry").click();
+
+  await expect(viewer.locator("img").first()).not.toHaveJSProperty("naturalWidth", 0);
+});
+
 test("pulling the photo down closes the viewer", async ({ createRider, openPhone }) => {
   const phone = await openPhone(await createRider("Marta"), "/posts/new");
   const viewer = await postTwoPhotosAndOpenFirst(phone);

@@ -10,7 +10,7 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { useThemeColors } from "../../../theme/useThemeColors";
 
-function PhotoError(): ReactNode {
+export function PhotoError(): ReactNode {
   return (
     <View className="w-72 items-center gap-2">
       <Icon icon={ImageOff} color="on-dark" size={36} />
@@ -18,32 +18,37 @@ function PhotoError(): ReactNode {
         This photo didn’t load
       </Text>
       <Text color="on-dark" className="text-center">
-        Check your connection, then open it again.
+        Check your connection.
       </Text>
     </View>
   );
 }
 
+interface FittedPhotoProps {
+  url: string;
+  /** Called when both sizes have failed. */
+  onError: () => void;
+}
+
 /** Takes the photo's own shape, which the viewer's gallery uses as the bounds for panning. */
-export function FittedPhoto({ url }: { url: string }): ReactNode {
+export function FittedPhoto({ url, onError }: FittedPhotoProps): ReactNode {
   const colors = useThemeColors();
   const frame = useSafeAreaFrame();
   const displayUri = useMediaUrl(url, "display");
   const thumbnailUri = useMediaUrl(url, "thumbnail");
   const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
   const [isLoaded, setIsLoaded] = useState(false);
-  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const [hasDisplaySizeFailed, setHasDisplaySizeFailed] = useState(false);
   // Without a signal, the thumbnail from the feed is often still in the cache.
-  const uri = [displayUri, thumbnailUri].find((candidate) => !failedUris.includes(candidate));
+  const uri = hasDisplaySizeFailed ? thumbnailUri : displayUri;
 
-  if (uri === undefined) return <PhotoError />;
   return (
     <View className="items-center justify-center" style={fitContainer(aspectRatio, frame)}>
       <Image
         key={uri}
         testID="fitted-photo"
         source={{ uri }}
-        placeholder={uri === displayUri ? { uri: thumbnailUri } : null}
+        placeholder={hasDisplaySizeFailed ? null : { uri: thumbnailUri }}
         contentFit="contain"
         placeholderContentFit="contain"
         // By default the photo is decoded at the size of its view, which blurs it when zoomed.
@@ -53,7 +58,7 @@ export function FittedPhoto({ url }: { url: string }): ReactNode {
           setAspectRatio(source.width / source.height);
           setIsLoaded(true);
         }}
-        onError={() => setFailedUris([...failedUris, uri])}
+        onError={hasDisplaySizeFailed ? onError : () => setHasDisplaySizeFailed(true)}
         style={StyleSheet.absoluteFill}
       />
       {!isLoaded && (

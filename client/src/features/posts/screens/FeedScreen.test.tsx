@@ -61,6 +61,29 @@ it("opens the viewer at the tapped photo", async () => {
   expect(await screen.findByText("2 of 3")).toBeVisible();
 });
 
+describe("a photo that does not load in the grid", () => {
+  async function renderFailedPhoto() {
+    const app = await renderFeed([buildPost({ photoUrls: ["/media/a.jpg"] })]);
+    fireEvent(screen.getByTestId("photo"), "error", { nativeEvent: { error: "timeout" } });
+    return app;
+  }
+
+  it("is labelled", async () => {
+    await renderFailedPhoto();
+
+    expect(screen.getByText("Didn’t load")).toBeVisible();
+  });
+
+  it("is requested again when the connection returns", async () => {
+    const { adapters } = await renderFailedPhoto();
+    act(() => adapters.network.setAvailable(false));
+
+    await act(async () => adapters.network.setAvailable(true));
+
+    expect(screen.getByTestId("photo")).toBeOnTheScreen();
+  });
+});
+
 describe("a photo that does not load in the viewer", () => {
   function failImageRequest() {
     fireEvent(screen.getByTestId("fitted-photo"), "error", { nativeEvent: { error: "timeout" } });
@@ -86,6 +109,17 @@ describe("a photo that does not load in the viewer", () => {
     failImageRequest();
 
     expect(screen.getByText("This photo didn’t load")).toBeOnTheScreen();
+  });
+
+  it("is requested again at full size on Retry", async () => {
+    await openFailingPhoto();
+    failImageRequest();
+
+    await pressButton("Retry");
+
+    expect(screen.getByTestId("fitted-photo")).toHaveProp("source", [
+      { uri: expect.stringContaining("/media/a.jpg") },
+    ]);
   });
 });
 
