@@ -1,6 +1,12 @@
+import type { Locator } from "@playwright/test";
+
 import { expect, test } from "../support/fixtures";
 import { pickPhotos } from "../support/photos";
 import { createTour } from "../support/tours";
+
+function scrollIntoView(locator: Locator, block: ScrollLogicalPosition) {
+  return locator.evaluate((element, options) => element.scrollIntoView(options), { block });
+}
 
 test("feed and editor with demo content", async ({ server, createRider, openPhone }) => {
   await server.post("/dev/demo-content");
@@ -9,17 +15,21 @@ test("feed and editor with demo content", async ({ server, createRider, openPhon
   await expect(phone.getButton("Open photo 1 of 3")).toBeVisible();
   await phone.captureScreen("feed");
 
-  await phone.getButton("Options for Marta’s post").click();
-  await phone.captureScreen("feed-own-post-menu");
+  // Found by label, because a sheet hides the roles of what is behind it.
+  const ownPostMenu = phone.page.getByLabel("Options for Marta’s post");
+  await ownPostMenu.click();
+  await phone.captureScreen("feed-own-post-menu", () => scrollIntoView(ownPostMenu, "start"));
   await phone.getButton("Delete post").click();
-  await phone.captureScreen("feed-delete-post");
+  await phone.captureScreen("feed-delete-post", () => scrollIntoView(ownPostMenu, "start"));
   await phone.getButton("Cancel").click();
 
   await phone.getButton("Open photo 1 of 1").hover();
   await phone.captureScreen("feed-one-photo");
   await phone.page.mouse.wheel(0, 500);
   await phone.getButton("Open photo 5 of 5").scrollIntoViewIfNeeded();
-  await phone.captureScreen("feed-five-photos");
+  await phone.captureScreen("feed-five-photos", () =>
+    scrollIntoView(phone.getButton("Open photo 1 of 5"), "center"),
+  );
   await phone.getButton("Open photo 4 of 5").click();
   await phone.captureScreen("photo-viewer");
   await phone.getButton("Close").click();
@@ -38,6 +48,11 @@ test("feed and editor with demo content", async ({ server, createRider, openPhon
   await phone.page.route("**/media", (route) => route.fulfill({ status: 503 }));
   await phone.getButton("Post").click();
   await phone.captureScreen("post-editor-failed");
+  await phone.page.route("**/media", (route) =>
+    route.fulfill({ status: 413, json: { code: "payload_too_large", message: "" } }),
+  );
+  await phone.getButton("Post").click();
+  await phone.captureScreen("post-editor-photo-refused");
   await phone.page.route("**/media", () => {});
   await phone.getButton("Post").click();
   await phone.captureScreen("post-editor-uploading");

@@ -88,10 +88,7 @@ export function useSavePostMutation(
 
   return useMutation({
     mutationFn: async (draft) => {
-      const photoUrls: string[] = [];
-      // In sequence, so that on a weak signal each attempt completes at least some photos.
-      for (const photo of draft.photos) photoUrls.push(await uploads.resolvePhotoUrl(photo));
-      const body = buildPostRequest(draft, photoUrls);
+      const body = buildPostRequest(draft, await uploads.resolvePhotoUrls(draft.photos));
       const response = editedPost
         ? await editPost({ path: { post_id: editedPost.id }, body })
         : await publishPost({ body: { ...body, id: newPostId } });

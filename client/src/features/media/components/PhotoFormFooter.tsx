@@ -31,7 +31,10 @@ export function PhotoFormFooter({
   const isPicking = useIsPickingPhotos();
   return (
     <>
-      <OfflineBanner detail="you can send this when you’re back" className="rounded-control" />
+      <OfflineBanner
+        detail={`connect to ${submitLabel.toLowerCase()}`}
+        className="rounded-control"
+      />
       {isOnline && error && (
         <Banner
           tone="danger"

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 
-import { getErrorCode } from "../../../api/errors";
+import { getErrorCode, isTransientError } from "../../../api/errors";
 import { uploadPhoto } from "../../../api/generated";
 import { buildUploadOptions } from "../../../api/uploads";
 import type { LocalPhoto } from "../../../ports/PhotoPicker";
@@ -14,6 +14,7 @@ export interface PhotoUploads {
   getUploadState: (photo: DraftPhoto) => UploadState | undefined;
   /** Resolves to the photo's URL on the server, uploading it unless an earlier call did. */
   resolvePhotoUrl: (photo: DraftPhoto) => Promise<string>;
+  resolvePhotoUrls: (photos: DraftPhoto[]) => Promise<string[]>;
   /** Pass the error of a failed save, so that the next attempt replaces expired uploads. */
   discardExpiredUploads: (saveError: Error) => void;
 }
@@ -56,9 +57,21 @@ export function usePhotoUploads(): PhotoUploads {
       setUploadState(photo, { status: "uploaded", url: data.url });
       return data.url;
     } catch (error) {
-      setUploadState(photo, { status: "failed" });
+      setUploadState(photo, { status: isTransientError(error) ? "pending" : "rejected" });
       throw error;
     }
+  }
+
+  async function resolvePhotoUrls(photos: DraftPhoto[]): Promise<string[]> {
+    for (const photo of photos) {
+      if ("uri" in photo && getUploadState(photo)?.status !== "uploaded") {
+        setUploadState(photo, { status: "pending" });
+      }
+    }
+    const urls: string[] = [];
+    // In sequence, so that on a weak signal each attempt completes at least some photos.
+    for (const photo of photos) urls.push(await resolvePhotoUrl(photo));
+    return urls;
   }
 
   function discardExpiredUploads(saveError: Error): void {
@@ -66,5 +79,5 @@ export function usePhotoUploads(): PhotoUploads {
   }
 
   const isUploading = Object.values(stateByKey).some(({ status }) => status === "uploading");
-  return { isUploading, getUploadState, resolvePhotoUrl, discardExpiredUploads };
+  return { isUploading, getUploadState, resolvePhotoUrl, resolvePhotoUrls, discardExpiredUploads };
 }

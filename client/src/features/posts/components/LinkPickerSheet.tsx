@@ -55,8 +55,13 @@ export function LinkPickerSheet({ onSelect, onClose }: LinkPickerSheetProps): Re
   const upcomingToursQuery = useUpcomingToursQuery();
   const pastToursQuery = usePastToursQuery();
   const coursesQuery = useOwnCoursesQuery();
-  const defaultTab = upcomingToursQuery.data?.length === 0 ? "Past tours" : "Upcoming";
-  const selectedTab = pressedTab ?? defaultTab;
+  const queryByTab = {
+    Upcoming: upcomingToursQuery,
+    "Past tours": pastToursQuery,
+    Courses: coursesQuery,
+  };
+  const firstNonEmptyTab = TABS.find((tab) => queryByTab[tab].data?.length !== 0);
+  const selectedTab = pressedTab ?? firstNonEmptyTab ?? "Upcoming";
 
   function selectLink(link: PostLink): void {
     onClose();

@@ -95,6 +95,18 @@ describe("a new post", () => {
     expect(await screen.findByText("Cava run")).toBeOnTheScreen();
   });
 
+  it("offers courses first when the rider has no tours", async () => {
+    const app = createEditorApp();
+    app.api.onGet("/tours/upcoming").reply(200, buildPage([]));
+    app.api.onGet("/tours/past").reply(200, buildPage([]));
+    app.api.onGet("/courses/mine").reply(200, buildPage([buildCourse()]));
+    await app.renderRoute("/posts/new");
+
+    await pressButton("Link a tour or course");
+
+    expect(await screen.findByText("Ordal pass")).toBeOnTheScreen();
+  });
+
   it("sends the linked course", async () => {
     const app = createEditorApp();
     await writePostWithCourseLink(app);
@@ -239,8 +251,31 @@ describe("photos", () => {
 
     await pressButton("Post");
 
-    expect(screen.getByText("Not sent")).toBeVisible();
+    expect(screen.getByText("Not sent yet")).toBeVisible();
     expect(screen.getByLabelText("Your story")).toHaveDisplayValue("Fresh tarmac.");
+  });
+
+  it("are all marked as unsent from the failed upload on", async () => {
+    const app = createEditorApp({ failingUploadNumber: 2 });
+    app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg", "c.jpg"];
+    await app.renderRoute("/posts/new");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(screen.getAllByText("Not sent yet")).toHaveLength(2);
+  });
+
+  it("show which one the server refused", async () => {
+    const app = createEditorApp();
+    app.api.onPost("/media").reply(413, buildErrorBody("payload_too_large"));
+    app.adapters.photoPicker.selectedFileNames = ["a.jpg", "b.jpg"];
+    await app.renderRoute("/posts/new");
+    await pressButton("Choose photo");
+
+    await pressButton("Post");
+
+    expect(screen.getAllByText("Can’t be used")).toHaveLength(1);
   });
 
   it("are not uploaded twice by a retry", async () => {

@@ -31,7 +31,7 @@ export function EditPostScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Edit post" subtitle="Every rider on Byway can see it" />
+      <ScreenHeader title="Edit post" />
       <QueryState query={postQuery} subject="post" skeleton={<PostFormSkeleton />}>
         {(post) =>
           post.authorId === userId ? <PostForm post={post} /> : <UnavailableState subject="post" />
