@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -43,6 +44,7 @@ class Notification(Base):
     actor: Mapped[User] = relationship(foreign_keys="Notification.actor_id", lazy="raise")
     # Loaded by select_detailed_notifications.
     tour_title: Mapped[str | None] = query_expression()
+    tour_start_at: Mapped[datetime | None] = query_expression()
     message_text: Mapped[str | None] = query_expression()
 
     @property

@@ -23,8 +23,9 @@ def select_visible_notifications(user_id: UUID) -> Select[Notification]:
 
 
 def select_detailed_notifications(user_id: UUID) -> Select[Notification]:
-    """Select the entries with their `actor`, `tour_title` and `message_text`."""
+    """Select the entries with their `actor`, `tour_title`, `tour_start_at` and `message_text`."""
     tour_title = select(Tour.title).where(Tour.id == Notification.target_id)
+    tour_start_at = select(Tour.start_at).where(Tour.id == Notification.target_id)
     message_text = (
         select(ChatMessage.text)
         .where(
@@ -38,6 +39,7 @@ def select_detailed_notifications(user_id: UUID) -> Select[Notification]:
     return select_visible_notifications(user_id).options(
         contains_eager(Notification.actor),
         with_expression(Notification.tour_title, tour_title.scalar_subquery()),
+        with_expression(Notification.tour_start_at, tour_start_at.scalar_subquery()),
         with_expression(Notification.message_text, message_text.scalar_subquery()),
     )
 

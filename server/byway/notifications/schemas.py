@@ -22,6 +22,7 @@ class NotificationResponse(NotificationTarget):
         validation_alias="active_actor", description="Null if the actor's account is deleted"
     )
     tour_title: str | None
+    tour_start_at: datetime | None
     message_text: str | None = Field(description="The latest message of a chat entry")
 
 

@@ -1,4 +1,5 @@
 import asyncio
+from datetime import datetime
 from uuid import uuid4
 
 import pytest
@@ -48,6 +49,14 @@ async def test_entry_names_actor_and_tour(rider, other_rider, tour, notify_rider
 
     assert (entry["type"], entry["targetId"]) == ("tour_started", str(tour.id))
     assert (entry["actor"]["nickname"], entry["tourTitle"]) == ("Jordi", "Garraf bends")
+
+
+async def test_entry_has_start_time_of_tour(rider, other_rider, tour, notify_riders):
+    await notify_riders("invitation", tour, actor=other_rider, recipients=[rider])
+
+    [entry] = await list_entries(rider)
+
+    assert datetime.fromisoformat(entry["tourStartAt"]) == tour.start_at
 
 
 async def test_list_continues_at_cursor_with_older_entries(rider, other_rider, tour, notify_riders):

@@ -19,6 +19,7 @@ function buildNotification(type: NotificationType): NotificationResponse {
     createdAt: new Date().toISOString(),
     actor: buildRider("Jordi"),
     tourTitle: "Garraf bends",
+    tourStartAt: null,
     messageText: type === "chat" ? "Meet at nine" : null,
   };
 }
