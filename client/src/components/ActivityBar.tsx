@@ -6,13 +6,17 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const CLASS_NAME_BY_TONE = { accent: "bg-accent-strong", danger: "bg-danger" };
+const APPEARANCE_BY_TONE = {
+  accent: { fillClassName: "bg-accent-strong", color: "on-dark" },
+  warning: { fillClassName: "bg-warning", color: "on-accent" },
+  danger: { fillClassName: "bg-danger", color: "on-dark" },
+} as const;
 
-interface ActivityBarProps {
+export interface ActivityBarProps {
   icon: LucideIcon;
   title: string;
   detail: string;
-  tone: keyof typeof CLASS_NAME_BY_TONE;
+  tone: keyof typeof APPEARANCE_BY_TONE;
   className?: string;
   onPress: () => void;
 }
@@ -26,19 +30,20 @@ export function ActivityBar({
   className = "",
   onPress,
 }: ActivityBarProps): ReactNode {
+  const { fillClassName, color } = APPEARANCE_BY_TONE[tone];
   return (
     <Touchable
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center gap-2 px-4 ${CLASS_NAME_BY_TONE[tone]} ${className}`}
+      className={`min-h-12 flex-row items-center gap-2 px-4 ${fillClassName} ${className}`}
     >
-      <Icon icon={icon} color="on-dark" />
-      <Text weight="bold" color="on-dark">
+      <Icon icon={icon} color={color} />
+      <Text weight="bold" color={color}>
         {title}
       </Text>
-      <Text color="on-dark" numberOfLines={1} className="flex-1">
+      <Text color={color} numberOfLines={1} className="flex-1">
         {detail}
       </Text>
-      <Icon icon={ChevronRight} color="on-dark" />
+      <Icon icon={ChevronRight} color={color} />
     </Touchable>
   );
 }

@@ -1,24 +1,25 @@
 import { usePathname } from "expo-router";
-import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactNode } from "react";
 
-import { ActivityBar } from "../../../components/ActivityBar";
+import { ActivityBar, type ActivityBarProps } from "../../../components/ActivityBar";
 import { formatDistance, joinQuantity } from "../../../core/quantities";
 import { useIsLocationGranted, useUnitSystem } from "../../../services/useServices";
 import { useRecorderState } from "../hooks/useRecorder";
 
-function useRecordingStatus(): { icon: LucideIcon; title: string } {
+function useRecordingStatus(): Pick<ActivityBarProps, "icon" | "title" | "tone"> {
   const hasStorageError = useRecorderState((state) => state.hasStorageError);
   const isPaused = useRecorderState((state) => state.recording?.header.isPaused);
   const isLocationGranted = useIsLocationGranted();
-  if (hasStorageError) return { icon: CircleAlert, title: "Recording can’t be saved" };
-  if (isPaused) return { icon: CirclePause, title: "Recording paused" };
-  if (!isLocationGranted) return { icon: MapPinOff, title: "Recording needs location" };
-  return { icon: CircleDot, title: "Recording" };
+  if (hasStorageError)
+    return { icon: CircleAlert, title: "Recording can’t be saved", tone: "danger" };
+  if (isPaused) return { icon: CirclePause, title: "Recording paused", tone: "warning" };
+  if (!isLocationGranted)
+    return { icon: MapPinOff, title: "Recording needs location", tone: "warning" };
+  return { icon: CircleDot, title: "Recording", tone: "danger" };
 }
 
 interface RecordingBarProps {
@@ -36,7 +37,6 @@ export function RecordingBar({ className, onPress }: RecordingBarProps): ReactNo
   return (
     <ActivityBar
       {...status}
-      tone="danger"
       detail={joinQuantity(formatDistance(recording.totals.distanceM, unitSystem))}
       className={className}
       onPress={onPress}
