@@ -52,7 +52,7 @@ export function SignalCard({ kind, message, onShowSignal }: SignalCardProps): Re
             </Text>
           )}
         </View>
-        {position && (
+        {isSent && position && (
           <Button
             label="Show on map"
             variant="plain"

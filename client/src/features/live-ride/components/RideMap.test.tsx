@@ -35,6 +35,15 @@ it("starts the bright line at the last 150 m step behind the rider", async () =>
   expect(start.lat).toBeCloseTo(convertGridPoint([0, 900]).lat, 5);
 });
 
+it("dims the whole route on arrival", async () => {
+  const { emitFix } = await joinLiveRide();
+
+  emitFix(buildFix({ ...convertGridPoint([980, 5000]), courseDegrees: 90 }));
+
+  const [start] = screen.getAllByTestId("map-polyline").at(-1)?.props.path ?? [];
+  expect(start.lon).toBeCloseTo(convertGridPoint([1000, 5000]).lon, 4);
+});
+
 it("does not render the route again within one step", async () => {
   const app = createTestApp();
   const renderPolyline = jest.spyOn(app.adapters.map, "Polyline");

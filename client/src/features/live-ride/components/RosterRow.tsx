@@ -80,6 +80,7 @@ export const RosterRow = memo(function RosterRow({
               variant="cardTitle"
               color={isSpeaking ? "accent-text" : "foreground"}
               numberOfLines={1}
+              maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
               className="shrink"
             >
               {user.nickname}

@@ -47,8 +47,7 @@ const MIN_GAP = 2;
 const EDGE_MARGIN = { side: 12, top: 4, bottom: 18 };
 
 const DIRECTIONS = [
-  { angleDegrees: 180, shifts: [0, 0.5, -0.5, 1, -1] },
-  { angleDegrees: 0, shifts: [0, 0.5, -0.5, 1, -1] },
+  ...[180, 0].map((angleDegrees) => ({ angleDegrees, shifts: [0, 0.5, -0.5, 1, -1, 0.25, -0.25] })),
   ...[90, 135, 45].map((angleDegrees) => ({ angleDegrees, shifts: [1] })),
   ...[270, 225, 315].map((angleDegrees) => ({ angleDegrees, shifts: [-1] })),
 ];

@@ -48,10 +48,6 @@ export function RiderVoiceState({ rider, isViewerHost }: RiderVoiceStateProps): 
   function toggleHostMute(): void {
     if (!voiceChat.setHostMute(rider.id, !isMutedByHost)) {
       showToast("error", "You’re offline. Try again when you have signal.");
-    } else if (isMutedByHost) {
-      showToast("success", `${rider.nickname} can speak again.`);
-    } else {
-      showToast("success", `${rider.nickname} is muted for everyone.`);
     }
   }
 
