@@ -140,7 +140,7 @@ test("course that does not load", async ({ createRider, openPhone }) => {
 
   await phone.page.route(/includePoints/, () => {});
   await phone.page.reload();
-  await phone.page.getByRole("heading", { name: "Course" }).waitFor();
+  await phone.getButton("Back").waitFor();
   await phone.captureScreen("course-loading");
   await phone.getButton("Retry").waitFor();
   await phone.captureScreen("course-error");

@@ -121,6 +121,6 @@ test("tour editor: from a course", async ({ createRider, openPhone }) => {
 
   await phone.page.route("**/courses/*", () => {});
   await phone.page.goto("/tours/new?courseId=pending");
-  await expect(phone.getText("Plan a tour")).toBeVisible();
+  await expect(phone.getButton("Back")).toBeVisible();
   await phone.captureScreen("editor-source-loading");
 });

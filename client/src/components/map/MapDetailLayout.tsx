@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
 import type { MapPadding } from "../../ports/Map";
 import { BackButton } from "../BackButton";
-import { RowListSkeleton, Skeleton } from "../states/Skeleton";
+import { Skeleton } from "../states/Skeleton";
 import { REDUCED_MAX_FONT_SCALE, Text } from "../Text";
 
 const TOP_BAR_HEIGHT = 62;
@@ -13,7 +13,11 @@ const MAP_HEIGHT_RATIO = 0.4;
 // The map continues behind the rounded corners of the content.
 const MAP_OVERLAP = 24;
 // Together with the map's own margin, this keeps the pins clear of the floating buttons.
-const MAP_TOP_PADDING = 36;
+const MAP_TOP_PADDING = 44;
+
+function useMapHeight(): number {
+  return Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+}
 
 interface MapDetailLayoutProps {
   /** Appears in the top bar once the map has scrolled out of view. */
@@ -35,7 +39,7 @@ export function MapDetailLayout({
   children,
 }: MapDetailLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const mapHeight = useMapHeight();
   const topBarHeight = insets.top + TOP_BAR_HEIGHT;
   const [isMapHidden, setIsMapHidden] = useState(false);
   const [isMapTouched, setIsMapTouched] = useState(false);
@@ -87,15 +91,27 @@ export function MapDetailLayout({
 }
 
 export function MapDetailSkeleton(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const mapHeight = useMapHeight();
   return (
-    <>
-      <View className="gap-3 px-4 pb-2">
-        <Skeleton className="mb-2 h-52 rounded-card" />
-        <Skeleton className="h-3.5 w-2/5 rounded-full" />
-        <Skeleton className="h-8 w-4/5 rounded-lg" />
-        <Skeleton className="h-[68px] rounded-card" />
+    <View className="flex-1" style={{ paddingTop: mapHeight }}>
+      <Skeleton className="absolute inset-0" />
+      <View
+        className="flex-1 rounded-t-sheet border-t border-border bg-background"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <View className="flex-1 gap-3 overflow-hidden px-4 pt-5">
+          <Skeleton className="h-3.5 w-2/5 rounded-full" />
+          <Skeleton className="h-8 w-4/5 rounded-lg" />
+          <Skeleton className="h-[68px] rounded-card" />
+          {[0, 1, 2, 3].map((index) => (
+            <Skeleton key={index} className="mt-4 h-4 w-3/5 rounded-full" />
+          ))}
+        </View>
+        <View className="border-t border-border px-4 py-3">
+          <Skeleton className="h-[54px] rounded-control" />
+        </View>
       </View>
-      <RowListSkeleton />
-    </>
+    </View>
   );
 }

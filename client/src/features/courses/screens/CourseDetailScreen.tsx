@@ -3,9 +3,7 @@ import type { ReactNode } from "react";
 
 import { isNotFoundError } from "../../../api/errors";
 import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { QueryState } from "../../../components/states/QueryState";
+import { MapStateScreen } from "../../../components/map/MapStateScreen";
 import { CourseDetail } from "../components/CourseDetail";
 import { useLocalCourses } from "../hooks/useLocalCourses";
 import { useCourseQuery, useLocalTrackQuery } from "../queries";
@@ -33,11 +31,13 @@ export function CourseDetailScreen(): ReactNode {
     return <CourseDetail course={serverQuery.data} onRefresh={serverQuery.refetch} />;
   }
   return (
-    <Screen>
-      <ScreenHeader title="Course" />
-      <QueryState query={serverQuery} skeleton={<MapDetailSkeleton />} subject="course">
-        {() => null}
-      </QueryState>
-    </Screen>
+    <MapStateScreen
+      title="Course"
+      query={serverQuery}
+      skeleton={<MapDetailSkeleton />}
+      subject="course"
+    >
+      {() => null}
+    </MapStateScreen>
   );
 }

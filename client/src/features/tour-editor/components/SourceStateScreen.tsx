@@ -1,11 +1,33 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { QueryState, type QueryStateProps } from "../../../components/states/QueryState";
-import { RowListSkeleton, Skeleton } from "../../../components/states/Skeleton";
+import { MapStateScreen } from "../../../components/map/MapStateScreen";
+import type { QueryStateProps } from "../../../components/states/QueryState";
+import { Skeleton } from "../../../components/states/Skeleton";
 import { UnavailableState } from "../../../components/states/UnavailableState";
+
+function EditorSkeleton(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 justify-end">
+      <Skeleton className="absolute inset-0" />
+      <View
+        className="gap-5 rounded-t-sheet border border-b-0 border-border bg-surface px-4 pt-6"
+        style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      >
+        <Skeleton className="h-10 w-2/5 rounded-lg" />
+        {[0, 1, 2, 3].map((index) => (
+          <View key={index} className="flex-row items-center gap-3">
+            <Skeleton className="h-6 w-6 rounded-full" />
+            <Skeleton className="h-4 w-1/2 rounded-full" />
+          </View>
+        ))}
+        <Skeleton className="h-[54px] rounded-control" />
+      </View>
+    </View>
+  );
+}
 
 interface SourceStateScreenProps {
   title: string;
@@ -22,18 +44,9 @@ export function SourceStateScreen({
   query,
   children = <UnavailableState subject={subject} />,
 }: SourceStateScreenProps): ReactNode {
-  const skeleton = (
-    <View className="flex-1 gap-2">
-      <Skeleton className="mx-4 flex-1 rounded-card" />
-      <RowListSkeleton />
-    </View>
-  );
   return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <QueryState query={query} subject={subject} skeleton={skeleton}>
-        {() => children}
-      </QueryState>
-    </Screen>
+    <MapStateScreen title={title} query={query} subject={subject} skeleton={<EditorSkeleton />}>
+      {() => children}
+    </MapStateScreen>
   );
 }

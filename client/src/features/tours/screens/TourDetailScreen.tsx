@@ -3,9 +3,7 @@ import type { ReactNode } from "react";
 
 import { isNotFoundError } from "../../../api/errors";
 import { MapDetailSkeleton } from "../../../components/map/MapDetailLayout";
-import { Screen } from "../../../components/Screen";
-import { ScreenHeader } from "../../../components/ScreenHeader";
-import { QueryState } from "../../../components/states/QueryState";
+import { MapStateScreen } from "../../../components/map/MapStateScreen";
 import { TourDetail } from "../components/TourDetail";
 import { TourPreview } from "../components/TourPreview";
 import { useTourQuery } from "../queries";
@@ -19,11 +17,8 @@ export function TourDetailScreen(): ReactNode {
     return <TourDetail tour={query.data} />;
   }
   return (
-    <Screen>
-      <ScreenHeader title="Tour" />
-      <QueryState query={query} skeleton={<MapDetailSkeleton />} subject="tour">
-        {(tour) => <TourPreview tour={tour} />}
-      </QueryState>
-    </Screen>
+    <MapStateScreen title="Tour" query={query} skeleton={<MapDetailSkeleton />} subject="tour">
+      {(tour) => <TourPreview tour={tour} />}
+    </MapStateScreen>
   );
 }
