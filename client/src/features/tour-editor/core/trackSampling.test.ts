@@ -45,10 +45,30 @@ it("keeps the turning point of an out-and-back track", () => {
   expect(listDistancesFromOriginKm(sampleWaypoints(outAndBack))).toEqual([0, 8, 1]);
 });
 
-it("keeps 10 corners of a track that has 29", () => {
+it("leaves one waypoint free on a track with 29 corners", () => {
   const spiral = buildTrack(Array.from({ length: 30 }, (_, index) => [index * 40, 1 + index]));
 
-  expect(sampleWaypoints(spiral)).toHaveLength(12);
+  expect(sampleWaypoints(spiral)).toHaveLength(11);
+});
+
+it("keeps one of two corners that are 500 m apart on a 20 km track", () => {
+  const hairpin = buildTrack([
+    [0, 10],
+    [90, 0.5],
+    [180, 5],
+    [90, 5],
+  ]);
+
+  expect(listDistancesFromOriginKm(sampleWaypoints(hairpin))).toEqual([0, 10, 5, 7]);
+});
+
+it("drops a corner that is 500 m before the end of a 10 km track", () => {
+  const track = buildTrack([
+    [0, 10],
+    [90, 0.5],
+  ]);
+
+  expect(sampleWaypoints(track)).toHaveLength(2);
 });
 
 it("reduces a circle to an octagon", () => {
