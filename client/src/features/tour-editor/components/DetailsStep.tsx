@@ -3,13 +3,14 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 
+import { getErrorMessage } from "../../../api/errors";
+import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { FormLayout } from "../../../components/form/FormLayout";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { ErrorBanner } from "../../../components/states/ErrorBanner";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { useIsOnline } from "../../../services/useServices";
@@ -49,7 +50,12 @@ export function DetailsStep({
         footer={
           <>
             <OfflineBanner detail="saving needs a connection" className="rounded-control" />
-            {isOnline && <ErrorBanner error={saveError} />}
+            {isOnline && saveError && (
+              <Banner
+                tone="danger"
+                message={`Your tour wasn’t saved. ${getErrorMessage(saveError)}`}
+              />
+            )}
             <Button label="Save tour" isBusy={isSaving} isDisabled={!isOnline} onPress={onSubmit} />
           </>
         }

@@ -1,9 +1,7 @@
-import Scan from "lucide-react-native/icons/scan";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "../../../components/IconButton";
 import { MapView } from "../../../components/map/MapView";
 import { OwnPositionDot } from "../../../components/map/OwnPositionDot";
 import type { Coordinate } from "../../../core/geometry";
@@ -17,9 +15,6 @@ import { DraftRouteLayers } from "./DraftRouteLayers";
 import { ItineraryPanel } from "./ItineraryPanel";
 import { PlaceSearch } from "./PlaceSearch";
 import { RouteStepTopBar, TOP_BAR_HEIGHT } from "./RouteStepTopBar";
-
-// Keeps the map's button above its attribution.
-const MAP_BUTTON_OFFSET = 26;
 
 type SearchPurpose = { type: "add" } | { type: "replace"; waypointId: string };
 
@@ -44,6 +39,7 @@ export function RouteStep({
   const [isCameraManual, setIsCameraManual] = useState(false);
   const [panelHeight, setPanelHeight] = useState(0);
   const [searchPurpose, setSearchPurpose] = useState<SearchPurpose | null>(null);
+  const canShowRoute = isCameraManual && waypoints.length > 1;
 
   function addPressedPoint(point: Coordinate): void {
     setIsCameraManual(true);
@@ -82,17 +78,12 @@ export function RouteStep({
           {position && waypoints.length === 0 && <OwnPositionDot coordinate={position} />}
         </MapView>
         <View style={{ marginTop: insets.top }}>
-          <RouteStepTopBar onClose={navigateBack} onSearch={openSearch} />
+          <RouteStepTopBar
+            onClose={navigateBack}
+            onSearch={openSearch}
+            onShowRoute={canShowRoute ? () => setIsCameraManual(false) : undefined}
+          />
         </View>
-        {isCameraManual && waypoints.length > 1 && (
-          <View className="absolute right-4" style={{ bottom: panelHeight + MAP_BUTTON_OFFSET }}>
-            <IconButton
-              icon={Scan}
-              accessibilityLabel="Show the whole route"
-              onPress={() => setIsCameraManual(false)}
-            />
-          </View>
-        )}
         <View
           className="absolute inset-x-0 bottom-0"
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}

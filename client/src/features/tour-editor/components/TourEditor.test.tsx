@@ -123,7 +123,7 @@ describe("a new tour", () => {
 
     await pressButton("Save tour");
 
-    expect(screen.getByText(/server isn’t available/)).toBeVisible();
+    expect(screen.getByText(/Your tour wasn’t saved.*server isn’t available/)).toBeVisible();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Sunday bends");
   });
 
@@ -205,14 +205,16 @@ describe("editing a tour", () => {
   });
 
   it.each([
-    { reason: "the ride has started", tour: buildTour({ status: "live" }) },
-    { reason: "another rider hosts it", tour: buildTour({ host: buildRider("Jordi") }) },
-  ])("is refused when $reason", async ({ tour }) => {
+    { reason: /already started/, tour: buildTour({ status: "live" }) },
+    { reason: /has finished/, tour: buildTour({ status: "finished" }) },
+    { reason: /was cancelled/, tour: buildTour({ status: "cancelled" }) },
+    { reason: /Only its host/, tour: buildTour({ host: buildRider("Jordi") }) },
+  ])("is refused with the reason $reason", async ({ reason, tour }) => {
     serveTour(app.api, tour);
 
     await app.renderRoute("/tours/garraf/edit");
 
-    expect(await screen.findByText("This tour can’t be edited")).toBeVisible();
+    expect(await screen.findByText(reason)).toBeVisible();
   });
 });
 
