@@ -20,7 +20,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       role={isSelected === undefined ? "button" : "tab"}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? "border-foreground bg-foreground" : "border-border bg-surface"}`}
+      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? "border-foreground bg-foreground" : "border-border bg-surface"}`}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text

@@ -39,7 +39,7 @@ export const HOME_TABS = [
     label: "Popular Tours",
     List: PopularTourList,
     emptyIcon: Route,
-    emptyMessage: "Public tours appear here, with the ones most riders joined this week first.",
+    emptyMessage: "Public tours appear here, this week’s most popular first.",
   },
   {
     id: "popular-courses",

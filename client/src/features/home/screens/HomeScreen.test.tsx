@@ -165,7 +165,7 @@ it("reloads the next ride on a pull", async () => {
 });
 
 it("opens the Tour Editor from the floating button", async () => {
-  const app = createApp();
+  const app = createApp({ popular: [buildTour()] });
   await app.renderRoute("/");
 
   await pressButton("Create a tour");
@@ -174,7 +174,7 @@ it("opens the Tour Editor from the floating button", async () => {
 });
 
 it("disables tour creation offline", async () => {
-  const app = createApp();
+  const app = createApp({ popular: [buildTour()] });
   await app.renderRoute("/");
 
   act(() => app.adapters.network.setAvailable(false));

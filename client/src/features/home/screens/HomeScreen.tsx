@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
             icon={tab.emptyIcon}
             title="No tours yet — create one."
             message={tab.emptyMessage}
-            action={{ ...createProps, label: "Plan a route" }}
+            action={{ ...createProps, label: "Create a tour" }}
           />
         }
       />

@@ -21,12 +21,14 @@ import { MemberAvatars } from "./MemberAvatars";
 
 function RouteEndpoints({ tour }: { tour: TourSummary }): ReactNode {
   return (
-    <View className="flex-row items-center gap-1">
-      <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
-        {tour.startName}
-      </Text>
-      <Icon icon={ArrowRight} color="muted" size={12} />
-      <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+    <View className="flex-row flex-wrap gap-x-1">
+      <View className="max-w-full flex-row items-center gap-1">
+        <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+          {tour.startName}
+        </Text>
+        <Icon icon={ArrowRight} color="muted" size={12} />
+      </View>
+      <Text variant="secondary" color="muted" numberOfLines={1}>
         {tour.endName}
       </Text>
     </View>
@@ -44,7 +46,8 @@ export function TourCard({ tour }: { tour: TourSummary }): ReactNode {
       <View className="flex-row gap-3">
         <RouteThumbnail polylines={polylines} />
         <View className="flex-1">
-          <View className="min-h-6 flex-row flex-wrap items-center justify-between">
+          {/* A badge that does not fit beside the date goes above it. */}
+          <View className="min-h-6 flex-row flex-wrap-reverse content-center items-center justify-between gap-y-1">
             <Text
               variant="secondary"
               weight="semibold"
