@@ -71,7 +71,7 @@ test("Tour Detail of the host", async ({ server, createRider, openPhone }) => {
   await phone.getText("Scouting the club run").click();
   await phone.captureScreen("tour-requests");
 
-  await phone.getButton("Invite").click();
+  await phone.getButton("Invite friends").click();
   await phone.page.getByRole("checkbox", { name: "Laia" }).click();
   await phone.captureScreen("tour-invite");
 

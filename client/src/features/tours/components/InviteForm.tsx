@@ -46,15 +46,19 @@ export function InviteForm({ tour }: { tour: TourResponse }): ReactNode {
   const friendsQuery = useFriendsQuery();
   const { data: joinedMembers = [] } = useMembersQuery(tour.id, "joined");
   const { data: invitedMembers = [] } = useMembersQuery(tour.id, "invited");
+  const { data: requestingMembers = [] } = useMembersQuery(tour.id, "requested");
   const mutation = useInviteFriendsMutation(tour.id);
   const [checkedIds, setCheckedIds] = useState<readonly string[]>([]);
 
-  const statusByUserId = new Map(
-    [...joinedMembers, ...invitedMembers].map(({ userId, status }) => [userId, status]),
+  const memberByUserId = new Map(
+    [...joinedMembers, ...invitedMembers, ...requestingMembers].map((member) => [
+      member.userId,
+      member,
+    ]),
   );
   const friendIds = friendsQuery.data?.map((friend) => friend.id) ?? [];
   // A checked rider can join the tour or end the friendship while this screen is open.
-  const selectedIds = checkedIds.filter((id) => friendIds.includes(id) && !statusByUserId.has(id));
+  const selectedIds = checkedIds.filter((id) => friendIds.includes(id) && !memberByUserId.has(id));
 
   function toggleFriend(friendId: string): void {
     setCheckedIds((ids) =>
@@ -80,8 +84,9 @@ export function InviteForm({ tour }: { tour: TourResponse }): ReactNode {
         getItemKey={(friend) => friend.id}
         renderItem={(friend) => (
           <InviteeRow
+            tourId={tour.id}
             friend={friend}
-            memberStatus={statusByUserId.get(friend.id)}
+            member={memberByUserId.get(friend.id)}
             isSelected={selectedIds.includes(friend.id)}
             onToggle={() => toggleFriend(friend.id)}
           />

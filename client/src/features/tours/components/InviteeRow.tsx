@@ -2,13 +2,14 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { MemberStatus, UserSummary } from "../../../api/generated";
+import type { TourMemberResponse, UserSummary } from "../../../api/generated";
 import { Avatar } from "../../../components/Avatar";
 import { Badge } from "../../../components/Badge";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { Touchable } from "../../../components/Touchable";
 import { BADGE_BY_MEMBER_STATUS } from "../core/badges";
+import { MemberActions } from "./MemberActions";
 
 function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
   return (
@@ -21,15 +22,17 @@ function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
 }
 
 interface InviteeRowProps {
+  tourId: string;
   friend: UserSummary;
-  memberStatus: MemberStatus | undefined;
+  member: TourMemberResponse | undefined;
   isSelected: boolean;
   onToggle: () => void;
 }
 
 export function InviteeRow({
+  tourId,
   friend,
-  memberStatus,
+  member,
   isSelected,
   onToggle,
 }: InviteeRowProps): ReactNode {
@@ -38,7 +41,16 @@ export function InviteeRow({
     title: friend.nickname,
     subtitle: friend.bikeModel,
   };
-  const badge = memberStatus && BADGE_BY_MEMBER_STATUS[memberStatus];
+  if (member?.status === "requested") {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle="Asked to join"
+        trailing={<MemberActions key={friend.id} tourId={tourId} member={member} />}
+      />
+    );
+  }
+  const badge = member && BADGE_BY_MEMBER_STATUS[member.status];
   if (badge) return <ListRow {...rowProps} trailing={<Badge {...badge} />} />;
   return (
     <Touchable

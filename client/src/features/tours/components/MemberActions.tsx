@@ -33,16 +33,16 @@ export function MemberActions({ tourId, member }: MemberActionsProps): ReactNode
   if (member.status === "requested") {
     return (
       <>
+        <IconButton
+          {...getActionProps("decline")}
+          icon={X}
+          accessibilityLabel={`Decline ${nickname}`}
+        />
         <Button
           {...getActionProps("approve")}
           label="Approve"
           accessibilityLabel={`Approve ${nickname}`}
           size="small"
-        />
-        <IconButton
-          {...getActionProps("decline")}
-          icon={X}
-          accessibilityLabel={`Decline ${nickname}`}
         />
       </>
     );

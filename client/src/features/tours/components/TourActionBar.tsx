@@ -11,23 +11,20 @@ import { Button, type ButtonProps } from "../../../components/Button";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { REDUCED_MAX_FONT_SCALE, Text } from "../../../components/Text";
 import { useActionButtonProps } from "../../../hooks/useActionButtonProps";
-import { useCurrentTime } from "../../../hooks/useCurrentTime";
-import { useAccount } from "../../../services/useAccount";
 import { useIsOnline } from "../../../services/useServices";
 import { useRideControls } from "../../live-ride/hooks/useRide";
 import { getActionHint, getOfflineDetail } from "../core/labels";
-import { getPrimaryAction, type PrimaryAction } from "../core/primaryAction";
+import type { PrimaryAction } from "../core/primaryAction";
+import { usePrimaryAction } from "../hooks/usePrimaryAction";
 import { useTourMutation } from "../queries";
-
-const CLOCK_INTERVAL_MS = 15_000;
 
 export function TourActionBar({ tour }: { tour: TourOrPreviewResponse }): ReactNode {
   const isOnline = useIsOnline();
   const mutation = useTourMutation(tour.id);
   const getActionProps = useActionButtonProps(mutation);
   const { isRiding, joinRide } = useRideControls(tour.id);
-  const action = getPrimaryAction(tour, useAccount().userId, useCurrentTime(CLOCK_INTERVAL_MS));
-  const hint = getActionHint(tour, action);
+  const action = usePrimaryAction(tour);
+  const hint = getActionHint(tour, action, isRiding);
 
   function openRide(liveTour: TourOrPreviewResponse): void {
     if (liveTour.access === "full") joinRide(liveTour);

@@ -6,11 +6,12 @@ import { Badge } from "../../../components/Badge";
 import { DetailTitle } from "../../../components/DetailTitle";
 import { Text } from "../../../components/Text";
 import { formatDayAndTime } from "../../../core/dates";
-import { BADGE_BY_TOUR_STATUS, BADGE_BY_VISIBILITY } from "../core/badges";
+import { useAccount } from "../../../services/useAccount";
+import { BADGE_BY_VISIBILITY, getStatusBadge } from "../core/badges";
 import { hasEnded } from "../core/schedule";
 
 export function TourHeading({ tour }: { tour: TourOrPreviewResponse }): ReactNode {
-  const statusBadge = BADGE_BY_TOUR_STATUS[tour.status];
+  const statusBadge = getStatusBadge(tour, useAccount().userId);
   return (
     <View className="gap-1 px-4 pb-2.5">
       <View className="flex-row flex-wrap items-center gap-1.5">

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
@@ -36,12 +37,20 @@ export function TourPreview({ tour }: { tour: TourOrPreviewResponse }): ReactNod
             />
           </Card>
         )}
-        <StateMessage
-          icon={Lock}
-          tone="neutral"
-          title="The route is private"
-          message="Only riders that the host invites or approves see the route, the stops and who’s coming."
-        />
+        {tour.viewerStatus === "requested" ? (
+          <StateMessage
+            icon={Clock}
+            title="Request sent"
+            message="Once the host approves it, you get a notification and can see the route and the chat."
+          />
+        ) : (
+          <StateMessage
+            icon={Lock}
+            tone="neutral"
+            title="The route is private"
+            message="Only riders that the host invites or approves see the route, the stops and who’s coming."
+          />
+        )}
       </ScrollView>
       <TourActionBar tour={tour} />
     </>

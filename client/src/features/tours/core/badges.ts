@@ -10,7 +10,7 @@ export const BADGE_BY_VISIBILITY: Record<TourVisibility, BadgeProps> = {
   invite_only: { label: "Invite only", tone: "neutral", icon: Lock },
 };
 
-export const BADGE_BY_TOUR_STATUS: Partial<Record<TourStatus, BadgeProps>> = {
+const BADGE_BY_TOUR_STATUS: Partial<Record<TourStatus, BadgeProps>> = {
   live: { label: "Live", icon: Radio },
   finished: { label: "Finished", tone: "neutral" },
   cancelled: { label: "Cancelled", tone: "danger" },
@@ -21,9 +21,17 @@ export const BADGE_BY_MEMBER_STATUS: Partial<Record<MemberStatus, BadgeProps>> =
   invited: { label: "Invited", tone: "warning" },
 };
 
-/** A card has room for one badge, and the tour's status outranks the viewer's. */
-export function getCardBadge(tour: TourSummary, viewerId: string): BadgeProps | undefined {
+/** The tour's status outranks the viewer's. A planned tour has none for its host. */
+export function getStatusBadge(
+  tour: Pick<TourSummary, "status" | "hostId" | "viewerStatus">,
+  viewerId: string,
+): BadgeProps | undefined {
   if (tour.status !== "planned") return BADGE_BY_TOUR_STATUS[tour.status];
-  if (tour.hostId === viewerId) return { label: "Hosting" };
-  return tour.viewerStatus === null ? undefined : BADGE_BY_MEMBER_STATUS[tour.viewerStatus];
+  if (tour.hostId === viewerId || tour.viewerStatus === null) return undefined;
+  return BADGE_BY_MEMBER_STATUS[tour.viewerStatus];
+}
+
+export function getCardBadge(tour: TourSummary, viewerId: string): BadgeProps | undefined {
+  if (tour.status === "planned" && tour.hostId === viewerId) return { label: "Hosting" };
+  return getStatusBadge(tour, viewerId);
 }

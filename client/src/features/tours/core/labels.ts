@@ -1,5 +1,5 @@
 import type { TourOrPreviewResponse, UserSummary } from "../../../api/generated";
-import { formatDayAndTime } from "../../../core/dates";
+import { formatDay, formatTimeOfDay } from "../../../core/dates";
 import type { PrimaryAction } from "./primaryAction";
 import { getEarliestStartTime } from "./schedule";
 
@@ -12,6 +12,7 @@ export function describeHost(host: UserSummary | null, viewerId: string): string
 export function getActionHint(
   tour: TourOrPreviewResponse,
   action: PrimaryAction | null,
+  isRiding: boolean,
 ): string | null {
   const hostName = tour.host?.nickname ?? "The host";
   if (tour.status === "cancelled") return "This tour was cancelled.";
@@ -19,13 +20,17 @@ export function getActionHint(
     case "acceptInvitation":
       return `${hostName} invited you to ride along.`;
     case "withdrawRequest":
-      return `Request sent. ${hostName} hasn’t answered yet.`;
+      return `${hostName} hasn’t answered yet.`;
     case "openChat":
       return `You’re in. ${hostName} will start the ride.`;
-    case "inviteFriends":
-      return `You can start the ride from ${formatDayAndTime(getEarliestStartTime(tour))}.`;
+    case "inviteFriends": {
+      const startTime = getEarliestStartTime(tour);
+      return `You can start from ${formatTimeOfDay(startTime)} on ${formatDay(startTime)}.`;
+    }
     case "joinRide":
-      return "The group sees your position until you leave the ride.";
+      return isRiding
+        ? "The group sees your position until you leave the ride."
+        : "Joining shares your position with the group.";
     case null:
       return tour.status === "finished"
         ? "This tour has finished."

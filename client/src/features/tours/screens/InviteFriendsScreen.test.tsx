@@ -39,6 +39,14 @@ it("offers no checkbox for a friend who is joined or invited", async () => {
   expect(screen.getByRole("checkbox")).toHaveAccessibleName("Pau");
 });
 
+it("approves a friend who asked to join", async () => {
+  const app = await renderWithFriends([buildMember("Neus", { status: "requested" })]);
+
+  await pressButton("Approve Neus");
+
+  expect(app.api.history.post).toMatchObject([{ url: "/tours/garraf/members/neus/approve" }]);
+});
+
 it("keeps the selection when sending fails", async () => {
   const app = await renderWithFriends();
   app.api.onPost("/tours/garraf/invitations").reply(409, buildErrorBody("tour_ended"));

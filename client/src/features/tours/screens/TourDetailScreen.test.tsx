@@ -75,6 +75,51 @@ it("offers Invite only to the host", async () => {
   expect(screen.queryByRole("button", { name: /^Invite/ })).toBeNull();
 });
 
+it.each([
+  ["2027-01-16T09:00:00Z", "Invite"],
+  ["2027-01-17T09:00:00Z", "Invite friends"],
+])("offers the host of a tour at %s only “%s” to invite", async (startAt, expectedName) => {
+  jest.setSystemTime(new Date("2027-01-16T08:00:00Z"));
+
+  await renderTour(buildTour({ startAt }));
+
+  expect(screen.getByRole("button", { name: /^Invite/ })).toHaveAccessibleName(expectedName);
+});
+
+it("shows the viewer’s status above the title after joining", async () => {
+  const app = await renderTour(buildTour({ host, viewerStatus: null }));
+  app.answerAction("join", buildTour({ host }));
+
+  await pressButton("Join tour");
+
+  expect(screen.root).toHaveTextContent(/Joined.*Garraf bends/);
+});
+
+it("confirms a request to join", async () => {
+  const app = await renderTour(buildTourPreview());
+  app.answerAction("join", buildTourPreview({ viewerStatus: "requested" }));
+
+  await pressButton("Request to join");
+
+  expect(screen.getByRole("heading", { name: "Request sent" })).toBeOnTheScreen();
+});
+
+it("says that the position is shared only after joining the ride", async () => {
+  await renderTour(buildTour({ host, status: "live" }));
+
+  expect(screen.getByText("Joining shares your position with the group.")).toBeOnTheScreen();
+});
+
+it("offers Back while the tour is loading", async () => {
+  const app = createTestApp();
+  app.api.onGet(PATH).reply(() => new Promise(() => {}));
+  await app.renderRoute(PATH);
+
+  await pressButton("Back");
+
+  expect(app.getPathname()).toBe("/");
+});
+
 it("offers the chat after joining", async () => {
   const app = await renderTour(buildTour({ host, viewerStatus: null }));
   app.answerAction("join", buildTour({ host }));
@@ -329,7 +374,9 @@ it.each([
     await app.renderRoute(PATH);
     await screen.findByText("Begues");
 
-    expect(screen.queryAllByText(/Don’t miss the group’s messages/)).toHaveLength(expectedCount);
+    expect(screen.queryAllByRole("button", { name: "Allow notifications" })).toHaveLength(
+      expectedCount,
+    );
   },
 );
 
