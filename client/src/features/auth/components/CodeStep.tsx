@@ -1,19 +1,21 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { isTransientError } from "../../../api/errors";
+import { getErrorMessage, isTransientError } from "../../../api/errors";
 import { Button } from "../../../components/Button";
-import { FormLayout } from "../../../components/form/FormLayout";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
-import { ErrorBanner } from "../../../components/states/ErrorBanner";
 import { Text } from "../../../components/Text";
 import { useAndroidBackButton } from "../../../hooks/useAndroidBackButton";
 import { CODE_LENGTH } from "../core/signInInput";
 import { useSignInMutation } from "../queries";
 import { CodeInput } from "./CodeInput";
 import { ResendCodeButton } from "./ResendCodeButton";
+
+// Keeps the error and the submit button, which follow the cells, above the keyboard.
+const KEYBOARD_CLEARANCE = 160;
 
 interface CodeStepProps {
   email: string;
@@ -23,6 +25,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const [code, setCode] = useState("");
   const signInMutation = useSignInMutation();
+  const signInError = signInMutation.error;
   useAndroidBackButton(onBack);
 
   function submitCode(completeCode: string): void {
@@ -40,6 +43,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   function handleCodeChange(nextCode: string): void {
     if (signInMutation.isPending || nextCode === code) return;
     setCode(nextCode);
+    signInMutation.reset();
     if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
   }
 
@@ -53,31 +57,49 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
       <View className="px-4 py-2">
         <IconButton icon={ChevronLeft} accessibilityLabel="Change email" onPress={onBack} />
       </View>
-      <FormLayout
-        footer={
-          <>
-            <ErrorBanner error={signInMutation.error} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="gap-5 p-4">
+          <View className="gap-2">
+            <Text role="heading" variant="title">
+              Check your email
+            </Text>
+            <Text color="muted">
+              We sent a {CODE_LENGTH}-digit code to <Text weight="semibold">{email}</Text>. It works
+              for 10 minutes.
+            </Text>
+          </View>
+          <View className="gap-2">
+            <CodeInput
+              code={code}
+              isRejected={signInError !== null && !isTransientError(signInError)}
+              onChange={handleCodeChange}
+            />
+            {signInError && (
+              <Text
+                role="alert"
+                aria-live="polite"
+                variant="secondary"
+                weight="medium"
+                color="danger-text"
+              >
+                {getErrorMessage(signInError)}
+              </Text>
+            )}
+          </View>
+          <View>
             <Button
               label="Sign in"
               isBusy={signInMutation.isPending}
               isDisabled={code.length < CODE_LENGTH}
               onPress={() => submitCode(code)}
             />
-          </>
-        }
-      >
-        <View className="gap-2">
-          <Text role="heading" variant="title">
-            Check your email
-          </Text>
-          <Text color="muted">
-            We sent a {CODE_LENGTH}-digit code to <Text weight="semibold">{email}</Text>. It works
-            for 10 minutes.
-          </Text>
+            <ResendCodeButton email={email} onCodeSent={discardAttempt} />
+          </View>
         </View>
-        <CodeInput code={code} onChange={handleCodeChange} />
-        <ResendCodeButton email={email} onCodeSent={discardAttempt} />
-      </FormLayout>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

@@ -90,6 +90,17 @@ it("clears an incorrect code and says why", async () => {
   expect(screen.getByLabelText("Sign-in code")).toHaveDisplayValue("");
 });
 
+it("drops the error when the rider types the next code", async () => {
+  const app = await renderAsGuest();
+  app.api.onPost("/auth/sessions").reply(400, buildErrorBody("code_incorrect"));
+  await submitEmailAndCode();
+  await screen.findByText(/That code isn’t right/);
+
+  fireEvent.changeText(screen.getByLabelText("Sign-in code"), "4");
+
+  expect(screen.queryByText(/That code isn’t right/)).toBeNull();
+});
+
 it("keeps the code after a connection failure", async () => {
   const app = await renderAsGuest();
   app.api.onPost("/auth/sessions").networkError();
