@@ -26,8 +26,13 @@ test("Friends", async ({ server, createRider, openPhone }) => {
 
   await phone.getButton("Back").click();
   await phone.getButton(/^Jordi/).click();
-  await phone.getButton("Remove friend").waitFor();
+  await phone.getButton("More actions").waitFor();
   await phone.captureScreen("rider-friend");
+
+  await phone.getButton("More actions").click();
+  await phone.captureScreen("rider-friend-menu");
+  await phone.getButton(/^Remove friend/).click();
+  await phone.getButton("Cancel").click();
 
   await phone.getButton("Back").click();
   await phone.updateDevice({ isOffline: true });
@@ -57,7 +62,7 @@ test("Friends without content", async ({ apiUrl, createRider, openPhone }) => {
 test("reporting and blocking", async ({ createRider, openPhone }) => {
   const stranger = await createRider(LONG_NICKNAME);
   const phone = await openPhone(await createRider("Marta"), `/riders/${stranger.id}`);
-  await phone.getButton("Report or block").click();
+  await phone.getButton("More actions").click();
   await phone.captureScreen("rider-menu");
 
   await phone.getText("Report rider").click();
@@ -69,7 +74,7 @@ test("reporting and blocking", async ({ createRider, openPhone }) => {
   await phone.captureScreen("report-discard");
 
   await phone.getButton("Discard").click();
-  await phone.getButton("Report or block").click();
+  await phone.getButton("More actions").click();
   await phone.getText(`Block ${LONG_NICKNAME}`).click();
   await phone.captureScreen("block");
 

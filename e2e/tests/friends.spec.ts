@@ -22,7 +22,8 @@ test("two riders become friends through search and a notification", async ({
   await martaPhone.selectTab("Home");
   await martaPhone.getButton(/^Notifications/).click();
   await martaPhone.getText("Jordi accepted your friend request").click();
-  await expect(martaPhone.getButton("Remove friend")).toBeVisible();
+  await martaPhone.getButton("More actions").click();
+  await expect(martaPhone.getButton(/^Remove friend/)).toBeVisible();
 });
 
 test("a blocked friend and their tour disappear", async ({ createRider, openPhone }) => {
@@ -35,7 +36,7 @@ test("a blocked friend and their tour disappear", async ({ createRider, openPhon
 
   await phone.selectTab("Friends");
   await phone.getButton("Jordi").click();
-  await phone.getButton("Report or block").click();
+  await phone.getButton("More actions").click();
   await phone.getText("Block Jordi").click();
   await phone.getButton("Block").click();
 

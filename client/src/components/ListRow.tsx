@@ -37,7 +37,8 @@ export function ListRow({
         <Text
           weight="semibold"
           color={isDestructive ? "danger-text" : "foreground"}
-          numberOfLines={2}
+          // A second line would break a single word, such as a nickname, in the middle.
+          numberOfLines={title.includes(" ") ? 2 : 1}
         >
           {title}
         </Text>

@@ -10,7 +10,7 @@ async function openMenuItem(title: string) {
   const app = createTestApp();
   app.api.onGet("/riders/jordi").reply(200, buildRiderProfile("Jordi", "none"));
   await app.renderRoute("/riders/jordi");
-  fireEvent.press(await screen.findByRole("button", { name: "Report or block" }));
+  fireEvent.press(await screen.findByRole("button", { name: "More actions" }));
   fireEvent.press(await screen.findByText(title));
   return app;
 }

@@ -42,16 +42,16 @@ export function FriendshipRowActions({ user, friendshipState }: RiderResponse): 
     case "request_received":
       return (
         <>
+          <IconButton
+            {...getActionProps("decline")}
+            icon={X}
+            accessibilityLabel={`Decline ${user.nickname}’s request`}
+          />
           <Button
             {...getActionProps("accept")}
             label="Accept"
             accessibilityLabel={`Accept ${user.nickname}’s request`}
             size="small"
-          />
-          <IconButton
-            {...getActionProps("decline")}
-            icon={X}
-            accessibilityLabel={`Decline ${user.nickname}’s request`}
           />
         </>
       );

@@ -1,20 +1,46 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 
-import { OfflineSearchState } from "../../../components/states/OfflineSearchState";
 import { QueryList } from "../../../components/states/QueryList";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
-import { useRiderSearchQuery } from "../queries";
+import { matchesNickname } from "../core/nicknameSearch";
+import { useFriendsQuery, useRiderSearchQuery } from "../queries";
 import { FriendshipRowActions } from "./FriendshipRowActions";
 import { RiderRow } from "./RiderRow";
 
 const SEARCH_DEBOUNCE_MS = 200;
 
+function CachedFriendResults({ nickname }: { nickname: string }): ReactNode {
+  const { data: friends = [], refetch } = useFriendsQuery();
+  const matches = friends.filter((friend) => matchesNickname(friend.nickname, nickname));
+  return (
+    <QueryList
+      query={{ data: matches, error: null, refetch }}
+      getItemKey={(friend) => friend.id}
+      renderItem={(friend) => (
+        <RiderRow
+          rider={friend}
+          trailing={<FriendshipRowActions user={friend} friendshipState="friends" />}
+        />
+      )}
+      skeleton={null}
+      emptyState={
+        <StateMessage
+          icon={SearchX}
+          tone="neutral"
+          title="No friend with that name"
+          message="Other riders appear as soon as you’re back online."
+        />
+      }
+    />
+  );
+}
+
 export function RiderSearchResults({ nickname }: { nickname: string }): ReactNode {
   const searchQuery = useRiderSearchQuery(useDebouncedValue(nickname, SEARCH_DEBOUNCE_MS));
-  if (searchQuery.isPaused) return <OfflineSearchState />;
+  if (searchQuery.isPaused) return <CachedFriendResults nickname={nickname} />;
   return (
     <QueryList
       query={searchQuery}

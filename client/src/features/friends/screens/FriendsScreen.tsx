@@ -29,7 +29,9 @@ export function FriendsScreen(): ReactNode {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <OfflineBanner detail="requests need a connection" />
+        <OfflineBanner
+          detail={nickname === "" ? "requests need a connection" : "searching your friends only"}
+        />
         {nickname === "" ? (
           <FriendList onFindRiders={() => searchFieldRef.current?.focus()} />
         ) : (

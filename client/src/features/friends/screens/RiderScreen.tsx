@@ -1,19 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Newspaper from "lucide-react-native/icons/newspaper";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { isNotFoundError } from "../../../api/errors";
-import { IconButton } from "../../../components/IconButton";
 import { Screen, useScrollEndPadding } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { QueryState } from "../../../components/states/QueryState";
 import { StateMessage } from "../../../components/states/StateMessage";
-import { navigateBack } from "../../../navigation/navigateBack";
-import { ModerationSheet } from "../../moderation/components/ModerationSheet";
 import { PostList } from "../../posts/components/PostList";
+import { RiderMenu } from "../components/RiderMenu";
 import { RiderOverview, RiderOverviewSkeleton } from "../components/RiderOverview";
 import { useRefreshRider, useRiderProfileQuery } from "../queries";
 
@@ -22,7 +19,6 @@ export function RiderScreen(): ReactNode {
   const { riderId } = useLocalSearchParams<{ riderId: string }>();
   const profileQuery = useRiderProfileQuery(riderId);
   const refreshRider = useRefreshRider();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const profile = isNotFoundError(profileQuery.error) ? undefined : profileQuery.data;
   const hasMenu = profile !== undefined && profile.friendshipState !== "self";
 
@@ -31,13 +27,7 @@ export function RiderScreen(): ReactNode {
       <ScreenHeader
         title="Rider"
         trailing={
-          hasMenu && (
-            <IconButton
-              icon={Ellipsis}
-              accessibilityLabel="Report or block"
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )
+          hasMenu && <RiderMenu user={profile.user} friendshipState={profile.friendshipState} />
         }
       />
       <OfflineBanner detail="friend requests need a connection" />
@@ -57,13 +47,6 @@ export function RiderScreen(): ReactNode {
           />
         )}
       </QueryState>
-      {isMenuOpen && profile && (
-        <ModerationSheet
-          rider={profile.user}
-          onClose={() => setIsMenuOpen(false)}
-          onBlocked={navigateBack}
-        />
-      )}
     </Screen>
   );
 }

@@ -14,6 +14,8 @@ interface ModerationSheetProps {
   postId?: string;
   onClose: () => void;
   onBlocked?: () => void;
+  /** Rows above Report and Block. */
+  children?: ReactNode;
 }
 
 /** Offers to report another rider or their post, or to block them. */
@@ -22,6 +24,7 @@ export function ModerationSheet({
   postId,
   onClose,
   onBlocked,
+  children,
 }: ModerationSheetProps): ReactNode {
   const [step, setStep] = useState<"menu" | "report" | "block">("menu");
   const targetType = postId === undefined ? "rider" : "post";
@@ -37,6 +40,7 @@ export function ModerationSheet({
       title={targetType === "post" ? `${rider.nickname}’s post` : rider.nickname}
       onClose={onClose}
     >
+      {children}
       <ListRow
         icon={Flag}
         title={`Report ${targetType}`}

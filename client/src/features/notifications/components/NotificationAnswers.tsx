@@ -28,17 +28,17 @@ function AnswerButtons<Action>({
   return (
     <View className="flex-row gap-2 pb-3 pl-[68px] pr-3">
       <Button
-        {...getActionProps(acceptAction)}
-        label={acceptLabel}
-        accessibilityLabel={`${acceptLabel} ${subject}`}
-        size="small"
-        className="flex-1"
-      />
-      <Button
         {...getActionProps(declineAction)}
         label="Decline"
         accessibilityLabel={`Decline ${subject}`}
         variant="secondary"
+        size="small"
+        className="flex-1"
+      />
+      <Button
+        {...getActionProps(acceptAction)}
+        label={acceptLabel}
+        accessibilityLabel={`${acceptLabel} ${subject}`}
         size="small"
         className="flex-1"
       />
