@@ -5,7 +5,7 @@ import type { NotificationResponse } from "../../../api/generated";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatAge } from "../../../core/dates";
-import { buildSentence } from "../core/sentences";
+import { buildSentence, getDetailText } from "../core/sentences";
 import { NotificationAnswers } from "./NotificationAnswers";
 import { NotificationAvatar } from "./NotificationAvatar";
 
@@ -16,8 +16,9 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, now, onPress }: NotificationRowProps): ReactNode {
-  const { id, type, actor, read, messageText, createdAt } = notification;
+  const { id, type, actor, read, createdAt } = notification;
   const { subject, action, object } = buildSentence(notification);
+  const detailText = getDetailText(notification);
   const age = formatAge(createdAt, now);
   const sentence = [subject, action, object].filter(Boolean).join(" ");
 
@@ -26,7 +27,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
       className={`mx-4 mb-2 rounded-card border border-border ${read ? "bg-background" : "bg-surface"}`}
     >
       <Touchable
-        accessibilityLabel={[!read && "Unread", sentence, messageText, age]
+        accessibilityLabel={[!read && "Unread", sentence, detailText, age]
           .filter(Boolean)
           .join(", ")}
         onPress={() => onPress()}
@@ -38,9 +39,9 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
             <Text weight="bold">{subject}</Text> {action}
             {object !== undefined && <Text weight="bold"> {object}</Text>}
           </Text>
-          {messageText !== null && (
+          {detailText !== null && (
             <Text variant="secondary" color="muted" numberOfLines={2}>
-              {messageText}
+              {detailText}
             </Text>
           )}
           <Text variant="caption" weight="medium" color={read ? "muted" : "accent-text"}>

@@ -1,4 +1,5 @@
 import type { NotificationResponse } from "../../../api/generated";
+import { formatDayAndTime } from "../../../core/dates";
 
 /** Reads as "subject action object". The subject and the object are emphasized. */
 interface Sentence {
@@ -28,4 +29,13 @@ export function buildSentence({ type, actor, tourTitle }: NotificationResponse):
     case "tour_cancelled":
       return { subject: tourTitle ?? "A tour", action: "was cancelled" };
   }
+}
+
+/** The line under the sentence: the start of an invitation's tour, or a chat's latest message. */
+export function getDetailText({
+  type,
+  tourStartAt,
+  messageText,
+}: NotificationResponse): string | null {
+  return type === "invitation" && tourStartAt ? formatDayAndTime(tourStartAt) : messageText;
 }

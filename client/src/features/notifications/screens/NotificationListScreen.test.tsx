@@ -45,6 +45,16 @@ it.each([
   expect(await screen.findByText(text)).toBeVisible();
 });
 
+it("says when the tour of an invitation starts", async () => {
+  const app = createTestApp();
+  const entry = { ...buildNotification("invitation"), tourStartAt: "2040-05-05T09:00:00" };
+  app.api.onGet("/notifications").reply(200, buildPage([entry]));
+
+  await app.renderRoute("/notifications");
+
+  expect(await screen.findByText("Sat 5 May 2040 · 09:00")).toBeVisible();
+});
+
 it("omits an entry of an unknown type", async () => {
   const app = createTestApp();
   const entry = { ...buildNotification("chat"), type: "from_a_newer_server" };

@@ -10,10 +10,10 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { OfflineBanner } from "../../../components/states/OfflineBanner";
 import { PermissionPrompt } from "../../../components/states/PermissionPrompt";
 import { QueryList } from "../../../components/states/QueryList";
-import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
+import { NotificationListSkeleton } from "../components/NotificationListSkeleton";
 import { NotificationRow } from "../components/NotificationRow";
 import { buildTargetPath } from "../core/targets";
 import {
@@ -77,7 +77,7 @@ export function NotificationListScreen(): ReactNode {
             onPress={() => openTarget(notification)}
           />
         )}
-        skeleton={<RowListSkeleton />}
+        skeleton={<NotificationListSkeleton />}
         emptyState={
           <StateMessage
             icon={Bell}
