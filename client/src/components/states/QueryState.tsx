@@ -16,6 +16,8 @@ export interface QueryStateProps<Data> {
   skeleton: ReactNode;
   /** The rider's word for what was requested, for when it is deleted or private. */
   subject?: string;
+  /** Replaces the full-size error and offline messages. */
+  errorState?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -24,12 +26,14 @@ export function QueryState<Data>({
   query,
   skeleton,
   subject = "page",
+  errorState,
   children,
 }: QueryStateProps<Data>): ReactNode {
   const isOnline = useIsOnline();
 
   if (isNotFoundError(query.error)) return <UnavailableState subject={subject} />;
   if (query.data !== undefined) return children(query.data);
+  if (errorState && (!isOnline || query.error)) return errorState;
   if (!isOnline) {
     return (
       <StateMessage

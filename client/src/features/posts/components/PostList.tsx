@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import type { PostResponse } from "../../../api/generated";
 import { QueryList, type QueryListProps } from "../../../components/states/QueryList";
+import { SectionErrorCard } from "../../../components/states/SectionErrorCard";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useAccount } from "../../../services/useAccount";
 import { PhotoViewer } from "../../media/components/PhotoViewer";
@@ -18,7 +19,7 @@ interface PostListProps extends Pick<
   QueryListProps<PostResponse>,
   "header" | "emptyState" | "bottomPadding" | "onRefresh"
 > {
-  /** Without it, the list holds the posts of every rider. */
+  /** Makes the list a section of this rider's profile. Without it, it holds the posts of every rider. */
   authorId?: string;
 }
 
@@ -39,6 +40,15 @@ export function PostList({ authorId, ...listProps }: PostListProps): ReactNode {
         {...listProps}
         query={postsQuery}
         skeleton={<PostListSkeleton />}
+        errorState={
+          authorId !== undefined && (
+            <SectionErrorCard
+              subject={authorId === userId ? "Your posts" : "Their posts"}
+              onRetry={postsQuery.refetch}
+              className="mx-4"
+            />
+          )
+        }
         getItemKey={(post) => post.id}
         renderItem={(post) => (
           <PostListItem

@@ -18,7 +18,7 @@ import { RidingTotals } from "./RidingTotals";
 export function ProfileOverview(): ReactNode {
   const user = useCurrentUser();
   return (
-    <View className="gap-6 pb-3">
+    <View className="gap-6 pb-2">
       <View className="gap-3 px-4">
         <RiderIdentity rider={{ ...user, nickname: user.nickname ?? "" }}>
           <Text variant="secondary" color="muted">

@@ -6,13 +6,14 @@ import { createTestApp } from "../../../testing/testApp";
 import { pressButton, pullToRefresh } from "../../../testing/userActions";
 
 const TOTALS = { distanceM: 1_284_000, movingTimeS: 93_600, courseCount: 14, tourCount: 3 };
+const OWN_POSTS_REQUEST = { params: { authorId: "marta", limit: "20" } };
 
 function createProfileApp() {
   const app = createTestApp();
   app.api.onGet("/users/me/totals").reply(200, TOTALS);
   app.api.onGet("/users/me/stamps").reply(200, buildPage([]));
   app.api
-    .onGet("/posts", { params: { authorId: "marta", limit: "20" } })
+    .onGet("/posts", OWN_POSTS_REQUEST)
     .reply(200, buildPage([buildPost({ text: "Dry roads today." })]));
   return app;
 }
@@ -65,6 +66,28 @@ it("lists the rider's own posts", async () => {
   await createProfileApp().renderRoute("/profile");
 
   expect(await screen.findByText("Dry roads today.")).toBeOnTheScreen();
+});
+
+it("retries posts that failed to load", async () => {
+  const app = createProfileApp();
+  app.api.onGet("/posts", OWN_POSTS_REQUEST).reply(500);
+  await app.renderRoute("/profile");
+  await screen.findByText("Your posts didn’t load.");
+  app.api.onGet("/posts", OWN_POSTS_REQUEST).reply(200, buildPage([buildPost({ text: "Sunny." })]));
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Sunny.")).toBeOnTheScreen();
+});
+
+it("opens the Post Editor for a rider without posts", async () => {
+  const app = createProfileApp();
+  app.api.onGet("/posts", OWN_POSTS_REQUEST).reply(200, buildPage([]));
+  await app.renderRoute("/profile");
+
+  await pressButton("Write your first post");
+
+  expect(app.getPathname()).toBe("/posts/new");
 });
 
 it("shows a change made on another phone", async () => {
