@@ -38,7 +38,7 @@ export function SwitchRow({
               value={value}
               disabled={isDisabled}
               thumbColor={colors["on-dark"]}
-              trackColor={{ false: colors["inactive"], true: colors.accent }}
+              trackColor={{ false: colors.inactive, true: colors.accent }}
             />
           </View>
         }

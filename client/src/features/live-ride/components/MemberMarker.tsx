@@ -31,7 +31,7 @@ export const MemberMarker = memo(function MemberMarker({
 }: MemberMarkerProps): ReactNode {
   const colors = useThemeColors();
   const isStale = staleAge !== null;
-  const fill = isStale ? colors["inactive"] : getRiderColor(joinOrder ?? 0).fill;
+  const fill = isStale ? colors.inactive : getRiderColor(joinOrder ?? 0).fill;
   const initial = getInitial(user.nickname);
   const isLarge = labelPlacement !== undefined || isFocused || isSpeaking;
   const ageBadgeText = labelPlacement === undefined ? staleAge : null;

@@ -83,7 +83,7 @@ it.each([
 
 it.each([
   [59_000, getRiderColor(2).fill],
-  [62_000, COLORS_BY_THEME.light["inactive"]],
+  [62_000, COLORS_BY_THEME.light.inactive],
 ])(
   "%i ms after a rider's last fix, fills their disc with %s",
   async (elapsedMs, backgroundColor) => {

@@ -24,7 +24,7 @@ const DialScale = memo(function DialScale(): ReactNode {
           y1={-62}
           y2={angle % 30 === 0 ? -55 : -59}
           transform={`rotate(${angle})`}
-          stroke={angle % 30 === 0 ? colors.muted : colors["inactive"]}
+          stroke={angle % 30 === 0 ? colors.muted : colors.inactive}
           strokeWidth={1.2}
           strokeLinecap="round"
         />

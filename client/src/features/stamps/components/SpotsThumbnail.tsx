@@ -31,7 +31,7 @@ export function SpotsThumbnail({ spotsPolyline, stampedOrders }: SpotsThumbnailP
       <Polyline
         points={points.map(({ x, y }) => `${x},${y}`).join(" ")}
         fill="none"
-        stroke={colors["inactive"]}
+        stroke={colors.inactive}
         strokeWidth={1.5}
         strokeDasharray={[3, 3]}
       />

@@ -174,7 +174,10 @@ describe("routing", () => {
 
     await longPressMap(GELIDA);
 
-    expect(listMapLines()).toMatchObject([{ color: COLORS_BY_THEME.light["inactive"] }]);
+    expect(listMapLines()).toMatchObject([
+      { color: COLORS_BY_THEME.light["route-dimmed-casing"] },
+      { color: COLORS_BY_THEME.light["route-dimmed"] },
+    ]);
   });
 
   it("ignores a response that arrives after a newer one", async () => {
