@@ -1,12 +1,13 @@
 import Lock from "lucide-react-native/icons/lock";
 import Radio from "lucide-react-native/icons/radio";
+import Users from "lucide-react-native/icons/users";
 
 import type { MemberStatus, TourSummary, TourStatus, TourVisibility } from "../../../api/generated";
 import type { BadgeProps } from "../../../components/Badge";
 
 export const BADGE_BY_VISIBILITY: Record<TourVisibility, BadgeProps> = {
   public: { label: "Public" },
-  friends: { label: "Friends", tone: "neutral" },
+  friends: { label: "Friends", tone: "neutral", icon: Users },
   invite_only: { label: "Invite only", tone: "neutral", icon: Lock },
 };
 
