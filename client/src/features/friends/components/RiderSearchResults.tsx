@@ -5,6 +5,7 @@ import { QueryList } from "../../../components/states/QueryList";
 import { RowListSkeleton } from "../../../components/states/Skeleton";
 import { StateMessage } from "../../../components/states/StateMessage";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import { useIsOnline } from "../../../services/useServices";
 import { matchesNickname } from "../core/nicknameSearch";
 import { useFriendsQuery, useRiderSearchQuery } from "../queries";
 import { FriendshipRowActions } from "./FriendshipRowActions";
@@ -40,7 +41,8 @@ function CachedFriendResults({ nickname }: { nickname: string }): ReactNode {
 
 export function RiderSearchResults({ nickname }: { nickname: string }): ReactNode {
   const searchQuery = useRiderSearchQuery(useDebouncedValue(nickname, SEARCH_DEBOUNCE_MS));
-  if (searchQuery.isPaused) return <CachedFriendResults nickname={nickname} />;
+  const isOnline = useIsOnline();
+  if (!isOnline) return <CachedFriendResults nickname={nickname} />;
   return (
     <QueryList
       query={searchQuery}
