@@ -13,7 +13,7 @@ import type { Circle } from "../core/labelLayout";
 import type { MapFocus } from "../core/mapFocus";
 
 const BUTTON_RADIUS = 32;
-const SIDE_MARGIN = 16;
+const SIDE_MARGIN = 12;
 /** Leaves the map's attribution and the platform's logo uncovered. */
 const BOTTOM_MARGIN = 28;
 

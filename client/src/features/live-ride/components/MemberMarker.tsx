@@ -62,7 +62,7 @@ export const MemberMarker = memo(function MemberMarker({
             </Text>
           </View>
           {ageBadgeText !== null && (
-            <View className="absolute top-0 rounded-full border border-inactive bg-surface px-1">
+            <View className="absolute left-0 top-0 rounded-full border border-inactive bg-surface px-1">
               <Text
                 weight="semibold"
                 allowFontScaling={false}
