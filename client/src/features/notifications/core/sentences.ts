@@ -37,5 +37,7 @@ export function getDetailText({
   tourStartAt,
   messageText,
 }: NotificationResponse): string | null {
-  return type === "invitation" && tourStartAt ? formatDayAndTime(tourStartAt) : messageText;
+  return type === "invitation" && tourStartAt
+    ? `Starts ${formatDayAndTime(tourStartAt)}`
+    : messageText;
 }

@@ -52,7 +52,7 @@ it("says when the tour of an invitation starts", async () => {
 
   await app.renderRoute("/notifications");
 
-  expect(await screen.findByText("Sat 5 May 2040 · 09:00")).toBeVisible();
+  expect(await screen.findByText("Starts Sat 5 May 2040 · 09:00")).toBeVisible();
 });
 
 it("omits an entry of an unknown type", async () => {
