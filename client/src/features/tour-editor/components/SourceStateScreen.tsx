@@ -13,7 +13,7 @@ function EditorSkeleton(): ReactNode {
     <View className="flex-1 justify-end">
       <Skeleton className="absolute inset-0" />
       <View
-        className="gap-5 rounded-t-sheet border border-b-0 border-border bg-surface px-4 pt-6"
+        className="gap-5 rounded-t-sheet border border-b-0 border-border bg-background px-4 pt-6"
         style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       >
         <Skeleton className="h-10 w-2/5 rounded-lg" />
