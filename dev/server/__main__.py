@@ -20,6 +20,12 @@ from dev.server.seed.demo_content import seed_demo_content
 from dev.server.settings import DevSettings, build_server_settings, load_dev_settings
 
 
+def ignore_signals_after_serving() -> None:
+    """uvicorn restores these handlers when it stops. Ctrl-C on `npm run dev` sends both signals."""
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.SIG_IGN)
+
+
 async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> None:
     settings = build_server_settings(dev_settings)
     configure_logging(settings)
@@ -45,6 +51,7 @@ async def run_dev_server(dev_settings: DevSettings, *, is_temporary: bool) -> No
             task_group.create_task(run_worker(resources)),
             task_group.create_task(run_sfu(resources)),
         ]
+        ignore_signals_after_serving()
         print(f"Byway server: http://{dev_settings.bind_address}:{dev_settings.port}", flush=True)
         await server.serve()
         for task in background_tasks:
@@ -64,7 +71,7 @@ def main(
         str | None, typer.Option(help="Use a database of this test run, dropped on exit.")
     ] = None,
 ) -> None:
-    # uvicorn raises the signal again after its shutdown. The default handler would skip cleanup.
+    # During startup, the default handler would skip the cleanup.
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     uvloop.run(run_with_storage(test_run_id))
 
