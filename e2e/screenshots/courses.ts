@@ -1,4 +1,5 @@
 import type { CoursePoint, CourseSummary } from "../../client/src/api/generated";
+import { MAX_POINT_COUNT } from "../../client/src/features/recording/core/recording";
 import {
   buildRideFixes,
   createCourse,
@@ -110,6 +111,33 @@ test("recording without a ride", async ({ createRider, openPhone }) => {
   await phone.getButton("Keep recording").click();
   await phone.emitFixes(buildRideFixes(0).map((fix) => ({ ...fix, accuracyM: 2000 })));
   await phone.captureScreen("record-approximate");
+});
+
+test("recording at the point limit", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), "/record");
+  const rideFixes = buildRideFixes(18_000);
+  const { lat, lon, ts } = rideFixes.at(-1)!;
+  const parkedFixes = Array.from({ length: MAX_POINT_COUNT }, (_, index) => ({
+    lat,
+    lon,
+    ts: ts + index * 5000,
+  }));
+  await recordRide(phone, [...rideFixes, ...parkedFixes]);
+  await phone.getText("This recording is full").waitFor();
+  await phone.captureScreen("record-point-limit");
+});
+
+test("recording without free storage", async ({ createRider, openPhone }) => {
+  const phone = await openPhone(await createRider("Marta"), "/record");
+  phone.console.allowMessage(/writeChanges failed/);
+  await phone.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The storage quota is exceeded", "QuotaExceededError");
+    };
+  });
+  await recordRide(phone, buildRideFixes(18_000));
+  await phone.getText("Can’t save to this phone").waitFor();
+  await phone.captureScreen("record-storage-full");
 });
 
 test("failed upload and import", async ({ createRider, openPhone }) => {

@@ -77,7 +77,7 @@ test("stamp tour list and collection", async ({ server, createRider, openPhone }
   const phone = await openPhone(await createRider("Marta"));
   await phone.selectTab("Stamp Tours");
   await phone.getText("Hill towns").waitFor();
-  await phone.captureScreen("stamp-tours", () => phone.selectTab("Stamp Tours"));
+  await phone.captureScreen("stamp-tours");
 
   await phone.selectTab("Profile");
   await phone.page.getByRole("heading", { name: "Stamps" }).waitFor();

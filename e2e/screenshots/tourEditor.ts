@@ -98,8 +98,9 @@ test("tour editor: limits", async ({ createRider, openPhone }) => {
   const tour = await createTour(marta, { waypoints });
   const phone = await openPhone(marta, `/tours/${tour.id}/edit`);
   await expect(phone.getText("No highways")).toBeVisible();
-  await phone.getButton(/^Add waypoint/).click();
-  await phone.captureScreen("editor-waypoint-limit");
+  await phone.captureScreen("editor-waypoint-limit", () =>
+    phone.getButton(/^Add waypoint/).click(),
+  );
 
   await marta.callApi("POST", `/tours/${tour.id}/cancel`);
   const otherPhone = await openPhone(marta, `/tours/${tour.id}/edit`);
