@@ -8,7 +8,7 @@ import { showToast } from "../components/overlays/toasts";
 interface GuardOptions {
   hasUnsavedChanges: boolean;
   /** True while the request that saves the changes is in flight, which a discard cannot undo. */
-  isSaving?: boolean;
+  isSaving: boolean;
   title: string;
   message: string;
 }
@@ -16,7 +16,7 @@ interface GuardOptions {
 /** Asks before any way of leaving the screen. Call the returned function once the save succeeds. */
 export function useUnsavedChangesGuard({
   hasUnsavedChanges,
-  isSaving = false,
+  isSaving,
   ...prompt
 }: GuardOptions): () => void {
   const navigation = useNavigation();

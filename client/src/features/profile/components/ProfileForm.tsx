@@ -1,19 +1,14 @@
 import Motorbike from "lucide-react-native/icons/motorbike";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
-import { Controller, type UseFormReturn } from "react-hook-form";
+import { Controller } from "react-hook-form";
 
 import { getErrorMessage, getErrorResponse } from "../../../api/errors";
 import { FormLayout } from "../../../components/form/FormLayout";
 import { FormTextField } from "../../../components/form/FormTextField";
 import { PhotoFormFooter } from "../../media/components/PhotoFormFooter";
-import { usePhotoUploads } from "../../media/hooks/usePhotoUploads";
-import {
-  MAX_NICKNAME_LENGTH,
-  NICKNAME_TOO_SHORT_MESSAGE,
-  type ProfileDraft,
-} from "../core/profileDraft";
-import { useSaveProfileMutation } from "../queries";
+import { MAX_NICKNAME_LENGTH, NICKNAME_TOO_SHORT_MESSAGE } from "../core/profileDraft";
+import type { ProfileEditor } from "../hooks/useProfileEditor";
 import { PictureField } from "./PictureField";
 
 function getNicknameErrorMessage(error: unknown): string | null {
@@ -24,16 +19,15 @@ function getNicknameErrorMessage(error: unknown): string | null {
 }
 
 interface ProfileFormProps {
-  form: UseFormReturn<ProfileDraft>;
+  editor: ProfileEditor;
   submitLabel: string;
   /** Scrolls with the fields. */
   header?: ReactNode;
   onSaved?: () => void;
 }
 
-export function ProfileForm({ form, submitLabel, header, onSaved }: ProfileFormProps): ReactNode {
-  const uploads = usePhotoUploads();
-  const saveMutation = useSaveProfileMutation(uploads);
+export function ProfileForm({ editor, submitLabel, header, onSaved }: ProfileFormProps): ReactNode {
+  const { form, uploads, saveMutation } = editor;
   const isNicknameError = getNicknameErrorMessage(saveMutation.error) !== null;
 
   function showNicknameError(error: unknown): void {

@@ -50,3 +50,15 @@ it("asks before discarding a change", async () => {
 
   expect(await screen.findByText("Discard your changes?")).toBeVisible();
 });
+
+it("cannot discard a change that is being saved", async () => {
+  const app = await openEditor();
+  app.api.onPatch("/users/me").withDelayInMs(5000).reply(200, buildCurrentUser());
+  fireEvent.changeText(screen.getByLabelText("Nickname"), "Martona");
+  await pressButton("Save");
+  await pressButton("Back");
+
+  await pressButton("Discard");
+
+  expect(screen.getByText(/Too late to discard/)).toBeOnTheScreen();
+});

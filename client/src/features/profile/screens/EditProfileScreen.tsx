@@ -6,12 +6,13 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { useUnsavedChangesGuard } from "../../../navigation/useUnsavedChangesGuard";
 import { ProfileForm } from "../components/ProfileForm";
-import { useProfileForm } from "../hooks/useProfileForm";
+import { useProfileEditor } from "../hooks/useProfileEditor";
 
 export function EditProfileScreen(): ReactNode {
-  const form = useProfileForm();
+  const editor = useProfileEditor();
   const markSaved = useUnsavedChangesGuard({
-    hasUnsavedChanges: form.formState.isDirty,
+    hasUnsavedChanges: editor.form.formState.isDirty,
+    isSaving: editor.saveMutation.isPending && !editor.uploads.isUploading,
     title: "Discard your changes?",
     message: "Your profile stays as it was.",
   });
@@ -25,7 +26,7 @@ export function EditProfileScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Edit profile" />
-      <ProfileForm form={form} submitLabel="Save" onSaved={handleSaved} />
+      <ProfileForm editor={editor} submitLabel="Save" onSaved={handleSaved} />
     </Screen>
   );
 }

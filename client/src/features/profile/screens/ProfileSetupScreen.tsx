@@ -8,13 +8,13 @@ import { runDetached } from "../../../core/logging";
 import { useCurrentUser } from "../../../services/useAccount";
 import { useServices } from "../../../services/useServices";
 import { ProfileForm } from "../components/ProfileForm";
-import { useProfileForm } from "../hooks/useProfileForm";
+import { useProfileEditor } from "../hooks/useProfileEditor";
 
 /** The root navigator replaces this screen with Home as soon as the user has a nickname. */
 export function ProfileSetupScreen(): ReactNode {
   const { session } = useServices();
   const { email } = useCurrentUser();
-  const form = useProfileForm();
+  const editor = useProfileEditor();
 
   return (
     <Screen>
@@ -30,7 +30,7 @@ export function ProfileSetupScreen(): ReactNode {
         />
       </View>
       <ProfileForm
-        form={form}
+        editor={editor}
         submitLabel="Start riding"
         header={
           <View className="gap-1">
