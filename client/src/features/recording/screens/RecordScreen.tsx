@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from "expo-router";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import Route from "lucide-react-native/icons/route";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -22,7 +22,8 @@ import { useRecorderState } from "../hooks/useRecorder";
 
 // The map continues behind the rounded corners of the panel.
 const PANEL_OVERLAP = 24;
-const BANNER_HEIGHT = 48;
+// Leaves room for the track on a small phone, however many banners are stacked.
+const MAX_BANNER_PADDING = 104;
 
 export function RecordScreen(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -30,6 +31,7 @@ export function RecordScreen(): ReactNode {
   const fix = useCurrentFix();
   const recording = useRecorderState((state) => state.recording);
   const hasStorageError = useRecorderState((state) => state.hasStorageError);
+  const [bannersHeight, setBannersHeight] = useState(0);
   const isRunning = recording?.header.isPaused === false;
   useFocusEffect(
     useCallback(() => (isRunning ? wakeLock.acquireLock() : undefined), [isRunning, wakeLock]),
@@ -41,9 +43,16 @@ export function RecordScreen(): ReactNode {
         <RecordingMap
           liveTrack={recording?.liveTrack ?? EMPTY_LIVE_TRACK}
           fix={fix}
-          padding={{ top: insets.top + BANNER_HEIGHT, bottom: PANEL_OVERLAP }}
+          padding={{
+            top: insets.top + Math.min(bannersHeight, MAX_BANNER_PADDING),
+            bottom: PANEL_OVERLAP,
+          }}
         />
-        <View className="gap-2 px-4" style={{ marginTop: insets.top + 8 }}>
+        <View
+          className="gap-2 px-4"
+          style={{ marginTop: insets.top + 8 }}
+          onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
+        >
           {recording && hasStorageError ? (
             <Banner
               tone="danger"
@@ -58,7 +67,7 @@ export function RecordScreen(): ReactNode {
           {recording?.totals.pointCount === MAX_POINT_COUNT && (
             <Banner
               tone="warning"
-              message="This recording is full. Save it, then start a new one."
+              message="This recording is full. Tap Stop to save it, then start a new one."
             />
           )}
           {fix && isApproximateFix(fix) && (
