@@ -1,14 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
-import type { TourMemberResponse, TourOrPreviewResponse } from "../../../api/generated";
-import {
-  buildCurrentUser,
-  buildErrorBody,
-  buildPage,
-  buildRider,
-} from "../../../testing/factories";
+import { buildCurrentUser, buildErrorBody, buildRider } from "../../../testing/factories";
 import { createTestApp } from "../../../testing/testApp";
 import { advanceTime } from "../../../testing/timers";
+import { renderTour, TOUR_PATH } from "../../../testing/tourDetail";
 import {
   buildMember,
   buildTour,
@@ -17,25 +12,7 @@ import {
 } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
-const PATH = "/tours/garraf";
 const host = buildRider("Jordi");
-
-async function renderTour(tour: TourOrPreviewResponse, members: TourMemberResponse[] = []) {
-  const app = createTestApp();
-  const served = serveTour(app.api, tour, members);
-  await app.renderRoute(PATH);
-  await screen.findByRole("heading", { name: tour.title });
-  await advanceTime(100);
-
-  function answerAction(action: string, updatedTour: TourOrPreviewResponse) {
-    app.api.onPost(`${PATH}/${action}`).reply(() => {
-      served.tour = updatedTour;
-      return [200, updatedTour];
-    });
-  }
-
-  return { ...app, served, answerAction };
-}
 
 it("draws the route on the map", async () => {
   await renderTour(buildTour());
@@ -112,8 +89,8 @@ it("says that the position is shared only after joining the ride", async () => {
 
 it("offers Back while the tour is loading", async () => {
   const app = createTestApp();
-  app.api.onGet(PATH).reply(() => new Promise(() => {}));
-  await app.renderRoute(PATH);
+  app.api.onGet(TOUR_PATH).reply(() => new Promise(() => {}));
+  await app.renderRoute(TOUR_PATH);
 
   await pressButton("Back");
 
@@ -167,7 +144,7 @@ it("leads back to Home when a link opened it", async () => {
 
 it("explains a refused join", async () => {
   const app = await renderTour(buildTour({ host, viewerStatus: null }));
-  app.api.onPost(`${PATH}/join`).reply(409, buildErrorBody("tour_ended"));
+  app.api.onPost(`${TOUR_PATH}/join`).reply(409, buildErrorBody("tour_ended"));
 
   await pressButton("Join tour");
 
@@ -251,114 +228,10 @@ it("replaces a cached tour to which the rider has lost access", async () => {
   const app = await renderTour(buildTour({ host, visibility: "friends" }));
   app.api.onGet("/users/me").reply(200, buildCurrentUser());
 
-  app.api.onGet(PATH).reply(404, buildErrorBody("not_found"));
+  app.api.onGet(TOUR_PATH).reply(404, buildErrorBody("not_found"));
   app.adapters.socketTransport.dropConnection(4404);
 
   expect(await screen.findByText("This tour isn’t available")).toBeOnTheScreen();
-});
-
-it("does not cancel the tour before the host confirms", async () => {
-  const app = await renderTour(buildTour());
-
-  await pressButton("More actions");
-  await pressButton("Cancel tour");
-
-  expect(app.api.history.post).toEqual([]);
-});
-
-it("cancels the tour once the host confirms", async () => {
-  const app = await renderTour(buildTour());
-  app.answerAction("cancel", buildTour({ status: "cancelled" }));
-  await pressButton("More actions");
-  await pressButton("Cancel tour");
-
-  await pressButton("Cancel tour");
-
-  expect(screen.getByText("This tour was cancelled.")).toBeOnTheScreen();
-});
-
-it("shows the menu as busy while its action is pending", async () => {
-  const app = await renderTour(buildTour());
-  app.api.onPost(`${PATH}/cancel`).reply(() => new Promise(() => {}));
-  await pressButton("More actions");
-  await pressButton("Cancel tour");
-
-  await pressButton("Cancel tour");
-
-  expect(screen.getByRole("button", { name: "More actions" })).toBeBusy();
-});
-
-it("finishes the tour once the host confirms", async () => {
-  const app = await renderTour(buildTour({ status: "live" }));
-  app.answerAction("finish", buildTour({ status: "finished" }));
-  await pressButton("More actions");
-  await pressButton("End ride");
-
-  await pressButton("End for everyone");
-
-  expect(screen.getByText("Finished")).toBeOnTheScreen();
-});
-
-it("leaves the tour once the member confirms", async () => {
-  const app = await renderTour(buildTour({ host }));
-  app.answerAction("leave", buildTour({ host, viewerStatus: "left" }));
-  await pressButton("More actions");
-  await pressButton("Leave tour");
-
-  await pressButton("Leave tour");
-
-  expect(screen.getByRole("button", { name: "Join tour" })).toBeOnTheScreen();
-});
-
-it.each([
-  ["Approve Neus", "/tours/garraf/members/neus/approve"],
-  ["Decline Neus", "/tours/garraf/members/neus/decline"],
-])("answers a join request with %s", async (buttonName, expectedUrl) => {
-  const app = await renderTour(buildTour(), [buildMember("Neus", { status: "requested" })]);
-
-  await pressButton(buttonName);
-
-  expect(app.api.history.post.map(({ url }) => url)).toEqual([expectedUrl]);
-});
-
-it("removes a member once the host confirms", async () => {
-  const app = await renderTour(buildTour(), [buildMember("Neus")]);
-  await pressButton("Remove Neus");
-
-  await pressButton("Remove");
-
-  expect(app.api.history.delete.map(({ url }) => url)).toEqual(["/tours/garraf/members/neus"]);
-});
-
-it("offers removal only to the host", async () => {
-  await renderTour(buildTour({ host }), [buildMember("Neus")]);
-  await screen.findByText("Neus");
-
-  expect(screen.queryByRole("button", { name: "Remove Neus" })).toBeNull();
-});
-
-it("reveals a long member list on request", async () => {
-  const members = Array.from({ length: 10 }, (_, index) => buildMember(`Rider ${index + 1}`));
-  await renderTour(buildTour(), members);
-
-  await pressButton("Show 2 more");
-
-  expect(screen.getByText("Rider 10")).toBeOnTheScreen();
-});
-
-it("fetches every page of members", async () => {
-  const app = createTestApp();
-  app.api.onGet(PATH).reply(200, buildTour());
-  app.api
-    .onGet(`${PATH}/members`, { params: { status: "joined" } })
-    .reply(200, buildPage([buildMember("Neus")], "next"));
-  app.api
-    .onGet(`${PATH}/members`, { params: { status: "joined", cursor: "next" } })
-    .reply(200, buildPage([buildMember("Pau")]));
-
-  await app.renderRoute(PATH);
-
-  expect(await screen.findByRole("heading", { name: "Joined, 2" })).toBeOnTheScreen();
 });
 
 it.each([
@@ -371,7 +244,7 @@ it.each([
     app.adapters.permissions.statuses.notifications = status;
     serveTour(app.api, buildTour());
 
-    await app.renderRoute(PATH);
+    await app.renderRoute(TOUR_PATH);
     await screen.findByText("Begues");
 
     expect(screen.queryAllByRole("button", { name: "Allow notifications" })).toHaveLength(
