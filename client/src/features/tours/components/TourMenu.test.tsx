@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRider } from "../../../testing/factories";
-import { renderTour } from "../../../testing/tourDetail";
+import { renderTour, TOUR_PATH } from "../../../testing/tourDetail";
 import { buildTour } from "../../../testing/tourFactories";
 import { pressButton } from "../../../testing/userActions";
 
