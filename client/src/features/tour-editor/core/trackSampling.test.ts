@@ -45,6 +45,17 @@ it("keeps the turning point of an out-and-back track", () => {
   expect(listDistancesFromOriginKm(sampleWaypoints(outAndBack))).toEqual([0, 8, 1]);
 });
 
+it("keeps the end of a 7 km spur on a 100 km track", () => {
+  const track = buildTrack([
+    [0, 10],
+    [90, 7],
+    [270, 7],
+    [0, 90],
+  ]);
+
+  expect(listDistancesFromOriginKm(sampleWaypoints(track))).toEqual([0, 10, 12, 10, 100]);
+});
+
 it("leaves one waypoint free on a track with 29 corners", () => {
   const spiral = buildTrack(Array.from({ length: 30 }, (_, index) => [index * 40, 1 + index]));
 

@@ -17,6 +17,8 @@ const TOLERANCE_GROWTH_FACTOR = 1.05;
 const MAX_SAMPLE_COUNT = MAX_WAYPOINT_COUNT - 1;
 // Relative to the track's diagonal, this is about the width of a pin on a map of the whole track.
 const MIN_SPACING_RATIO = 0.08;
+// On a long track, the ratio alone would drop real detours.
+const MAX_DROPPED_DETOUR_M = 1000;
 
 /**
  * Returns the ends of `track` and up to 9 of its corners. Douglas-Peucker keeps the points that
@@ -38,19 +40,22 @@ function findCorners(track: readonly Coordinate[]): Coordinate[] {
   return corners.map(({ x, y }) => ({ lat: y / METERS_PER_DEGREE, lon: x / metersPerDegreeLon }));
 }
 
-/** Returns the ends of `track`, and the corners whose pins do not cover a neighbor's. */
+/** Returns the ends of `track`, and its corners, except those right next to another waypoint. */
 export function sampleWaypoints(track: readonly Coordinate[]): Coordinate[] {
   const bounds = calculateBounds(track);
   const [start, ...corners] = findCorners(track);
   const end = corners.pop();
   if (!bounds || !start || !end) return [...track];
 
-  const minSpacingM = calculateDiagonalMeters(bounds) * MIN_SPACING_RATIO;
+  const minSpacingM = Math.min(
+    calculateDiagonalMeters(bounds) * MIN_SPACING_RATIO,
+    MAX_DROPPED_DETOUR_M,
+  );
   const viaPoints: Coordinate[] = [];
   for (const corner of corners) {
     const spacingM = Math.min(
       calculateDistanceMeters(corner, viaPoints.at(-1) ?? start),
-      calculateDistanceMeters(corner, end),
+      corner === corners.at(-1) ? calculateDistanceMeters(corner, end) : Infinity,
     );
     if (spacingM >= minSpacingM) viaPoints.push(corner);
   }
