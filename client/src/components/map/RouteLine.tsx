@@ -11,7 +11,7 @@ const CASED_VARIANTS = {
 
 interface RouteLineProps {
   path: readonly Coordinate[];
-  /** "dimmed" is an outdated route or an original track; "failed" is a leg without a route. */
+  /** "dimmed" is an outdated or ridden route, or an original track; "failed" has no route. */
   variant?: "route" | "dimmed" | "failed";
 }
 

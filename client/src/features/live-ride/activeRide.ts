@@ -39,7 +39,8 @@ export class ActiveRide {
     readonly socket: TourSocket,
   ) {
     const { device, queryClient, userId } = account;
-    this.tracker = new RideTracker(buildGuidanceRoute(tour), userId);
+    const halfwayTime = Date.parse(tour.startAt) + (tour.durationS * 1000) / 2;
+    this.tracker = new RideTracker(buildGuidanceRoute(tour), userId, halfwayTime);
     this.speaker = new RideSpeaker(device);
     this.notices = new RideNotices(this.speaker, device.adapters.haptics);
     this.reporter = new PositionReporter(socket);

@@ -29,6 +29,8 @@ export class RideTracker {
   constructor(
     readonly route: GuidanceRoute,
     private readonly ownUserId: string,
+    /** Epoch milliseconds at which the group is scheduled to have ridden half of the route. */
+    private readonly halfwayTime: number,
   ) {}
 
   get ownPosition(): RiderPosition | undefined {
@@ -73,6 +75,11 @@ export class RideTracker {
 
   private matchRider(userId: string, position: RiderPosition): TrackedRider {
     const previousMatch = this.store.getState().riders.get(userId)?.match;
-    return { userId, position, match: matchToRoute(this.route, position, previousMatch) };
+    const match = matchToRoute(this.route, position, previousMatch);
+    // Earlier than this, a rider on the second half may be on the way to the meeting point.
+    const hasJoinedLate =
+      position.ts > this.halfwayTime && (match.progressM ?? 0) > this.route.lengthM / 2;
+    const hasDeparted = match.hasDeparted || hasJoinedLate;
+    return { userId, position, match: { ...match, hasDeparted } };
   }
 }

@@ -33,7 +33,7 @@ export interface RouteMatch {
   /** Off the route it keeps its last value. Null until the rider first reaches the route. */
   progressM: number | null;
   nearestCoordinate: Coordinate;
-  /** Whether the rider has been seen on the first half of the route, away from its start. */
+  /** Becomes true once the rider is seen on the first half of the route, away from its start. */
   hasDeparted: boolean;
 }
 
