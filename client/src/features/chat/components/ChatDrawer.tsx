@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Sheet } from "../../../components/overlays/Sheet";
@@ -21,7 +21,7 @@ export function ChatDrawer({
   onShowSignal,
 }: ChatDrawerProps): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  useEffect(() => suppressToasts(`chat/${tourId}`), [tourId]);
+  useFocusEffect(useCallback(() => suppressToasts(`chat/${tourId}`), [tourId]));
 
   return (
     <Sheet

@@ -12,7 +12,7 @@ import {
   type LocatedSignal,
   type SignalKind,
   SIGNALS,
-  UNSENT_EMERGENCY_NOTE,
+  SENDER_EMERGENCY_NOTE,
 } from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
 
@@ -48,7 +48,7 @@ export function SignalCard({ kind, message, onShowSignal }: SignalCardProps): Re
             </Text>
           ) : (
             <Text weight="bold" color="danger-text">
-              Not sent yet
+              {message.deliveryStatus === "rejected" ? "Not sent" : "Not sent yet"}
             </Text>
           )}
         </View>
@@ -63,7 +63,7 @@ export function SignalCard({ kind, message, onShowSignal }: SignalCardProps): Re
       </View>
       {kind === "need_help" && (
         <Text variant="caption" color={isSent ? "muted" : "foreground"} className="py-1 pr-3.5">
-          {isSent ? EMERGENCY_NOTE : UNSENT_EMERGENCY_NOTE}
+          {isSent ? EMERGENCY_NOTE : SENDER_EMERGENCY_NOTE}
         </Text>
       )}
     </View>

@@ -7,7 +7,7 @@ import { type Tone, TONES } from "../../../components/tones";
 import { useCurrentTime } from "../../../hooks/useCurrentTime";
 import { useIsOnline } from "../../../services/useServices";
 import { compareNewestFirst, getMessageTime } from "../core/history";
-import { isSignal, SIGNALS, UNSENT_EMERGENCY_NOTE } from "../core/signals";
+import { isSignal, SIGNALS, SENDER_EMERGENCY_NOTE } from "../core/signals";
 import type { TimelineMessage } from "../core/timeline";
 import { useTimeline } from "../hooks/useTimeline";
 import { useMessageHistoryQuery } from "../queries";
@@ -66,7 +66,7 @@ export function SignalDeliveryBanner({ tourId }: { tourId: string }): ReactNode 
         </Text>
         {signal.kind === "need_help" && (
           <Text variant="secondary" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
-            {UNSENT_EMERGENCY_NOTE}
+            {SENDER_EMERGENCY_NOTE}
           </Text>
         )}
       </View>

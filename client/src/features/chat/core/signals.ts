@@ -45,8 +45,8 @@ export const SIGNALS: Record<SignalKind, Signal> = {
 /** Accompanies "Need help". */
 export const EMERGENCY_NOTE = "Byway alerts only this group. It doesn’t call emergency services.";
 
-/** Replaces `EMERGENCY_NOTE` until the server has the signal. */
-export const UNSENT_EMERGENCY_NOTE = "In an emergency, call for help yourself.";
+/** For the sender of "Need help", who may get no answer from the group. */
+export const SENDER_EMERGENCY_NOTE = "In an emergency, call for help yourself.";
 
 /** "Jordi needs fuel". */
 export function describeSignal(kind: SignalKind, nickname: string): string {
