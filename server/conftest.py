@@ -1,10 +1,12 @@
 """Each test gets the real application on an empty, migrated database and Redis namespace."""
 
-from contextlib import AsyncExitStack
+import os
+from contextlib import AsyncExitStack, suppress
 from dataclasses import replace
 from itertools import count
 
 import pytest
+from anyio import BrokenWorkerProcess, to_process
 from sqlalchemy import event, text
 
 from byway.application import create_app
@@ -29,6 +31,17 @@ pytest_plugins = [
     "tests.routing.fixtures",
     "tests.tours.fixtures",
 ]
+
+
+@pytest.fixture(scope="session", autouse=True)
+async def initialize_process_pool():
+    """Make the first use of AnyIO's process pool one that leaves no worker.
+
+    AnyIO closes the workers' pipes when the root task of that use ends. Here each fixture and test
+    is a root task, so the next one could be given a worker that has not exited yet.
+    """
+    with suppress(BrokenWorkerProcess):
+        await to_process.run_sync(os._exit, 0)
 
 
 @pytest.fixture(scope="session")
