@@ -23,9 +23,18 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+async function invalidateTag(queryClient: QueryClient, tag: string): Promise<void> {
+  const queryKey = [{ tags: [tag] }];
+  // An invalidation restarts a refetch but not a first load, whose response can predate the change.
+  await queryClient.cancelQueries({
+    queryKey,
+    type: "active",
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Invalidates every query of the server routers with these tags, such as "tours". */
 export async function invalidateTags(queryClient: QueryClient, ...tags: string[]): Promise<void> {
-  await Promise.all(
-    tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })),
-  );
+  await Promise.all(tags.map((tag) => invalidateTag(queryClient, tag)));
 }
