@@ -26,7 +26,7 @@ export function createQueryClient(): QueryClient {
 async function invalidateTag(queryClient: QueryClient, tag: string): Promise<void> {
   const queryKey = [{ tags: [tag] }];
   // An invalidation restarts a refetch but not a first load, whose response can predate the change.
-  await queryClient.cancelQueries({
+  void queryClient.cancelQueries({
     queryKey,
     type: "active",
     predicate: ({ state }) => state.data === undefined,
